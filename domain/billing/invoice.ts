@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { VEHICLE_OWNER_ROLES } from '../account/roles';
+import { defineCollection } from '../records/defineCollection';
+import { billSchema, getBillSummary } from './bill';
+
+export const invoiceSchema = billSchema.extend({
+  /** Sequential per garage; null until the server assigns it. */
+  number: z.number().int().nullable(),
+  status: z.enum(['draft', 'sent', 'paid', 'void']),
+  /** The sum of confirmed payments, maintained by the server. */
+  paidAmount: z.number().int().nonnegative(),
+});
+export type Invoice = z.infer<typeof invoiceSchema>;
+
+/** A job has at most one invoice that is sent or paid. */
+export function findIssuedInvoice(invoices: Invoice[]): Invoice | null {
+  return invoices.find(invoice => invoice.status === 'sent' || invoice.status === 'paid') ?? null;
+}
+
+export const invoicesCollection = defineCollection({
+  schema: invoiceSchema,
+  subscriberRoles: ['owner', ...VEHICLE_OWNER_ROLES],
+  indexedFields: ['jobId'],
+  views: { unpaid: invoice => invoice.status === 'sent' },
+  getSummary: (invoice: Invoice) => getBillSummary(invoice),
+});

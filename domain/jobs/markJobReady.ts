@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { assertBusinessStaff } from '../commands/authorization';
+import { defineCommand } from '../commands/defineCommand';
+import { idSchema } from '../records/fieldSchemas';
+import { transitionJob } from './jobWrites';
+
+export const markJobReady = defineCommand(z.object({ jobId: idSchema }), async (input, context) => {
+  const job = await context.getRecord('jobs', input.jobId);
+
+  assertBusinessStaff(context.actor, job.businessId);
+
+  return [transitionJob(context, job, 'ready')];
+});

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { ROLES } from '../account/roles';
+import { defineCollection } from '../records/defineCollection';
+import { idSchema, timestampSchema } from '../records/fieldSchemas';
+import { syncedRecordSchema } from '../records/recordSchemas';
+
+export const notificationSchema = syncedRecordSchema.extend({
+  /** The event, in snake_case. The phone translates it with parameters. */
+  type: z.string(),
+  parameters: z.record(z.string(), z.union([z.string(), z.number()])),
+  subjectCollection: z.string(),
+  subjectId: idSchema,
+  actorId: idSchema,
+  createdAt: timestampSchema,
+  readAt: timestampSchema.nullable(),
+});
+export type NotificationRecord = z.infer<typeof notificationSchema>;
+
+export const notificationsCollection = defineCollection({
+  schema: notificationSchema,
+  subscriberRoles: ROLES,
+  views: { unread: notification => notification.readAt === null },
+});

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { VEHICLE_OWNER_ROLES } from '../account/roles';
+import { LIMITS } from '../limits';
+import { defineCollection } from '../records/defineCollection';
+import { amountSchema, dateSchema, idSchema, timestampSchema } from '../records/fieldSchemas';
+import { syncedRecordSchema } from '../records/recordSchemas';
+
+export const PAYMENT_METHODS = ['mobile_money', 'card', 'cash'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+export const paymentReferenceSchema = z.string().trim().min(1).max(LIMITS.referenceLength);
+
+/** A payment names either a job or an order. */
+export const paymentSchema = syncedRecordSchema.extend({
+  /** The payee. */
+  businessId: idSchema,
+  jobId: idSchema.nullable(),
+  orderId: idSchema.nullable(),
+  /** Set by the server once the job has an invoice. */
+  invoiceId: idSchema.nullable(),
+  payerName: z.string(),
+  method: z.enum(PAYMENT_METHODS),
+  amount: amountSchema.min(1),
+  reference: paymentReferenceSchema.nullable(),
+  status: z.enum(['pending', 'confirmed', 'failed', 'reversed']),
+  /** The uid of the owner who confirmed it. */
+  takenBy: idSchema.nullable(),
+  at: timestampSchema,
+  /** The Kigali date of `at`, indexed for daily totals. */
+  date: dateSchema,
+});
+export type Payment = z.infer<typeof paymentSchema>;
+
+export const paymentsCollection = defineCollection({
+  schema: paymentSchema,
+  subscriberRoles: ['owner', 'retailer', ...VEHICLE_OWNER_ROLES],
+  indexedFields: ['jobId', 'orderId', 'date'],
+  views: { pending: payment => payment.status === 'pending' },
+  getSummary: payment => ({ text: payment.payerName, amount: payment.amount }),
+});

@@ -1,0 +1,22 @@
+import { defineCommand } from '../commands/defineCommand';
+import { assertOwnerOrCustomer, getBillingScopes } from '../jobs/jobAccess';
+import { idSchema } from '../records/fieldSchemas';
+import { createPayment, paymentInputSchema } from './createPayment';
+
+const inputSchema = paymentInputSchema.extend({ jobId: idSchema });
+
+/** Accepted in every job status, with or without an invoice, so money received is never rejected. */
+export const recordJobPayment = defineCommand(inputSchema, async (input, context) => {
+  const job = await context.getRecord('jobs', input.jobId);
+
+  assertOwnerOrCustomer(context.actor, job);
+
+  const subject = {
+    businessId: job.businessId,
+    jobId: job.id,
+    orderId: null,
+    payerName: job.customerName,
+    readScopes: getBillingScopes(job),
+  };
+  return [createPayment(context, subject, input)];
+});

@@ -1,0 +1,15 @@
+export function getUserScope(uid: string): string {
+  return `user:${uid}`;
+}
+
+export function getStaffScope(businessId: string): string {
+  return `staff:${businessId}`;
+}
+
+export function getOwnerScope(businessId: string): string {
+  return `owner:${businessId}`;
+}
+
+export function canReadRecord(grantedScopes: string[], record: { readScopes: string[] }): boolean {
+  return record.readScopes.some(scope => grantedScopes.includes(scope));
+}

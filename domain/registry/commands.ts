@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { accountCommands } from './account';
+import { garageCommands } from './garage';
+import { vehicleCommands } from './vehicles';
+
+/** Business changes. They are queued in the Outbox, so they work offline. */
+export const commands = {
+  ...accountCommands,
+  ...garageCommands,
+  ...vehicleCommands,
+};
+
+export type CommandName = keyof typeof commands;
+export type CommandInput<Name extends CommandName> = z.input<
+  (typeof commands)[Name]['inputSchema']
+>;
+
+export function isCommandName(name: string): name is CommandName {
+  return Object.hasOwn(commands, name);
+}

@@ -1,0 +1,2 @@
+export { createBusiness } from './createBusiness';
+export { createProfile } from './createProfile';

@@ -1,0 +1,4 @@
+import type { Effect } from '../effects/defineEffect';
+import { publishDirectoryEntry } from './publishDirectoryEntry';
+
+export const accountEffects: Effect[] = [publishDirectoryEntry];

@@ -1,0 +1,20 @@
+import { CommandError } from '../../../domain/commands/CommandError';
+import { updateRecord } from '../../../domain/records/recordWrites';
+import { incrementCounter } from '../account/incrementCounter';
+import { defineEffect } from '../effects/defineEffect';
+
+/** Numbers a new job, and replaces the garage details from the phone with the stored ones. */
+export const registerNewJob = defineEffect('jobs', async ({ before, after: job }, context) => {
+  if (before) {
+    return [];
+  }
+  const garage = await context.findRecord('businesses', job.businessId);
+  if (garage?.kind !== 'garage') {
+    throw new CommandError('garage_unavailable', { businessId: job.businessId });
+  }
+
+  const number = await incrementCounter(context, garage.id, 'jobs');
+  return [
+    updateRecord('jobs', job, { number, businessName: garage.name, businessPhone: garage.phone }),
+  ];
+});

@@ -1,0 +1,3 @@
+export { executeCommands } from './commands/executeCommands';
+export { getServerTime } from './commands/getServerTime';
+export * from './account/callables';
