@@ -28,5 +28,6 @@ export type DirectoryEntry = z.infer<typeof directoryEntrySchema>;
 export const directoryEntriesCollection = defineCollection({
   schema: directoryEntrySchema,
   subscriberRoles: [],
+  isPublic: true,
   compositeIndexes: [{ kind: 'ASCENDING', geohash: 'ASCENDING' }],
 });

@@ -33,7 +33,16 @@ function parseNormalizedText(text: string): ParsedNumber {
 
 /** Parses a whole number. A comma, point or space before three digits separates thousands. */
 export function parseInteger(text: string): ParsedNumber {
-  const result = parseNormalizedText(normalizeNumberText(text));
+  const normalizedText = normalizeNumberText(text);
+  const result = parseNormalizedText(normalizedText);
+  // In "1500.000" or "1,500.000" the last three digits are a mistyped group, not decimals.
+  if (
+    'value' in result &&
+    /[.,]\d{3,}$/.test(normalizedText) &&
+    result.value !== Number(normalizedText.replace(/\D/g, ''))
+  ) {
+    return { error: 'not_a_number' };
+  }
   return 'value' in result && !Number.isInteger(result.value) ? { error: 'not_whole' } : result;
 }
 

@@ -20,8 +20,13 @@ type PaymentSubject = Pick<
   'businessId' | 'jobId' | 'orderId' | 'payerName' | 'readScopes'
 >;
 
+/** Mobile money and card payments are confirmed against the provider's reference. */
+export function isReferenceMissing(payment: Pick<Payment, 'method' | 'reference'>): boolean {
+  return payment.method !== 'cash' && !payment.reference;
+}
+
 export function assertPaymentReference(payment: Pick<Payment, 'method' | 'reference'>): void {
-  if (payment.method !== 'cash' && !payment.reference) {
+  if (isReferenceMissing(payment)) {
     throw new CommandError('payment_reference_required', { method: payment.method });
   }
 }

@@ -7,7 +7,11 @@ const inputSchema = paymentInputSchema.extend({ jobId: idSchema });
 
 /** Accepted in every job status, with or without an invoice, so money received is never rejected. */
 export const recordJobPayment = defineCommand(inputSchema, async (input, context) => {
-  const job = await context.getRecord('jobs', input.jobId);
+  let job = await context.getRecord('jobs', input.jobId);
+  // A payment queued offline can arrive after its job was reopened.
+  while (job.reopenedAsJobId) {
+    job = await context.getRecord('jobs', job.reopenedAsJobId);
+  }
 
   assertOwnerOrCustomer(context.actor, job);
 

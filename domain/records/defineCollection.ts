@@ -15,6 +15,8 @@ export interface CollectionDefinition<Value, ViewName extends string> {
   schema: z.ZodType<Value>;
   /** Roles whose phones keep a delta listener on the collection. */
   subscriberRoles: readonly Role[];
+  /** Readable by every signed-in user. The rules tests check firestore.rules against this. */
+  isPublic?: boolean;
   /** Fields that the phone can filter on without loading the whole collection. */
   indexedFields?: (keyof NoInfer<Value> & string)[];
   /** Named subsets whose ids the phone indexes. A predicate depends on the record alone. */

@@ -1,0 +1,43 @@
+import type { PrivateFileSystem } from '../../src/platform/files';
+import type { KeyValueStorage } from '../../src/platform/storage';
+
+const MIME_TYPES_BY_EXTENSION: Record<string, string> = {
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  webp: 'image/webp',
+  pdf: 'application/pdf',
+  csv: 'text/csv',
+};
+
+/** Keeps files as base64 text in a storage. Source and result URIs are data: URIs. */
+export function createFakeFileSystem(storage: KeyValueStorage): PrivateFileSystem {
+  async function readBase64(path: string): Promise<string> {
+    const data = await storage.getItem(path);
+    if (data === null) {
+      throw new Error(`ENOENT: no such file ${path}`);
+    }
+    return data;
+  }
+
+  return {
+    importFile: (sourceUri, path) =>
+      storage.setItem(path, sourceUri.slice(sourceUri.indexOf(',') + 1)),
+    readBase64,
+    writeBase64: (path, data) => storage.setItem(path, data),
+    hasFile: async path => (await storage.getItem(path)) !== null,
+    getFileSize: async path =>
+      Math.floor(((await readBase64(path)).replaceAll('=', '').length * 3) / 4),
+    removeFile: path => storage.removeItem(path),
+    async listFiles(directory) {
+      const paths = await storage.getAllKeys();
+      return paths
+        .filter(path => path.startsWith(`${directory}/`))
+        .map(path => path.slice(directory.length + 1));
+    },
+    async getFileUri(path) {
+      const mimeType =
+        MIME_TYPES_BY_EXTENSION[path.split('.').at(-1) ?? ''] ?? 'application/octet-stream';
+      return `data:${mimeType};base64,${await readBase64(path)}`;
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import type { PermissionName } from '../../src/platform/permissions';
+import type { Credentials } from '../../src/services/auth/credentials';
+
+export type DeviceFault = 'offline' | PermissionName;
+
+/** What the side panel and the browser tests can do to the previewed phone. */
+export interface PreviewControls {
+  signIn(credentials: Credentials): Promise<void>;
+  setFault(fault: DeviceFault, isActive: boolean): void;
+  /** True when the cache is up to date and nothing is waiting to be sent. */
+  isSynced(): boolean;
+}
+
+declare global {
+  interface Window {
+    previewControls?: PreviewControls;
+  }
+}
+
+const FAULTS_KEY = 'deviceFaults';
+
+export function loadDeviceFaults(): DeviceFault[] {
+  return JSON.parse(sessionStorage.getItem(FAULTS_KEY) ?? '[]');
+}
+
+export function saveDeviceFault(fault: DeviceFault, isActive: boolean): void {
+  const otherFaults = loadDeviceFaults().filter(candidate => candidate !== fault);
+  sessionStorage.setItem(
+    FAULTS_KEY,
+    JSON.stringify(isActive ? [...otherFaults, fault] : otherFaults),
+  );
+}

@@ -1,0 +1,80 @@
+import { parseArgs } from 'node:util';
+import type { Browser } from 'playwright-core';
+import { createI18n } from '../../src/i18n/createI18n';
+import { launchBrowser } from '../browser/launchBrowser';
+import { PreviewPhone } from '../browser/PreviewPhone';
+import { runScript } from '../scripts/lib/processes';
+import { TEST_LOGINS } from '../seed/testLogins';
+import { findScreenDefects } from './findScreenDefects';
+import type { Scene } from './Scene';
+import { SCENES } from './scenes';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+/** Covers a press animation and the button's double-tap interval. */
+const SETTLE_DELAY_MS = 450;
+
+const VARIANTS = {
+  en: { language: 'en', colorScheme: 'light', width: 360 },
+  dark: { language: 'en', colorScheme: 'dark', width: 360 },
+  fr: { language: 'fr', colorScheme: 'light', width: 320 },
+  rw: { language: 'rw', colorScheme: 'light', width: 360 },
+} as const;
+
+/** Returns the scene's defects. */
+async function captureScene(
+  browser: Browser,
+  variantName: keyof typeof VARIANTS,
+  scene: Scene,
+): Promise<string[]> {
+  const { language, colorScheme, width } = VARIANTS[variantName];
+  const phone = await PreviewPhone.open(browser, {
+    locale: language,
+    colorScheme,
+    viewport: { width, height: 800 },
+    deviceScaleFactor: 2,
+  });
+  const defects: string[] = [];
+
+  async function captureScreen(name: string): Promise<void> {
+    await phone.page.waitForTimeout(SETTLE_DELAY_MS);
+    await phone.page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${variantName}/${scene.name}-${name}.png`,
+    });
+    defects.push(
+      ...(await phone.page.evaluate(findScreenDefects)).map(defect => `${name}: ${defect}`),
+    );
+  }
+
+  try {
+    if (scene.login) {
+      await phone.signIn(TEST_LOGINS[scene.login]);
+    }
+    await scene.run({ phone, t: createI18n(language).t, captureScreen });
+  } catch (error) {
+    defects.push(String(error));
+    await captureScreen('failure');
+  }
+  await phone.page.close();
+  return [...defects, ...phone.consoleErrors];
+}
+
+runScript(async () => {
+  const { values } = parseArgs({
+    options: {
+      scene: { type: 'string', default: '' },
+      variant: { type: 'string', multiple: true, default: Object.keys(VARIANTS) },
+    },
+  });
+  const browser = await launchBrowser();
+
+  for (const variantName of values.variant as (keyof typeof VARIANTS)[]) {
+    for (const scene of SCENES.filter(({ name }) => new RegExp(values.scene).test(name))) {
+      const defects = await captureScene(browser, variantName, scene);
+      console.log([`${variantName}/${scene.name}`, ...defects].join('\n  '));
+      if (defects.length > 0) {
+        process.exitCode = 1;
+      }
+    }
+  }
+  await browser.close();
+});

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, type Tone } from '../../constants/theme';
+import { useTheme } from '../theme/ThemeContext';
+import { AppText } from './AppText';
+
+function getInitials(name: string): string {
+  return name
+    .trim()
+    .split(/\s+/)
+    .slice(0, 2)
+    .map(word => [...word][0])
+    .join('')
+    .toUpperCase();
+}
+
+export function Avatar({ name, tone = 'info' }: { name: string; tone?: Tone }) {
+  const { tones } = useTheme();
+  return (
+    <View aria-hidden style={[styles.circle, { backgroundColor: tones[tone].fill }]}>
+      <AppText variant="subheading" color={tone} allowFontScaling={false}>
+        {getInitials(name)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    width: 44,
+    height: 44,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

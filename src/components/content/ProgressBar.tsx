@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { createStyles } from '../theme/createStyles';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  accessibilityLabel: string;
+}
+
+export function ProgressBar({ fraction, accessibilityLabel }: ProgressBarProps) {
+  const styles = useStyles();
+  const percentage = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percentage}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.border },
+  fill: { height: 6, backgroundColor: colors.positive },
+}));

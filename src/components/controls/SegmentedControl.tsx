@@ -1,0 +1,78 @@
+import { ScrollView, View } from 'react-native';
+import { radius, sizes, spacing } from '../../constants/theme';
+import { AppText } from '../content/AppText';
+import { Icon } from '../content/Icon';
+import { createStyles } from '../theme/createStyles';
+import type { Option, SingleSelectProps } from './Option';
+import { Touchable } from './Touchable';
+
+interface SegmentProps {
+  option: Option<unknown>;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function Segment({ option, isSelected, onPress }: SegmentProps) {
+  const styles = useStyles();
+  const color = isSelected ? (option.tone ?? 'text') : 'neutral';
+  return (
+    <Touchable
+      role="radio"
+      aria-label={option.label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+        {option.icon && <Icon name={option.icon} size={15} color={color} />}
+        <AppText variant="bodyStrong" color={color}>
+          {option.label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Segments share the width, and scroll sideways when their labels exceed it. */
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+}: SingleSelectProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" style={styles.track}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.segments}
+      >
+        {options.map(option => (
+          <Segment
+            key={option.value}
+            option={option}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones, shadows }) => ({
+  track: { borderRadius: radius.control, overflow: 'hidden', backgroundColor: tones.neutral.fill },
+  segments: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  touchTarget: { flexGrow: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.pill,
+  },
+  selectedSegment: { backgroundColor: colors.raisedSurface, boxShadow: shadows.raised },
+}));

@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius, spacing } from '../../constants/theme';
+import { createStyles } from '../theme/createStyles';
+import { Divider } from './Divider';
+
+interface VirtualListProps<Item> {
+  items: readonly Item[];
+  renderItem(item: Item): ReactElement;
+  /** "cards" spaces separate cards; "rows" joins ListRows into one card. */
+  layout?: 'cards' | 'rows';
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState?: ReactElement;
+  onEndReached?(): void;
+  onRefresh?(): void;
+}
+
+/** Put it in a Screen with isScrollable={false}. */
+export function VirtualList<Item extends { id: string }>({
+  items,
+  renderItem,
+  layout = 'cards',
+  header,
+  footer,
+  emptyState,
+  onEndReached,
+  onRefresh,
+}: VirtualListProps<Item>) {
+  const styles = useStyles();
+
+  function renderCell({ item, index }: { item: Item; index: number }) {
+    if (layout === 'cards') {
+      return <View style={index > 0 && styles.spaced}>{renderItem(item)}</View>;
+    }
+    return (
+      <View
+        style={[
+          styles.row,
+          index === 0 && styles.firstRow,
+          index === items.length - 1 && styles.lastRow,
+        ]}
+      >
+        {index > 0 && <Divider />}
+        {renderItem(item)}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        data={items}
+        keyExtractor={item => item.id}
+        renderItem={renderCell}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.spaced}
+        ListEmptyComponent={emptyState}
+        onEndReached={onEndReached}
+        onRefresh={onRefresh}
+        refreshing={false}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { flex: 1, marginHorizontal: -spacing.gutter },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  header: { paddingBottom: spacing.md },
+  spaced: { paddingTop: spacing.md },
+  row: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    paddingBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}));

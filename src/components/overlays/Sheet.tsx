@@ -1,0 +1,105 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, sizes, spacing } from '../../constants/theme';
+import { AppText } from '../content/AppText';
+import { ButtonPair } from '../controls/ButtonPair';
+import { Banner } from '../feedback/Banner';
+import { ErrorBanner } from '../feedback/ErrorBanner';
+import { createStyles } from '../theme/createStyles';
+import { useReducedMotion } from '../theme/ThemeProvider';
+
+interface SheetProps {
+  title: string;
+  footer?: ReactNode;
+  errorMessage?: string | null;
+  /** When true, closing asks first. */
+  hasUnsavedChanges?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open while mounted. */
+export function Sheet({
+  title,
+  footer,
+  errorMessage,
+  hasUnsavedChanges,
+  onClose,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={requestClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { paddingTop: insets.top }]}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={requestClose}
+          style={styles.backdrop}
+        />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <View style={styles.handle} />
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+          {/* iOS presents one modal at a time, so the question replaces the footer. */}
+          {isConfirmingClose ? (
+            <View style={styles.section}>
+              <Banner tone="warning" icon="warning-outline" message={t('common.discardMessage')} />
+              <ButtonPair
+                secondary={{ label: t('common.discard'), onPress: onClose }}
+                primary={{
+                  label: t('common.keepEditing'),
+                  onPress: () => setIsConfirmingClose(false),
+                }}
+              />
+            </View>
+          ) : (
+            <View style={styles.section}>
+              <ErrorBanner message={errorMessage} />
+              {footer}
+            </View>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  overlay: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { flex: 1, minHeight: sizes.touchTarget },
+  sheet: {
+    flexShrink: 1,
+    gap: spacing.lg,
+    paddingTop: 10,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.inputBorder,
+  },
+  section: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+}));

@@ -1,0 +1,16 @@
+import { useSyncExternalStore } from 'react';
+import { getEntryWrites } from '../services/outbox/outboxEntry';
+import { useAccount } from './useAccount';
+
+/** True while the Outbox holds an unsent change to the record. */
+export function useIsPendingSync(recordId: string): boolean {
+  const { entries } = useAccount().outbox.queue;
+  return useSyncExternalStore(entries.subscribe, () =>
+    entries
+      .getValue()
+      .some(
+        entry =>
+          !entry.rejection && getEntryWrites(entry).some(write => write.record.id === recordId),
+      ),
+  );
+}

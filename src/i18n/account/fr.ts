@@ -1,0 +1,77 @@
+import type { Translation } from '../Translation';
+import type { en } from './en';
+
+export const fr: Translation<typeof en> = {
+  tagline: 'Réparations, pièces et livraisons.\nAvec ou sans réseau.',
+  signIn: 'Se connecter',
+  signOut: 'Se déconnecter',
+  createAccount: 'Créer un compte',
+  continueAsGuest: 'Continuer sans compte',
+  email: 'E-mail',
+  password: 'Mot de passe',
+  forgotPassword: 'Mot de passe oublié ?',
+  resetPassword: 'Réinitialiser le mot de passe',
+  resetHint: 'Vous recevrez un lien pour choisir un nouveau mot de passe.',
+  sendResetLink: 'Envoyer le lien',
+  resetLinkSent: 'Le lien vous attend par e-mail',
+  wrongCredentials: 'L’e-mail ou le mot de passe est incorrect.',
+  emailInUse: 'Cet e-mail a déjà un compte. Connectez-vous.',
+  tooManyAttempts: 'Trop de tentatives. Patientez quelques minutes.',
+  accountDisabled: 'Ce compte a été fermé.',
+  sessionExpired:
+    'Veuillez vous reconnecter. Vos modifications non envoyées restent sur ce téléphone.',
+  signUpBenefitTitle: 'Un compte, tous les rôles',
+  signUpBenefitMessage: 'Vos données sont sauvegardées et vous suivent sur un nouveau téléphone.',
+  loadingAccount: 'Ouverture du compte',
+  aboutYou: 'À propos de vous',
+  fullName: 'Nom complet',
+  phoneHint: 'Vos interlocuteurs vous appellent à ce numéro.',
+  rolesQuestion: 'Comment utiliserez-vous Dukanike ?',
+  rolesRequired: 'Choisissez au moins un rôle.',
+  finishSetup: 'Commencer',
+  goodMorning: 'Bonjour',
+  goodAfternoon: 'Bonjour',
+  goodEvening: 'Bonsoir',
+  guest: 'Bienvenue',
+  guestWarning: 'Sans compte, vos données ne sont que sur ce téléphone.',
+  signInRequired: 'Connectez-vous pour continuer',
+  switchRole: 'Utiliser Dukanike comme',
+  settings: 'Réglages',
+  preferences: 'Préférences',
+  yourData: 'Vos données',
+  language: 'Langue',
+  theme: 'Apparence',
+  themeModes: {
+    system: 'Comme le téléphone',
+    light: 'Clair',
+    dark: 'Sombre',
+  },
+  signOutTitle: 'Se déconnecter ?',
+  signOutMessage: 'Vos données quittent ce téléphone. Il faudra une connexion pour revenir.',
+  signOutPending_one:
+    '{{count}} modification n’a pas été envoyée. Elle reste sur ce téléphone et partira à votre prochaine connexion ici.',
+  signOutPending_other:
+    '{{count}} modifications n’ont pas été envoyées. Elles restent sur ce téléphone et partiront à votre prochaine connexion ici.',
+  signOutPending_many:
+    '{{count}} modifications n’ont pas été envoyées. Elles restent sur ce téléphone et partiront à votre prochaine connexion ici.',
+  roles: {
+    customer: 'Client',
+    owner: 'Garagiste',
+    mechanic: 'Mécanicien',
+    driver: 'Livreur',
+    retailer: 'Vendeur de pièces',
+  },
+  roleDescriptions: {
+    customer: 'Entretenir vos véhicules et suivre les réparations',
+    owner: 'Gérer travaux, devis, factures et personnel',
+    mechanic: 'Travailler pour un garage qui vous invite',
+    driver: 'Livrer des pièces, payé à la course',
+    retailer: 'Vendre des pièces aux garages et aux particuliers',
+  },
+  errors: {
+    role_required: 'Votre compte n’a pas le rôle nécessaire.',
+  },
+  changes: {
+    updateProfile: 'Modifier le profil',
+  },
+};

@@ -1,0 +1,40 @@
+import type { Translation } from '../Translation';
+import type { en } from './en';
+
+export const rw: Translation<typeof en> = {
+  title: 'Uko amakuru ahuzwa',
+  offlineNotice: 'Nta interineti. Birabikwa kuri iyi telefoni.',
+  downloadProgress: 'Turakurura amakuru yawe: {{downloadedCount, number}}',
+  savedOnPhone: 'Bibitse kuri iyi telefoni',
+  upToDate: 'Byose byahujwe',
+  checking: 'Turashaka ibishya',
+  notConnected: 'Nta murongo',
+  pendingCount_one: 'Ibitegereje koherezwa: {{count}}',
+  pendingCount_other: 'Ibitegereje koherezwa: {{count}}',
+  rejectedCount_one: 'Ibitemewe: {{count}}',
+  rejectedCount_other: 'Ibitemewe: {{count}}',
+  lastSynced: 'Biheruka guhuzwa: {{time}}',
+  neverSynced: 'Ntibirahuzwa',
+  explanation: 'Ushobora gukora nta interineti. Ibyo uhinduye bitegereza hano, bikiyohereza.',
+  needsAttention: 'Ibikeneye kwitabwaho',
+  waitingForNetwork: 'Bitegereje interineti',
+  review: 'Reba',
+  retryNow: 'Ongera ugerageze ubu',
+  syncNow: 'Huza ubu',
+  openJob: 'Fungura akazi',
+  applyAgain: 'Ongera wohereze',
+  held: 'Bitegereje ko ukemura ikitemewe.',
+  exhausted: "Byahagaze nyuma y'inshuro {{attemptCount}}.",
+  file: 'Ifoto cyangwa inyandiko',
+  uploadProgress: 'Hoherejwe {{percentage}}%',
+  discardTitle: 'Ureke iyi mpinduka?',
+  discardMessage: "Irakurwa kuri iyi telefoni, hamwe n'iziyishingiyeho.",
+  corruptTitle: 'Impinduka zidasomeka: {{corruptCount}}',
+  corruptMessage:
+    'Zangiritse mu bubiko bwa telefoni. Genzura ibyo uherutse gukora, wongeremo ibibura.',
+  operations: {
+    create: '{{subject}}: kongeramo',
+    update: '{{subject}}: guhindura',
+    delete: '{{subject}}: gusiba',
+  },
+};

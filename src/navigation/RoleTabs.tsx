@@ -1,0 +1,43 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Role } from '../../domain/account/roles';
+import { useIdentity } from '../hooks/useIdentity';
+import { RetailerHomeScreen } from '../screens/RetailerHome/RetailerHomeScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { garageHomeTab, jobsTab, mechanicTabs } from './garageRoutes';
+import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
+import type { TabDefinition } from './tabs';
+import { customerHomeTab, findTab, vehiclesTab } from './vehicleRoutes';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const COMMON_TABS: TabDefinition[] = [
+  { name: 'Settings', component: SettingsScreen, icon: 'settings' },
+];
+
+const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
+  customer: [customerHomeTab, vehiclesTab, findTab, ...COMMON_TABS],
+  owner: [garageHomeTab, jobsTab, ...COMMON_TABS],
+  mechanic: [...mechanicTabs, ...COMMON_TABS],
+  driver: [customerHomeTab, vehiclesTab, findTab, ...COMMON_TABS],
+  retailer: [{ name: 'Home', component: RetailerHomeScreen, icon: 'home' }, ...COMMON_TABS],
+};
+
+export function RoleTabs() {
+  const { role } = useIdentity();
+  const tabs = TABS_BY_ROLE[role];
+  const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} tabs={tabs} />;
+
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {tabs.map(tab => (
+        <Tabs.Screen
+          key={tab.name}
+          navigationKey={role}
+          name={tab.name}
+          component={tab.component}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

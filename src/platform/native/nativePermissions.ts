@@ -1,0 +1,55 @@
+import { Platform } from 'react-native';
+import {
+  checkMultiple,
+  checkNotifications,
+  openSettings,
+  PERMISSIONS,
+  requestMultiple,
+  requestNotifications,
+  RESULTS,
+  type Permission,
+  type PermissionStatus,
+} from 'react-native-permissions';
+import type { PermissionGateway, PermissionName } from '../permissions';
+
+const PERMISSIONS_BY_NAME: Record<
+  Exclude<PermissionName, 'notifications'>,
+  Permission[]
+> = Platform.OS === 'ios'
+  ? { camera: [PERMISSIONS.IOS.CAMERA], location: [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE] }
+  : {
+      // Android takes photos through the camera app, which needs no permission.
+      camera: [],
+      location: [
+        PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
+        PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
+      ],
+    };
+
+function isGranted(status: PermissionStatus): boolean {
+  return status === RESULTS.GRANTED || status === RESULTS.LIMITED;
+}
+
+/** One granted permission suffices, so approximate location counts. */
+async function isAnyGranted(
+  permissions: Permission[],
+  getStatuses: typeof checkMultiple,
+): Promise<boolean> {
+  return permissions.length === 0 || Object.values(await getStatuses(permissions)).some(isGranted);
+}
+
+export const nativePermissions: PermissionGateway = {
+  async requestPermission(name) {
+    if (name === 'notifications') {
+      return isGranted((await requestNotifications(['alert', 'sound', 'badge'])).status);
+    }
+    return isAnyGranted(PERMISSIONS_BY_NAME[name], requestMultiple);
+  },
+  async hasPermission(name) {
+    if (name === 'notifications') {
+      return isGranted((await checkNotifications()).status);
+    }
+    return isAnyGranted(PERMISSIONS_BY_NAME[name], checkMultiple);
+  },
+  openSettings: () => openSettings(),
+};

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import type { Invoice } from '../../../../domain/billing/invoice';
+import { calculateBalance } from '../../../../domain/payments/calculateBalance';
+import type { Payment } from '../../../../domain/payments/payment';
+import { AmountRow } from '../../../components/content/AmountRow';
+import { SectionTitle } from '../../../components/layout/SectionTitle';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { BalancePill } from '../../Payments/components/BalancePill';
+import { BillCard } from './BillCard';
+
+export function InvoiceSection({ invoice, payments }: { invoice: Invoice; payments: Payment[] }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatReference } = useFormatters();
+  const balance = calculateBalance(invoice.total, payments);
+
+  return (
+    <>
+      <SectionTitle title={t('billing.invoice')} />
+      <BillCard
+        bill={invoice}
+        caption={formatReference('INV', invoice)}
+        statusPill={<BalancePill balance={balance} isSettled={invoice.status === 'paid'} />}
+      >
+        {balance.paidAmount > 0 && balance.dueAmount > 0 && (
+          <AmountRow label={t('payments.leftToPay')} value={formatMoney(balance.dueAmount)} />
+        )}
+        {balance.overpaidAmount > 0 && (
+          <AmountRow label={t('payments.overpaid')} value={formatMoney(balance.overpaidAmount)} />
+        )}
+      </BillCard>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { getLastEventTime, type Job } from '../../../../domain/jobs/job';
+import { calculateBalance, sumPayments } from '../../../../domain/payments/calculateBalance';
+import type { Payment } from '../../../../domain/payments/payment';
+import { getKigaliDate } from '../../../../domain/time/kigaliTime';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useLocalQuery } from '../../../hooks/useRecords';
+import { LocalDatabase } from '../../../services/cache/LocalDatabase';
+import { sortDescending } from '../../../utils/sortDescending';
+
+export interface GarageOverview {
+  openJobs: Job[];
+  pendingPayments: { payment: Payment; job: Job }[];
+  receivedTodayAmount: number;
+  unpaidAmount: number;
+}
+
+async function loadPendingPayments(database: LocalDatabase, businessId: string) {
+  const payments = await database.queryRecords('payments', {
+    view: 'pending',
+    where: { businessId },
+  });
+  const pairs = await Promise.all(
+    sortDescending(payments, payment => payment.at).map(async payment => {
+      const job = payment.jobId ? await database.findRecord('jobs', payment.jobId) : null;
+      return job ? [{ payment, job }] : [];
+    }),
+  );
+  return pairs.flat();
+}
+
+/** Computed from the payments rather than invoice.paidAmount, so that cash taken offline counts. */
+async function loadUnpaidAmount(database: LocalDatabase, businessId: string): Promise<number> {
+  let unpaidAmount = 0;
+  for (const invoice of await database.queryRecords('invoices', {
+    view: 'unpaid',
+    where: { businessId },
+  })) {
+    const payments = await database.queryRecords('payments', { where: { jobId: invoice.jobId } });
+    unpaidAmount += calculateBalance(invoice.total, payments).dueAmount;
+  }
+  return unpaidAmount;
+}
+
+/** Reads indexes only, so its cost does not grow with the garage's history. */
+export function useGarageOverview(businessId: string) {
+  const date = getKigaliDate(useCurrentTime());
+
+  return useLocalQuery(
+    ['garageOverview', businessId, date],
+    ['jobs', 'invoices', 'payments'],
+    async (database): Promise<GarageOverview> => {
+      const [openJobs, todayPayments, pendingPayments, unpaidAmount] = await Promise.all([
+        database.queryRecords('jobs', { view: 'open', where: { businessId } }),
+        database.queryRecords('payments', { where: { date, businessId } }),
+        loadPendingPayments(database, businessId),
+        loadUnpaidAmount(database, businessId),
+      ]);
+      return {
+        openJobs: sortDescending(openJobs, getLastEventTime),
+        pendingPayments,
+        receivedTodayAmount: sumPayments(todayPayments, 'confirmed'),
+        unpaidAmount,
+      };
+    },
+  );
+}

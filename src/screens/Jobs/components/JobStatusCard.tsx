@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getLastEventTime } from '../../../../domain/jobs/job';
+import { JOB_STEPS } from '../../../../domain/jobs/jobStatus';
+import { AppText } from '../../../components/content/AppText';
+import { StepProgress } from '../../../components/content/StepProgress';
+import { Timeline } from '../../../components/content/Timeline';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { Column } from '../../../components/layout/Column';
+import { Row } from '../../../components/layout/Row';
+import { spacing } from '../../../constants/theme';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { JobDetails } from '../../../hooks/useJobDetails';
+import { useJobViewer } from '../../../hooks/useJobViewer';
+import { joinDetails } from '../../../utils/joinDetails';
+import { PendingSyncLabel } from '../../Common/PendingSyncLabel';
+import { JobStatusPill } from './JobStatusPill';
+
+export function JobStatusCard({ details: { job, quote } }: { details: JobDetails }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const [isTimelineVisible, setIsTimelineVisible] = useState(false);
+  const headlines = useJobViewer(job) === 'customer' ? 'customerHeadlines' : 'garageHeadlines';
+  const state = job.status === 'quoted' && quote?.status === 'declined' ? 'declined' : job.status;
+  const stepNumber = JOB_STEPS.findIndex(step => step === job.status) + 1;
+
+  return (
+    <Card>
+      <Column gap="xs">
+        <AppText variant="heading" aria-live="polite">
+          {t(`jobs.${headlines}.${state}`)}
+        </AppText>
+        <Row gap="sm" justify="space-between" canWrap>
+          <AppText variant="caption" color="muted">
+            {formatDateTime(getLastEventTime(job))}
+          </AppText>
+          <JobStatusPill status={job.status} />
+        </Row>
+        <PendingSyncLabel recordId={job.id} />
+      </Column>
+      <StepProgress completedCount={stepNumber} stepCount={JOB_STEPS.length} />
+      <View style={styles.footer}>
+        <AppText variant="caption" color="muted">
+          {stepNumber > 0 && t('common.stepOfTotal', { step: stepNumber, total: JOB_STEPS.length })}
+        </AppText>
+        <Button
+          variant="link"
+          icon={isTimelineVisible ? 'chevron-up' : 'chevron-down'}
+          label={t('jobs.timeline')}
+          onPress={() => setIsTimelineVisible(!isTimelineVisible)}
+        />
+      </View>
+      {isTimelineVisible && (
+        <Timeline
+          events={job.timeline.map(event => ({
+            title: t(`jobs.events.${event.type}`),
+            detail: joinDetails(event.actorName, formatDateTime(event.at)),
+          }))}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -spacing.md,
+  },
+});

@@ -1,0 +1,41 @@
+import type { DeviceServices } from '../../platform/PlatformServices';
+import { createChangeFeed } from '../firebase/createChangeFeed';
+import { createFileTransport } from '../firebase/createFileTransport';
+import type { FirebaseClient } from '../firebase/createFirebaseClient';
+import { createMutationTransport } from '../firebase/createMutationTransport';
+import { ServerConnection } from '../firebase/ServerConnection';
+import { Account, GUEST_ACCOUNT_ID } from './Account';
+import { discardOrphanedUploads } from './discardOrphanedUploads';
+import { importGuestData } from './importGuestData';
+
+async function loadAccount(
+  device: DeviceServices,
+  firebase: FirebaseClient,
+  accountId: string,
+): Promise<Account> {
+  const connection = new ServerConnection(firebase, accountId);
+  const account = new Account(device, connection, {
+    mutations: createMutationTransport(connection),
+    changes: createChangeFeed(connection),
+    files: createFileTransport(connection),
+  });
+  await account.loadLocalState();
+  return account;
+}
+
+/** Loads an account from local storage, and starts its sync. It never waits for the network. */
+export async function openAccount(
+  device: DeviceServices,
+  firebase: FirebaseClient,
+  accountId: string,
+): Promise<Account> {
+  const account = await loadAccount(device, firebase, accountId);
+  if (!account.isGuest) {
+    await importGuestData(await loadAccount(device, firebase, GUEST_ACCOUNT_ID), account);
+  }
+  await discardOrphanedUploads(account);
+  if (!account.isGuest) {
+    account.sync.start();
+  }
+  return account;
+}

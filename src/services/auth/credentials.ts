@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+export const MIN_PASSWORD_LENGTH = 8;
+
+export const emailSchema = z.string().trim().toLowerCase().min(1).pipe(z.email());
+export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH);
+
+export interface Credentials {
+  email: string;
+  password: string;
+}

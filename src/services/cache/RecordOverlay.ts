@@ -1,0 +1,73 @@
+import { isLiveRecord } from '../../../domain/records/parseRecord';
+import type { RecordFilter, RecordSource } from '../../../domain/records/RecordReader';
+import type { RecordWrite, StoredRecord } from '../../../domain/records/recordWrites';
+import type { CollectionName, RecordOf } from '../../../domain/registry/collections';
+import { RecordCache } from './RecordCache';
+import { matchesQuery, type RecordQuery } from './recordQuery';
+
+/** Confirmed records overlaid with predicted ones. The higher version wins. */
+export class RecordOverlay implements RecordSource {
+  private readonly predictionsByCollection = new Map<CollectionName, Map<string, StoredRecord>>();
+
+  constructor(private readonly cache: RecordCache) {}
+
+  addPredictions(writes: RecordWrite[]): void {
+    for (const { collection, record } of writes) {
+      const predictions = this.predictionsByCollection.get(collection) ?? new Map();
+      this.predictionsByCollection.set(collection, predictions.set(record.id, record));
+    }
+  }
+
+  async loadRecord<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+  ): Promise<StoredRecord<Name> | null> {
+    const [confirmedRecord = null] = await this.cache.loadRecords(collection, [id]);
+    const predictedRecord = this.getPredictions(collection).get(id);
+    return predictedRecord && isNewer(predictedRecord, confirmedRecord)
+      ? predictedRecord
+      : confirmedRecord;
+  }
+
+  findRecords<Name extends CollectionName>(collection: Name, filter: RecordFilter<Name>) {
+    return this.queryRecords(collection, { where: filter });
+  }
+
+  async queryRecords<Name extends CollectionName>(
+    collection: Name,
+    query: RecordQuery<Name>,
+  ): Promise<RecordOf<Name>[]> {
+    const predictions = [...this.getPredictions(collection).values()];
+    // Read first: a record that is confirmed during this query is then in one list or the other.
+    const baseRecords = await this.cache.loadRecords(
+      collection,
+      predictions.map(record => record.id),
+    );
+    const confirmedMatches = await this.cache.queryRecords(collection, query);
+
+    const newerPredictions = predictions.filter((record, index) =>
+      isNewer(record, baseRecords[index]),
+    );
+    const overlaidIds = new Set(newerPredictions.map(record => record.id));
+    return [
+      ...confirmedMatches.filter(record => !overlaidIds.has(record.id)),
+      ...newerPredictions
+        .filter(isLiveRecord<RecordOf<Name>>)
+        .filter(record => matchesQuery(collection, record, query)),
+    ];
+  }
+
+  private getPredictions<Name extends CollectionName>(collection: Name) {
+    return (this.predictionsByCollection.get(collection) ?? new Map()) as Map<
+      string,
+      StoredRecord<Name>
+    >;
+  }
+}
+
+function isNewer(
+  predictedRecord: { version: number },
+  confirmedRecord?: { version: number } | null,
+): boolean {
+  return predictedRecord.version > (confirmedRecord?.version ?? 0);
+}
