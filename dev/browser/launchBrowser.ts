@@ -1,7 +1,7 @@
 import { chromium, type Browser } from 'playwright-core';
 import { findExecutable } from '../scripts/lib/processes';
 
-export function launchBrowser(): Promise<Browser> {
+export function launchBrowser(extraArguments: string[] = []): Promise<Browser> {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     ['chromium', 'chromium-browser', 'google-chrome'].map(findExecutable).find(Boolean);
@@ -10,6 +10,6 @@ export function launchBrowser(): Promise<Browser> {
   }
   return chromium.launch({
     executablePath,
-    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none', ...extraArguments],
   });
 }

@@ -6,7 +6,7 @@ export const VEHICLE_ICONS: Record<VehicleType, IconName> = {
   car: 'car-sport',
   motorcycle: 'bicycle',
   van: 'bus',
-  truck: 'bus',
+  truck: 'car',
 };
 
 export const PAYMENT_METHOD_ICONS: Record<PaymentMethod, IconName> = {

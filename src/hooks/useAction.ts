@@ -30,7 +30,11 @@ export function useAction() {
     [reportError],
   );
 
-  return { runAction, errorMessage: failure && translateError(t, failure.error) };
+  return {
+    runAction,
+    clearError: () => setFailure(null),
+    errorMessage: failure && translateError(t, failure.error),
+  };
 }
 
 export type RunAction = ReturnType<typeof useAction>['runAction'];

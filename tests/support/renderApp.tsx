@@ -5,7 +5,7 @@ import { FakeMapView } from '../../dev/fakes/FakeMapView';
 import { App } from '../../src/App';
 import { registerCleanup } from './cleanup';
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 20_000 });
 
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 360, height: 800 },
@@ -24,7 +24,9 @@ function createDriver(root) {
         expect(lastControl).not.toBeBusy();
         return lastControl;
       });
-      await act(async () => fireEvent.press(control));
+      await act(async () => {
+        fireEvent.press(control);
+      });
     },
 
     async fill(label, text) {

@@ -31,7 +31,11 @@ export function EmptyState({ icon, title, message, tone = 'gradient', action }: 
           {message}
         </AppText>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -45,5 +49,6 @@ const useStyles = createStyles(({ tones }) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xl,
   },
+  action: { minWidth: 160 },
   ring: { padding: spacing.xl, borderRadius: radius.round, backgroundColor: tones.brand.fill },
 }));

@@ -58,7 +58,7 @@ export function PricingEditor({
   const { formatQuantity } = useFormatters();
   const { business } = useIdentity();
   const showToast = useToast();
-  const { runAction, errorMessage } = useAction();
+  const { runAction, clearError, errorMessage } = useAction();
   const [editedLine, setEditedLine] = useState<{ kind: LineItem['kind']; line?: LineItem } | null>(
     null,
   );
@@ -76,6 +76,7 @@ export function PricingEditor({
   function setLines(nextLines: LineItem[]) {
     form.setValue('lines', nextLines, { shouldDirty: true, shouldValidate: true });
     setEditedLine(null);
+    clearError();
   }
 
   function saveLine(savedLine: LineItem) {
