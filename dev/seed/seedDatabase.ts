@@ -1,6 +1,8 @@
 import { HeadlessClient, type NewAccount } from '../client/HeadlessClient';
 import type { SeedContext } from './SeedContext';
+import { seedDirectory } from './seedDirectory';
 import { seedGarages } from './seedGarages';
+import { seedStock } from './seedStock';
 import { seedVehicles } from './seedVehicles';
 import { TEST_LOGINS, type TestLoginName } from './testLogins';
 
@@ -31,7 +33,9 @@ export async function seedDatabase(): Promise<void> {
     const context = { clients, createClient, setClockAge };
 
     const vehicleIds = await seedVehicles(context);
-    await seedGarages(context, vehicleIds);
+    const garageIds = await seedGarages(context, vehicleIds);
+    await seedDirectory(context);
+    await seedStock(context, garageIds);
     await Promise.all(openClients.map(client => client.waitForUploads()));
   } finally {
     await Promise.all(openClients.map(client => client.close()));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { AccountErrorCode } from '../registry/account';
 import type { GarageErrorCode } from '../registry/garage';
+import type { StockErrorCode } from '../registry/stock';
 import type { VehicleErrorCode } from '../registry/vehicles';
 
 type CommonErrorCode =
@@ -14,7 +15,7 @@ type CommonErrorCode =
   | 'file_type_unsupported';
 
 export type CommandErrorCode =
-  CommonErrorCode | AccountErrorCode | GarageErrorCode | VehicleErrorCode;
+  CommonErrorCode | AccountErrorCode | GarageErrorCode | VehicleErrorCode | StockErrorCode;
 
 export type ErrorParameters = Record<string, string | number>;
 

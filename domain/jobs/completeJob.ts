@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { assertBusinessStaff } from '../commands/authorization';
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../records/fieldSchemas';
+import { consumeJobParts } from '../stock/consumeJobParts';
 import { transitionJob } from './jobWrites';
 
 export const completeJob = defineCommand(z.object({ jobId: idSchema }), async (input, context) => {
@@ -9,5 +10,8 @@ export const completeJob = defineCommand(z.object({ jobId: idSchema }), async (i
 
   assertBusinessStaff(context.actor, job.businessId);
 
-  return [transitionJob(context, job, 'completed', { completedAt: context.occurredAt })];
+  return [
+    transitionJob(context, job, 'completed', { completedAt: context.occurredAt }),
+    ...(await consumeJobParts(context, job)),
+  ];
 });

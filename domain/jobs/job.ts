@@ -45,6 +45,17 @@ export const jobSchema = syncedRecordSchema.extend({
   odometerKm: odometerSchema.nullable().default(null),
   /** The approved work. Mechanics read the job, so these lines have no prices. */
   workLines: z.array(workLineSchema).default([]),
+  isWaitingForParts: z.boolean().default(false),
+  /** Set when the inspection is signed. */
+  inspectionSummary: z
+    .object({
+      okCount: z.number().int(),
+      attentionCount: z.number().int(),
+      failCount: z.number().int(),
+      signedAt: timestampSchema,
+    })
+    .nullable()
+    .default(null),
   timeline: z.array(jobEventSchema),
   createdAt: timestampSchema,
   completedAt: timestampSchema.nullable().default(null),

@@ -3,12 +3,14 @@ import type { Role } from '../account/roles';
 import type { CollectionDefinition } from '../records/defineCollection';
 import { accountCollections } from './account';
 import { garageCollections } from './garage';
+import { stockCollections } from './stock';
 import { vehicleCollections } from './vehicles';
 
 const collections = {
   ...accountCollections,
   ...garageCollections,
   ...vehicleCollections,
+  ...stockCollections,
 };
 
 type Collections = typeof collections;

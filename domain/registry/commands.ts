@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { accountCommands } from './account';
 import { garageCommands } from './garage';
+import { stockCommands } from './stock';
 import { vehicleCommands } from './vehicles';
 
 /** Business changes. They are queued in the Outbox, so they work offline. */
@@ -8,6 +9,7 @@ export const commands = {
   ...accountCommands,
   ...garageCommands,
   ...vehicleCommands,
+  ...stockCommands,
 };
 
 export type CommandName = keyof typeof commands;

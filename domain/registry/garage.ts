@@ -37,6 +37,8 @@ export const garageCommands = {
   failPayment,
 };
 
+export const garageCallables = {};
+
 export type GarageErrorCode =
   | 'job_cancelled'
   | 'job_transition_invalid'

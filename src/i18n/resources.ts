@@ -6,9 +6,21 @@ import { accountTranslations } from './account';
 import { billingTranslations } from './billing';
 import { businessTranslations } from './business';
 import { commonTranslations } from './common';
+import { customersTranslations } from './customers';
+import { documentsTranslations } from './documents';
 import { finderTranslations } from './finder';
+import { fuelTranslations } from './fuel';
+import { healthTranslations } from './health';
+import { historyTranslations } from './history';
+import { inspectionsTranslations } from './inspections';
 import { jobsTranslations } from './jobs';
+import { marketplaceTranslations } from './marketplace';
+import { ordersTranslations } from './orders';
 import { paymentsTranslations } from './payments';
+import { reportsTranslations } from './reports';
+import { reviewsTranslations } from './reviews';
+import { staffTranslations } from './staff';
+import { stockTranslations } from './stock';
 import { syncTranslations } from './sync';
 import { vehiclesTranslations } from './vehicles';
 
@@ -23,6 +35,18 @@ function getTranslation(language: Language) {
     payments: paymentsTranslations[language],
     vehicles: vehiclesTranslations[language],
     finder: finderTranslations[language],
+    customers: customersTranslations[language],
+    inspections: inspectionsTranslations[language],
+    staff: staffTranslations[language],
+    reports: reportsTranslations[language],
+    fuel: fuelTranslations[language],
+    documents: documentsTranslations[language],
+    health: healthTranslations[language],
+    history: historyTranslations[language],
+    reviews: reviewsTranslations[language],
+    stock: stockTranslations[language],
+    marketplace: marketplaceTranslations[language],
+    orders: ordersTranslations[language],
   };
 
   // The annotations make the type check fail for an error code or a command without its text.
@@ -35,6 +59,18 @@ function getTranslation(language: Language) {
     ...areas.payments.errors,
     ...areas.vehicles.errors,
     ...areas.finder.errors,
+    ...areas.customers.errors,
+    ...areas.inspections.errors,
+    ...areas.staff.errors,
+    ...areas.reports.errors,
+    ...areas.fuel.errors,
+    ...areas.documents.errors,
+    ...areas.health.errors,
+    ...areas.history.errors,
+    ...areas.reviews.errors,
+    ...areas.stock.errors,
+    ...areas.marketplace.errors,
+    ...areas.orders.errors,
   };
   const changes: Record<CommandName | PersonalCollectionName, string> = {
     ...areas.account.changes,
@@ -44,6 +80,18 @@ function getTranslation(language: Language) {
     ...areas.payments.changes,
     ...areas.vehicles.changes,
     ...areas.finder.changes,
+    ...areas.customers.changes,
+    ...areas.inspections.changes,
+    ...areas.staff.changes,
+    ...areas.reports.changes,
+    ...areas.fuel.changes,
+    ...areas.documents.changes,
+    ...areas.health.changes,
+    ...areas.history.changes,
+    ...areas.reviews.changes,
+    ...areas.stock.changes,
+    ...areas.marketplace.changes,
+    ...areas.orders.changes,
   };
   return { ...areas, errors, changes };
 }

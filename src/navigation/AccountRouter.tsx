@@ -10,6 +10,7 @@ import { accountRoutes, authRoutes } from './accountRoutes';
 import { garageRoutes } from './garageRoutes';
 import { RoleTabs } from './RoleTabs';
 import { RootStack, Stack } from './RootStack';
+import { stockRoutes } from './stockRoutes';
 import { vehicleRoutes } from './vehicleRoutes';
 
 /** Shows profile set-up until the account has a profile, and the role's tabs after that. */
@@ -45,6 +46,7 @@ export function AccountRouter() {
         {accountRoutes}
         {garageRoutes}
         {vehicleRoutes}
+        {stockRoutes}
       </RootStack>
     </IdentityContext>
   );

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Role } from '../../domain/account/roles';
 import { useIdentity } from '../hooks/useIdentity';
-import { RetailerHomeScreen } from '../screens/RetailerHome/RetailerHomeScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { garageHomeTab, jobsTab, mechanicTabs } from './garageRoutes';
 import type { TabParams } from './routes';
+import { garageStockTabs, retailerTabs } from './stockRoutes';
 import { TabBar } from './TabBar';
 import type { TabDefinition } from './tabs';
 import { customerHomeTab, findTab, vehiclesTab } from './vehicleRoutes';
@@ -17,10 +17,10 @@ const COMMON_TABS: TabDefinition[] = [
 
 const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
   customer: [customerHomeTab, vehiclesTab, findTab, ...COMMON_TABS],
-  owner: [garageHomeTab, jobsTab, ...COMMON_TABS],
+  owner: [garageHomeTab, jobsTab, ...garageStockTabs, ...COMMON_TABS],
   mechanic: [...mechanicTabs, ...COMMON_TABS],
   driver: [customerHomeTab, vehiclesTab, findTab, ...COMMON_TABS],
-  retailer: [{ name: 'Home', component: RetailerHomeScreen, icon: 'home' }, ...COMMON_TABS],
+  retailer: [...retailerTabs, ...COMMON_TABS],
 };
 
 export function RoleTabs() {

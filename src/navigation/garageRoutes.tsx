@@ -16,6 +16,9 @@ export type GarageTabParams = {
 
 export type GarageRouteParams = {
   BusinessSetup: { kind: BusinessKind };
+  BusinessProfile: undefined;
+  ClaimVehicle: undefined;
+  InspectionReport: { jobId: string };
   JobDetail: { jobId: string };
   QuoteEditor: { jobId: string };
   InvoiceEditor: { jobId: string };

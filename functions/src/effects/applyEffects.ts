@@ -2,9 +2,11 @@ import { accountEffects } from '../account/effects';
 import type { ServerContext } from '../commands/ServerContext';
 import { RecordTransaction } from '../database/RecordTransaction';
 import { garageEffects } from '../garage/effects';
+import { stockEffects } from '../stock/effects';
+import { vehicleEffects } from '../vehicles/effects';
 import type { Effect } from './defineEffect';
 
-const EFFECTS: Effect[] = [...accountEffects, ...garageEffects];
+const EFFECTS: Effect[] = [...accountEffects, ...garageEffects, ...vehicleEffects, ...stockEffects];
 
 /** Runs each effect once per staged record, including the records that effects stage. */
 export async function applyEffects(

@@ -7,6 +7,7 @@ import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/layout/ListRow';
 import { SectionTitle } from '../../components/layout/SectionTitle';
 import { HomeFrame } from '../Common/HomeFrame';
+import { ActiveOrdersSection } from '../Orders/components/ActiveOrdersSection';
 import { AddVehiclePrompt } from '../Vehicles/components/AddVehiclePrompt';
 import { VehicleSummaryCard } from '../Vehicles/components/VehicleSummaryCard';
 import { ActiveJobCard } from './components/ActiveJobCard';
@@ -69,6 +70,7 @@ export function CustomerHomeScreen() {
           </>
         )}
       </QueryBoundary>
+      <ActiveOrdersSection />
     </HomeFrame>
   );
 }

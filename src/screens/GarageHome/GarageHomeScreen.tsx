@@ -10,6 +10,8 @@ import { useIdentity } from '../../hooks/useIdentity';
 import { BusinessSetupPrompt } from '../Business/components/BusinessSetupPrompt';
 import { HomeFrame } from '../Common/HomeFrame';
 import { JobCard } from '../Jobs/components/JobCard';
+import { ActiveOrdersSection } from '../Orders/components/ActiveOrdersSection';
+import { LowStockBanner } from '../Stock/components/LowStockBanner';
 import { GarageSummaryCard } from './components/GarageSummaryCard';
 import { PendingPaymentCard } from './components/PendingPaymentCard';
 import { useGarageOverview, type GarageOverview } from './hooks/useGarageOverview';
@@ -67,7 +69,9 @@ function GarageDashboard({ businessId }: { businessId: string }) {
       {overview => (
         <>
           <GarageSummaryCard overview={overview} />
+          <LowStockBanner businessId={businessId} />
           <ActionableJobs overview={overview} />
+          <ActiveOrdersSection />
         </>
       )}
     </QueryBoundary>

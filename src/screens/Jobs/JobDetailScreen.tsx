@@ -11,6 +11,8 @@ import { joinDetails } from '../../utils/joinDetails';
 import { InvoiceSection } from '../Billing/components/InvoiceSection';
 import { QuoteSection } from '../Billing/components/QuoteSection';
 import { PaymentsSection } from '../Payments/components/PaymentsSection';
+import { JobReviewSection } from '../Reviews/components/JobReviewSection';
+import { JobPartsSection } from '../Stock/components/JobPartsSection';
 import { JobActionBar } from './components/JobActionBar';
 import { JobConflictBanner } from './components/JobConflictBanner';
 import { JobPartiesCard } from './components/JobPartiesCard';
@@ -40,6 +42,7 @@ function JobDetail({ details }: { details: JobDetails }) {
     >
       <JobConflictBanner details={details} runAction={runAction} />
       <JobStatusCard details={details} />
+      {viewer === 'customer' ? <JobReviewSection job={job} /> : <JobPartsSection job={job} />}
       <JobPartiesCard job={job} />
       {invoice && <InvoiceSection invoice={invoice} payments={payments} />}
       {quote && !invoice && <QuoteSection quote={quote} />}

@@ -19,6 +19,7 @@ function JobPayment({ details: { job, quote, invoice, payments } }: { details: J
         invoice && formatReference('INV', invoice),
         isPayee ? job.customerName : job.businessName,
       )}
+      payee={{ phone: job.businessPhone, mobileMoneyCode: null }}
       total={(invoice ?? quote)?.total ?? 0}
       payments={payments}
       isSettled={invoice?.status === 'paid'}

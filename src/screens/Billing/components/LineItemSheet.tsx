@@ -1,6 +1,8 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { lineItemSchema, type LineItem } from '../../../../domain/billing/pricing';
+import { idSchema } from '../../../../domain/records/fieldSchemas';
 import { Button } from '../../../components/controls/Button';
 import { ButtonPair } from '../../../components/controls/ButtonPair';
 import { FormTextField } from '../../../components/forms/FormTextField';
@@ -11,9 +13,11 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useNewId } from '../../../hooks/useNewId';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { moneyField, quantityField } from '../../../utils/formFields';
+import { PartSuggestions } from '../../Stock/components/PartSuggestions';
 
 const formSchema = z.object({
   description: lineItemSchema.shape.description,
+  partId: idSchema.nullable(),
   qty: quantityField.pipe(lineItemSchema.shape.qty),
   unitPrice: moneyField.pipe(lineItemSchema.shape.unitPrice),
 });
@@ -33,12 +37,24 @@ export function LineItemSheet({ kind, line, onSave, onRemove, onClose }: LineIte
   const newLineId = useNewId();
   const form = useZodForm(formSchema, {
     description: line?.description ?? '',
+    partId: line?.partId ?? null,
     qty: formatQuantity(line?.qty ?? 1),
     unitPrice: line ? formatNumber(line.unitPrice) : '',
   });
 
+  const [description, partId] = useWatch({
+    control: form.control,
+    name: ['description', 'partId'],
+  });
+
+  function selectPart(part: Pick<LineItem, 'partId' | 'description' | 'unitPrice'>) {
+    form.setValue('partId', part.partId, { shouldDirty: true });
+    form.setValue('description', part.description);
+    form.setValue('unitPrice', formatNumber(part.unitPrice));
+  }
+
   const submitForm = form.handleSubmit(values =>
-    onSave({ id: newLineId, kind, partId: null, currency: 'RWF', ...line, ...values }),
+    onSave({ id: newLineId, kind, currency: 'RWF', ...line, ...values }),
   );
   const saveAction = { label: t('billing.saveLine'), onPress: submitForm };
 
@@ -65,6 +81,9 @@ export function LineItemSheet({ kind, line, onSave, onRemove, onClose }: LineIte
         autoFocus={!line}
         label={t('billing.description')}
       />
+      {kind === 'part' && !partId && (
+        <PartSuggestions searchText={description} onSelect={selectPart} />
+      )}
       <Row align="flex-start">
         <Column flex={2}>
           <FormTextField

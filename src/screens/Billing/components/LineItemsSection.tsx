@@ -5,11 +5,13 @@ import type { LineItem } from '../../../../domain/billing/pricing';
 import { LIMITS } from '../../../../domain/limits';
 import { AppText } from '../../../components/content/AppText';
 import { Stepper } from '../../../components/controls/Stepper';
+import { Column } from '../../../components/layout/Column';
 import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { PartAvailabilityPill } from '../../Stock/components/PartAvailabilityPill';
 
 interface LineItemsSectionProps {
   kind: LineItem['kind'];
@@ -49,6 +51,9 @@ export function LineItemsSection({ kind, lines, onAdd, onEdit, onChange }: LineI
             />
             {kind === 'part' && (
               <View style={styles.stepper}>
+                <Column flex={1} align="flex-start">
+                  {line.partId && <PartAvailabilityPill partId={line.partId} lines={lines} />}
+                </Column>
                 <Stepper
                   name={line.description}
                   valueText={formatQuantity(line.qty)}
@@ -66,5 +71,5 @@ export function LineItemsSection({ kind, lines, onAdd, onEdit, onChange }: LineI
 
 const styles = StyleSheet.create({
   emptyText: { paddingVertical: spacing.md },
-  stepper: { alignItems: 'flex-end', paddingBottom: spacing.sm },
+  stepper: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.sm },
 });

@@ -45,6 +45,7 @@ function createFormSchema(isPayee: boolean) {
 
 interface PaymentFormProps {
   subtitle: string;
+  payee: { phone: string; mobileMoneyCode: string | null };
   total: number;
   payments: Payment[];
   isSettled: boolean;

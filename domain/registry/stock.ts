@@ -1,0 +1,7 @@
+export const stockCollections = {};
+
+export const stockCommands = {};
+
+export const stockCallables = {};
+
+export type StockErrorCode = never;

@@ -1,0 +1,5 @@
+import type { Position } from '../../../../domain/records/fieldSchemas';
+
+export function MarketplaceBrowser(_props: { position: Position }) {
+  return null;
+}

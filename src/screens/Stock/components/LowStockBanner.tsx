@@ -1,0 +1,3 @@
+export function LowStockBanner(_props: { businessId: string }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { WorkLine } from '../../../../domain/billing/pricing';
+
+export function PartAvailabilityPill(_props: { partId: string; lines: WorkLine[] }) {
+  return null;
+}
