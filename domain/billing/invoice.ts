@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { VEHICLE_OWNER_ROLES } from '../account/roles';
+import { tinSchema } from '../business/tinSchema';
+import { LIMITS } from '../limits';
 import { defineCollection } from '../records/defineCollection';
+import { noteSchema } from '../records/fieldSchemas';
 import { billSchema, getBillSummary } from './bill';
+
+export const ebmReceiptNumberSchema = z.string().trim().min(1).max(LIMITS.referenceLength);
 
 export const invoiceSchema = billSchema.extend({
   /** Sequential per garage; null until the server assigns it. */
@@ -9,6 +14,11 @@ export const invoiceSchema = billSchema.extend({
   status: z.enum(['draft', 'sent', 'paid', 'void']),
   /** The sum of confirmed payments, maintained by the server. */
   paidAmount: z.number().int().nonnegative(),
+  businessTin: tinSchema.nullable().default(null),
+  customerTin: tinSchema.nullable().default(null),
+  /** The number of the fiscal receipt, which the tax authority's EBM system issues. */
+  ebmReceiptNumber: ebmReceiptNumberSchema.nullable().default(null),
+  voidReason: noteSchema.nullable().default(null),
 });
 export type Invoice = z.infer<typeof invoiceSchema>;
 

@@ -3,15 +3,11 @@ import { CommandError } from '../commands/CommandError';
 import { defineCommand } from '../commands/defineCommand';
 import { assertJobNotCancelled, canInvoiceJob } from '../jobs/jobStatus';
 import { appendJobEvent } from '../jobs/jobWrites';
-import { idSchema } from '../records/fieldSchemas';
-import { createRecord } from '../records/recordWrites';
-import { buildBillFields } from './bill';
+import { createInvoice, invoiceInputSchema } from './createInvoice';
 import { findIssuedInvoice } from './invoice';
-import { pricingSchema } from './pricing';
+import { voidUnansweredQuotes } from './quoteWrites';
 
-const inputSchema = pricingSchema.extend({ jobId: idSchema, invoiceId: idSchema });
-
-export const sendInvoice = defineCommand(inputSchema, async (input, context) => {
+export const sendInvoice = defineCommand(invoiceInputSchema, async (input, context) => {
   const job = await context.getRecord('jobs', input.jobId);
   const invoices = await context.findRecords('invoices', { jobId: job.id });
 
@@ -25,13 +21,8 @@ export const sendInvoice = defineCommand(inputSchema, async (input, context) => 
   }
 
   return [
-    createRecord('invoices', {
-      ...buildBillFields(context, job, input),
-      id: input.invoiceId,
-      number: null,
-      status: 'sent',
-      paidAmount: 0,
-    }),
+    await createInvoice(context, job, input),
     appendJobEvent(context, job, 'invoiced'),
+    ...(await voidUnansweredQuotes(context, job)),
   ];
 });

@@ -1,35 +1,33 @@
 import { assertBusinessOwner } from '../commands/authorization';
-import { CommandError } from '../commands/CommandError';
 import { defineCommand } from '../commands/defineCommand';
 import { assertJobNotCancelled } from '../jobs/jobStatus';
 import { appendJobEvent, transitionJob } from '../jobs/jobWrites';
-import { idSchema } from '../records/fieldSchemas';
-import { createRecord, updateRecord } from '../records/recordWrites';
-import { buildBillFields } from './bill';
+import { idSchema, timestampSchema } from '../records/fieldSchemas';
 import { pricingSchema } from './pricing';
+import { sortQuotes } from './quote';
+import { createQuote, reviseQuote } from './quoteWrites';
 
-const inputSchema = pricingSchema.extend({ jobId: idSchema, quoteId: idSchema });
+const inputSchema = pricingSchema.extend({
+  jobId: idSchema,
+  quoteId: idSchema,
+  /** Omitted to keep the job's promised time. */
+  promisedAt: timestampSchema.nullable().optional(),
+});
 
-/** Sends the job's quote. When the job has one already, this is its next revision. */
+/** Sends the job's first quote. When the job has one already, this is its next revision. */
 export const sendQuote = defineCommand(inputSchema, async (input, context) => {
   const job = await context.getRecord('jobs', input.jobId);
-  const [existingQuote] = await context.findRecords('quotes', { jobId: job.id });
+  const [existingQuote] = sortQuotes(await context.findRecords('quotes', { jobId: job.id }));
+  const { promisedAt = job.promisedAt } = input;
 
   assertBusinessOwner(context.actor, job.businessId);
   assertJobNotCancelled(job.status);
-  if (existingQuote?.status === 'accepted') {
-    throw new CommandError('quote_already_answered');
-  }
 
-  const fields = { ...buildBillFields(context, job, input), status: 'sent' as const };
   if (existingQuote) {
     return [
-      updateRecord('quotes', existingQuote, { ...fields, revision: existingQuote.revision + 1 }),
-      appendJobEvent(context, job, 'quote_revised'),
+      reviseQuote(context, job, existingQuote, input),
+      appendJobEvent(context, job, 'quote_revised', { promisedAt }),
     ];
   }
-  return [
-    createRecord('quotes', { ...fields, id: input.quoteId, revision: 1 }),
-    transitionJob(context, job, 'quoted'),
-  ];
+  return [createQuote(context, job, input), transitionJob(context, job, 'quoted', { promisedAt })];
 });

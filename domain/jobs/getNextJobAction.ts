@@ -3,7 +3,7 @@ import type { Quote } from '../billing/quote';
 import { calculateBalance } from '../payments/calculateBalance';
 import type { Payment } from '../payments/payment';
 import type { Job } from './job';
-import { canInvoiceJob } from './jobStatus';
+import { canInvoiceJob, isOpenJobStatus } from './jobStatus';
 
 export type JobViewer = 'customer' | 'owner' | 'mechanic';
 
@@ -19,13 +19,18 @@ export type JobAction =
   | 'completeJob';
 
 export interface JobBilling {
+  /** The quote that awaits an answer, or else the latest. */
   quote: Quote | null;
   invoice: Invoice | null;
   payments: Payment[];
 }
 
+function isAwaitingAnswer(job: Job, quote: Quote | null): boolean {
+  return isOpenJobStatus(job.status) && quote?.status === 'sent';
+}
+
 function getCustomerAction(job: Job, { quote, invoice, payments }: JobBilling): JobAction | null {
-  if (job.status === 'quoted' && quote?.status === 'sent') {
+  if (isAwaitingAnswer(job, quote)) {
     return 'answerQuote';
   }
   return invoice && calculateBalance(invoice.total, payments).payableAmount > 0
@@ -40,12 +45,15 @@ function getMechanicAction(job: Job): JobAction | null {
   return job.status === 'in_progress' ? 'markJobReady' : null;
 }
 
-function getOwnerAction(job: Job, { invoice, payments }: JobBilling): JobAction | null {
+function getOwnerAction(job: Job, { quote, invoice, payments }: JobBilling): JobAction | null {
   if (payments.some(payment => payment.status === 'pending')) {
     return 'reviewPayment';
   }
   if (job.status === 'requested') {
     return 'writeQuote';
+  }
+  if (!job.customerId && isAwaitingAnswer(job, quote)) {
+    return 'answerQuote';
   }
   if (job.status === 'quoted') {
     return 'reviseQuote';

@@ -15,10 +15,25 @@ import { VEHICLE_TYPES } from '../vehicles/vehicle';
 import { isOpenJobStatus, JOB_STATUSES } from './jobStatus';
 
 const jobEventSchema = z.object({
-  type: z.enum([...JOB_STATUSES, 'quote_revised', 'quote_declined', 'invoiced']),
+  type: z.enum([
+    ...JOB_STATUSES,
+    'quote_revised',
+    'quote_declined',
+    'extra_quoted',
+    'extra_approved',
+    'extra_declined',
+    'inspected',
+    'progress',
+    'waiting_for_parts',
+    'invoiced',
+    'invoice_reissued',
+  ]),
   at: timestampSchema,
   actorId: idSchema,
   actorName: z.string(),
+  /** The text and photos of a progress update. */
+  note: noteSchema.nullable().default(null),
+  photoIds: photoIdsSchema.default([]),
 });
 export type JobEvent = z.infer<typeof jobEventSchema>;
 
@@ -28,19 +43,31 @@ export const jobSchema = syncedRecordSchema.extend({
   businessId: idSchema,
   businessName: z.string(),
   businessPhone: z.string(),
+  businessLandmark: z.string().nullable().default(null),
+  businessMobileMoneyCode: z.string().nullable().default(null),
   /** null for a customer without an account. */
   customerId: idSchema.nullable(),
   customerName: z.string(),
+  /** Empty for a walk-in who gave no number. */
   customerPhone: z.string(),
+  /** The garage's own vehicle record. The server sets it on a customer's request. */
+  garageVehicleId: idSchema.nullable().default(null),
+  /** The customer's vehicle record, or garageVehicleId for a customer without an account. */
   vehicleId: idSchema,
   vehicleName: z.string(),
   vehicleType: z.enum(VEHICLE_TYPES),
   plate: z.string(),
+  /** A staff member's id, or the owner's uid when the owner does the work. */
   mechanicId: idSchema.nullable().default(null),
   mechanicName: z.string().nullable().default(null),
+  /** The mechanic's uid, when they have an account. It is maintained only while the job is open. */
+  mechanicProfileId: idSchema.nullable().default(null),
   status: z.enum(JOB_STATUSES),
   description: noteSchema.min(1),
+  /** Photos from the request and from intake. */
   photoIds: photoIdsSchema.default([]),
+  handoverPhotoIds: photoIdsSchema.default([]),
+  promisedAt: timestampSchema.nullable().default(null),
   preferredDate: dateSchema.nullable().default(null),
   odometerKm: odometerSchema.nullable().default(null),
   /** The approved work. Mechanics read the job, so these lines have no prices. */
@@ -62,6 +89,9 @@ export const jobSchema = syncedRecordSchema.extend({
   countsAsService: z.boolean().default(true),
   warrantyEndsOn: dateSchema.nullable().default(null),
   reopenedAsJobId: idSchema.nullable().default(null),
+  /** For rework: the completed job that came back, and its mechanicId. */
+  reworkOfJobId: idSchema.nullable().default(null),
+  reworkMechanicId: idSchema.nullable().default(null),
 });
 export type Job = z.infer<typeof jobSchema>;
 
@@ -72,8 +102,16 @@ export function getLastEventTime(job: Job): number {
 export const jobsCollection = defineCollection({
   schema: jobSchema,
   subscriberRoles: ['owner', 'mechanic', ...VEHICLE_OWNER_ROLES],
-  indexedFields: ['vehicleId'],
-  views: { open: job => isOpenJobStatus(job.status) },
-  getFileIds: job => job.photoIds,
+  indexedFields: ['vehicleId', 'garageVehicleId', 'reworkOfJobId'],
+  views: {
+    open: job => isOpenJobStatus(job.status),
+    uninvoiced: job =>
+      job.status === 'completed' && !job.timeline.some(event => event.type === 'invoiced'),
+  },
+  getFileIds: job => [
+    ...job.photoIds,
+    ...job.handoverPhotoIds,
+    ...job.timeline.flatMap(event => event.photoIds),
+  ],
   getSummary: job => ({ text: `${job.plate} · ${job.description}` }),
 });

@@ -30,6 +30,10 @@ export function canInvoiceJob(status: JobStatus): boolean {
   return status === 'ready' || status === 'completed';
 }
 
+export function canQuoteExtraWork(status: JobStatus): boolean {
+  return status === 'approved' || status === 'in_progress' || status === 'ready';
+}
+
 export function canTransitionJob(from: JobStatus, to: JobStatus): boolean {
   return ALLOWED_TRANSITIONS[from].includes(to);
 }
@@ -37,6 +41,13 @@ export function canTransitionJob(from: JobStatus, to: JobStatus): boolean {
 export function assertJobNotCancelled(status: JobStatus): void {
   if (status === 'cancelled') {
     throw new CommandError('job_cancelled');
+  }
+}
+
+export function assertJobOpen(status: JobStatus): void {
+  assertJobNotCancelled(status);
+  if (status === 'completed') {
+    throw new CommandError('job_transition_invalid', { from: status });
   }
 }
 

@@ -19,8 +19,15 @@ type JobChanges = Partial<RecordFields<'jobs'>>;
 
 const jobFieldsSchema = jobSchema.omit({ version: true, updatedAt: true, isDeleted: true });
 
-function createJobEvent(context: CommandContext, type: JobEvent['type']): JobEvent {
-  return { type, at: context.occurredAt, actorId: context.actor.id, actorName: context.actor.name };
+export function createJobEvent(context: CommandContext, type: JobEvent['type']): JobEvent {
+  return {
+    type,
+    at: context.occurredAt,
+    actorId: context.actor.id,
+    actorName: context.actor.name,
+    note: null,
+    photoIds: [],
+  };
 }
 
 /** Creates a job in status requested. Omitted fields take the defaults of jobSchema. */

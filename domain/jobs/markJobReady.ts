@@ -1,13 +1,11 @@
 import { z } from 'zod';
-import { assertBusinessStaff } from '../commands/authorization';
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../records/fieldSchemas';
 import { transitionJob } from './jobWrites';
+import { loadStaffJob } from './loadStaffJob';
 
 export const markJobReady = defineCommand(z.object({ jobId: idSchema }), async (input, context) => {
-  const job = await context.getRecord('jobs', input.jobId);
+  const job = await loadStaffJob(context, input.jobId);
 
-  assertBusinessStaff(context.actor, job.businessId);
-
-  return [transitionJob(context, job, 'ready')];
+  return [transitionJob(context, job, 'ready', { isWaitingForParts: false })];
 });

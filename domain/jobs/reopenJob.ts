@@ -1,10 +1,11 @@
-import { buildBillFields } from '../billing/bill';
 import { pricingSchema } from '../billing/pricing';
+import { createQuote } from '../billing/quoteWrites';
 import { assertBusinessOwner } from '../commands/authorization';
 import { CommandError } from '../commands/CommandError';
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../records/fieldSchemas';
 import { createRecord, updateRecord } from '../records/recordWrites';
+import { getJobMechanicFields } from '../staff/staffMember';
 import { createJob, transitionJob } from './jobWrites';
 
 const inputSchema = pricingSchema.extend({
@@ -26,16 +27,17 @@ export const reopenJob = defineCommand(inputSchema, async (input, context) => {
     throw new CommandError('job_not_reopenable', { status: job.status });
   }
 
-  const requestedJob = createJob(context, { ...job, id: input.newJobId, workLines: [] }).record;
+  const requestedJob = createJob(context, {
+    ...job,
+    id: input.newJobId,
+    workLines: [],
+    inspectionSummary: null,
+    ...getJobMechanicFields(null),
+  }).record;
   const quotedJob = transitionJob(context, requestedJob, 'quoted').record;
   return [
     createRecord('jobs', quotedJob),
-    createRecord('quotes', {
-      ...buildBillFields(context, quotedJob, input),
-      id: input.quoteId,
-      revision: 1,
-      status: 'sent',
-    }),
+    createQuote(context, quotedJob, input),
     updateRecord('jobs', job, { reopenedAsJobId: quotedJob.id }),
     ...payments.map(payment => updateRecord('payments', payment, { jobId: quotedJob.id })),
   ];

@@ -1,16 +1,21 @@
 import { z } from 'zod';
-import { assertBusinessStaff } from '../commands/authorization';
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../records/fieldSchemas';
+import { getJobMechanicFields } from '../staff/staffMember';
 import { transitionJob } from './jobWrites';
+import { loadStaffJob } from './loadStaffJob';
 
+/** An unassigned job goes to whoever starts it. An owner has no staff record, so their uid is the id. */
 export const startWork = defineCommand(z.object({ jobId: idSchema }), async (input, context) => {
-  const job = await context.getRecord('jobs', input.jobId);
+  const { id: profileId, name } = context.actor;
+  const job = await loadStaffJob(context, input.jobId);
+  const [member] = await context.findRecords('staffMembers', {
+    businessId: job.businessId,
+    profileId,
+  });
 
-  assertBusinessStaff(context.actor, job.businessId);
-
-  const mechanic = job.mechanicName
+  const changes = job.mechanicId
     ? {}
-    : { mechanicId: context.actor.id, mechanicName: context.actor.name };
-  return [transitionJob(context, job, 'in_progress', mechanic)];
+    : getJobMechanicFields(member ?? { id: profileId, name, profileId });
+  return [transitionJob(context, job, 'in_progress', changes)];
 });

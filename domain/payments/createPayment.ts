@@ -6,6 +6,7 @@ import { idSchema } from '../records/fieldSchemas';
 import { createRecord, type TypedRecordWrite } from '../records/recordWrites';
 import { getKigaliDate } from '../time/kigaliTime';
 import { paymentSchema, type Payment } from './payment';
+import { getReferenceKey } from './paymentReference';
 
 export const paymentInputSchema = z.object({
   paymentId: idSchema,
@@ -22,7 +23,7 @@ type PaymentSubject = Pick<
 
 /** Mobile money and card payments are confirmed against the provider's reference. */
 export function isReferenceMissing(payment: Pick<Payment, 'method' | 'reference'>): boolean {
-  return payment.method !== 'cash' && !payment.reference;
+  return payment.method !== 'cash' && !getReferenceKey(payment.reference);
 }
 
 export function assertPaymentReference(payment: Pick<Payment, 'method' | 'reference'>): void {
@@ -49,6 +50,8 @@ export function createPayment(
     method: input.method,
     amount: input.amount,
     reference: input.reference,
+    referenceKey: getReferenceKey(input.reference),
+    reversalReason: null,
     status: isPayee ? 'confirmed' : 'pending',
     takenBy: isPayee ? context.actor.id : null,
     at: context.occurredAt,

@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { VEHICLE_OWNER_ROLES } from '../account/roles';
 import { LIMITS } from '../limits';
 import { defineCollection } from '../records/defineCollection';
-import { amountSchema, dateSchema, idSchema, timestampSchema } from '../records/fieldSchemas';
+import {
+  amountSchema,
+  dateSchema,
+  idSchema,
+  noteSchema,
+  timestampSchema,
+} from '../records/fieldSchemas';
 import { syncedRecordSchema } from '../records/recordSchemas';
 
 export const PAYMENT_METHODS = ['mobile_money', 'card', 'cash'] as const;
@@ -22,7 +28,10 @@ export const paymentSchema = syncedRecordSchema.extend({
   method: z.enum(PAYMENT_METHODS),
   amount: amountSchema.min(1),
   reference: paymentReferenceSchema.nullable(),
+  /** reference without case or separators, indexed for the uniqueness check. */
+  referenceKey: z.string().nullable().default(null),
   status: z.enum(['pending', 'confirmed', 'failed', 'reversed']),
+  reversalReason: noteSchema.nullable().default(null),
   /** The uid of the owner who confirmed it. */
   takenBy: idSchema.nullable(),
   at: timestampSchema,
@@ -34,7 +43,7 @@ export type Payment = z.infer<typeof paymentSchema>;
 export const paymentsCollection = defineCollection({
   schema: paymentSchema,
   subscriberRoles: ['owner', 'retailer', ...VEHICLE_OWNER_ROLES],
-  indexedFields: ['jobId', 'orderId', 'date'],
+  indexedFields: ['jobId', 'orderId', 'date', 'referenceKey'],
   views: { pending: payment => payment.status === 'pending' },
   getSummary: payment => ({ text: payment.payerName, amount: payment.amount }),
 });

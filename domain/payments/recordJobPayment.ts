@@ -2,6 +2,7 @@ import { defineCommand } from '../commands/defineCommand';
 import { assertOwnerOrCustomer, getBillingScopes } from '../jobs/jobAccess';
 import { idSchema } from '../records/fieldSchemas';
 import { createPayment, paymentInputSchema } from './createPayment';
+import { assertReferenceUnused } from './paymentReference';
 
 const inputSchema = paymentInputSchema.extend({ jobId: idSchema });
 
@@ -22,5 +23,7 @@ export const recordJobPayment = defineCommand(inputSchema, async (input, context
     payerName: job.customerName,
     readScopes: getBillingScopes(job),
   };
-  return [createPayment(context, subject, input)];
+  const write = createPayment(context, subject, input);
+  await assertReferenceUnused(context, write.record);
+  return [write];
 });

@@ -1,3 +1,4 @@
+export * from './garage/callables';
 export { executeCommands } from './commands/executeCommands';
 export { getServerTime } from './commands/getServerTime';
 export * from './account/callables';

@@ -1,4 +1,5 @@
 import { CommandError } from '../../../domain/commands/CommandError';
+import { getJobBusinessFields } from '../../../domain/jobs/getJobBusinessFields';
 import { updateRecord } from '../../../domain/records/recordWrites';
 import { incrementCounter } from '../account/incrementCounter';
 import { defineEffect } from '../effects/defineEffect';
@@ -14,7 +15,5 @@ export const registerNewJob = defineEffect('jobs', async ({ before, after: job }
   }
 
   const number = await incrementCounter(context, garage.id, 'jobs');
-  return [
-    updateRecord('jobs', job, { number, businessName: garage.name, businessPhone: garage.phone }),
-  ];
+  return [updateRecord('jobs', job, { number, ...getJobBusinessFields(garage) })];
 });

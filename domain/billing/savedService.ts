@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { defineCollection } from '../records/defineCollection';
+import { idSchema, nameSchema } from '../records/fieldSchemas';
+import { syncedRecordSchema } from '../records/recordSchemas';
+import { pricingSchema } from './pricing';
+
+/** Lines that a garage quotes often, under one name. */
+export const savedServiceSchema = syncedRecordSchema.extend({
+  businessId: idSchema,
+  name: nameSchema,
+  lines: pricingSchema.shape.lines,
+});
+export type SavedService = z.infer<typeof savedServiceSchema>;
+
+export const savedServicesCollection = defineCollection({
+  schema: savedServiceSchema,
+  subscriberRoles: ['owner'],
+  getSummary: service => ({ text: service.name }),
+});

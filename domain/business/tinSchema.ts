@@ -1,0 +1,4 @@
+import { newBusinessSchema } from './business';
+
+/** A taxpayer identification number. */
+export const tinSchema = newBusinessSchema.shape.tin.unwrap().unwrap();

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { tinSchema } from '../business/tinSchema';
+import { defineCollection } from '../records/defineCollection';
+import { idSchema, nameSchema, phoneSchema } from '../records/fieldSchemas';
+import { syncedRecordSchema } from '../records/recordSchemas';
+
+export const customerDetailsSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  phone: phoneSchema.nullable(),
+  tin: tinSchema.nullable().default(null),
+});
+
+/** A garage's own record of a customer, who need not have an account. */
+const garageCustomerSchema = syncedRecordSchema.extend({
+  ...customerDetailsSchema.shape,
+  businessId: idSchema,
+});
+export type GarageCustomer = z.infer<typeof garageCustomerSchema>;
+
+export const garageCustomersCollection = defineCollection({
+  schema: garageCustomerSchema,
+  subscriberRoles: ['owner', 'mechanic'],
+  getSummary: customer => ({ text: customer.name }),
+});

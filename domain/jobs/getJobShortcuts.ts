@@ -1,0 +1,35 @@
+import type { JobBilling, JobViewer } from './getNextJobAction';
+import type { Job } from './job';
+import { canQuoteExtraWork, isOpenJobStatus } from './jobStatus';
+
+export type JobShortcut =
+  | 'postUpdate'
+  | 'reviseQuote'
+  | 'quoteExtraWork'
+  | 'takeDeposit'
+  | 'reissueInvoice'
+  | 'editDetails'
+  | 'createRework';
+
+/** Returns what the viewer can do on the job besides the next action. */
+export function getJobShortcuts(
+  viewer: JobViewer,
+  job: Job,
+  { quote, invoice }: JobBilling,
+): JobShortcut[] {
+  const isEditable = viewer !== 'customer' && isOpenJobStatus(job.status);
+  const isOwner = viewer === 'owner';
+  const isBeforeInvoice = isOwner && isEditable && !invoice;
+  const isAwaitingAnswer = quote?.status === 'sent';
+
+  const availability: Record<JobShortcut, boolean> = {
+    postUpdate: isEditable,
+    reviseQuote: isBeforeInvoice && isAwaitingAnswer,
+    quoteExtraWork: isBeforeInvoice && !isAwaitingAnswer && canQuoteExtraWork(job.status),
+    takeDeposit: isBeforeInvoice,
+    reissueInvoice: isOwner && invoice !== null,
+    editDetails: isEditable,
+    createRework: isOwner && job.status === 'completed',
+  };
+  return (Object.keys(availability) as JobShortcut[]).filter(shortcut => availability[shortcut]);
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { CommandError } from '../commands/CommandError';
+import { defineCommand } from '../commands/defineCommand';
+import { idSchema, noteSchema, photoIdsSchema } from '../records/fieldSchemas';
+import { updateRecord } from '../records/recordWrites';
+import { createJobEvent } from './jobWrites';
+import { loadStaffJob } from './loadStaffJob';
+
+/** Updates are stored in the job, whose Firestore document must stay under 1 MiB. */
+const MAX_UPDATE_COUNT = 100;
+
+export const jobUpdateSchema = z.object({
+  jobId: idSchema,
+  note: noteSchema.min(1),
+  photoIds: photoIdsSchema.default([]),
+});
+
+export const postJobUpdate = defineCommand(
+  jobUpdateSchema,
+  async ({ jobId, ...content }, context) => {
+    const job = await loadStaffJob(context, jobId);
+
+    if (job.timeline.filter(event => event.type === 'progress').length >= MAX_UPDATE_COUNT) {
+      throw new CommandError('job_update_limit', { maximum: MAX_UPDATE_COUNT });
+    }
+
+    const event = { ...createJobEvent(context, 'progress'), ...content };
+    return [updateRecord('jobs', job, { timeline: [...job.timeline, event] })];
+  },
+);
