@@ -4,7 +4,9 @@ import { createId } from '../../src/utils/createId';
 import { addBusiness, createLineItem, createPartLine } from '../client/factories';
 import { runRepair, type RepairStage } from '../client/runRepair';
 import type { SeedContext } from './SeedContext';
+import { seedGarageStaff } from './seedGarageStaff';
 import type { SeedVehicleIds } from './seedVehicles';
+import { seedWalkIns } from './seedWalkIns';
 import type { TestLoginName } from './testLogins';
 
 interface SeedJob {
@@ -97,10 +99,8 @@ const PART_PAID_JOB: SeedJob = {
   ],
 };
 
-export async function seedGarages(
-  { clients, setClockAge }: SeedContext,
-  vehicleIds: SeedVehicleIds,
-) {
+export async function seedGarages(context: SeedContext, vehicleIds: SeedVehicleIds) {
+  const { clients, setClockAge } = context;
   const { owner, secondOwner, fleetCustomer } = clients;
   const businessId = await addBusiness(owner, {
     openingHours: OPENING_HOURS,
@@ -135,6 +135,8 @@ export async function seedGarages(
     );
   }
 
+  const staffIds = await seedGarageStaff(context, businessId);
+  await seedWalkIns({ ...context, businessId, staffIds });
   for (const job of JOBS) {
     await seedJob(job);
   }

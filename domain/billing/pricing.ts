@@ -5,9 +5,11 @@ import { amountSchema, idSchema } from '../records/fieldSchemas';
 export const STANDARD_TAX_RATE_PCT = 18;
 export const taxRateSchema = z.number().min(0).max(100).multipleOf(0.01);
 
+export const LINE_KINDS = ['labour', 'part'] as const;
+
 export const lineItemSchema = z.object({
   id: idSchema,
-  kind: z.enum(['labour', 'part']),
+  kind: z.enum(LINE_KINDS),
   description: z
     .string()
     .trim()

@@ -44,6 +44,9 @@ export const paymentsCollection = defineCollection({
   schema: paymentSchema,
   subscriberRoles: ['owner', 'retailer', ...VEHICLE_OWNER_ROLES],
   indexedFields: ['jobId', 'orderId', 'date', 'referenceKey'],
-  views: { pending: payment => payment.status === 'pending' },
+  views: {
+    pending: payment => payment.status === 'pending',
+    reversed: payment => payment.status === 'reversed',
+  },
   getSummary: payment => ({ text: payment.payerName, amount: payment.amount }),
 });

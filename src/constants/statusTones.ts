@@ -1,4 +1,5 @@
 import type { Quote } from '../../domain/billing/quote';
+import type { InspectionResult } from '../../domain/inspections/inspection';
 import type { JobStatus } from '../../domain/jobs/jobStatus';
 import type { Payment } from '../../domain/payments/payment';
 import type { Tone } from './theme';
@@ -26,4 +27,10 @@ export const PAYMENT_STATUS_TONES: Record<Payment['status'], Tone> = {
   confirmed: 'success',
   failed: 'danger',
   reversed: 'neutral',
+};
+
+export const INSPECTION_RESULT_TONES: Record<InspectionResult, Tone> = {
+  ok: 'success',
+  attention: 'warning',
+  fail: 'danger',
 };

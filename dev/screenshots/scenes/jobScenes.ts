@@ -1,4 +1,6 @@
 import type { Scene } from '../Scene';
+import { garageManagementScenes } from './garageManagementScenes';
+import { walkInScenes } from './walkInScenes';
 
 export const jobScenes: Scene[] = [
   {
@@ -76,4 +78,6 @@ export const jobScenes: Scene[] = [
       await captureScreen('form');
     },
   },
+  ...walkInScenes,
+  ...garageManagementScenes,
 ];

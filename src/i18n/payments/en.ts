@@ -43,10 +43,39 @@ export const en = {
   errors: {
     payment_reference_required: 'Enter the transaction reference to confirm this payment.',
     payment_not_pending: 'This payment was already confirmed or marked as failed.',
+    payment_reference_used:
+      'This reference was already confirmed, for {{amount, money}} on {{date, date}}.',
+    payment_not_confirmed: 'Only a confirmed payment can be reversed, and only once.',
   },
   changes: {
     recordJobPayment: 'Payment',
     confirmPayment: 'Confirm payment',
     failPayment: 'Mark payment as failed',
+    reversePayment: 'Reverse payment',
   },
+  receipt: 'Receipt',
+  deposit: 'Deposit',
+  depositHint: 'A deposit counts toward the invoice.',
+  method: 'Payment method',
+  reference: 'Reference',
+  received: 'Received',
+  paidToDate: 'Paid so far',
+  tendered: 'Cash handed over',
+  tenderedTooSmall: 'This is less than the amount. For a part payment, lower the amount.',
+  change: 'Change',
+  dialToPay: 'Dial MoMo to pay',
+  payerDials: 'The customer dials',
+  smsHints: {
+    none: 'Paste the whole SMS, or type its ID.',
+    read: 'Filled in from the SMS.',
+    withoutId: 'This SMS has no ID. The business enters it from its own SMS.',
+    ambiguous: 'This text holds several payments. Paste one SMS.',
+  },
+  smsAmountDiffers:
+    'Your SMS says {{smsAmount, money}}, but this payment is for {{amount, money}}.',
+  reverseTitle: 'Recorded by mistake?',
+  reason: 'Reason',
+  reverseHint:
+    'The payment stays in the list with your reason, and no longer counts. No money is moved.',
+  reversedToast: 'Payment reversed',
 };

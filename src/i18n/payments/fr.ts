@@ -47,10 +47,39 @@ export const fr: Translation<typeof en> = {
     payment_reference_required:
       'Saisissez la référence de la transaction pour confirmer ce paiement.',
     payment_not_pending: 'Ce paiement a déjà été confirmé ou marqué comme échoué.',
+    payment_reference_used:
+      'Cette référence a déjà été confirmée, pour {{amount, money}} le {{date, date}}.',
+    payment_not_confirmed: 'Seul un paiement confirmé peut être annulé, une seule fois.',
   },
   changes: {
     recordJobPayment: 'Paiement',
     confirmPayment: 'Confirmer le paiement',
     failPayment: 'Marquer le paiement échoué',
+    reversePayment: 'Annuler le paiement',
   },
+  receipt: 'Reçu',
+  deposit: 'Acompte',
+  depositHint: 'L’acompte est déduit de la facture.',
+  method: 'Mode de paiement',
+  reference: 'Référence',
+  received: 'Reçu',
+  paidToDate: 'Payé à ce jour',
+  tendered: 'Espèces remises',
+  tenderedTooSmall: 'C’est moins que le montant. Pour un paiement partiel, baissez le montant.',
+  change: 'À rendre',
+  dialToPay: 'Composer MoMo pour payer',
+  payerDials: 'Le client compose',
+  smsHints: {
+    none: 'Collez le SMS entier ou saisissez son identifiant.',
+    read: 'Rempli à partir du SMS.',
+    withoutId: 'Ce SMS n’a pas d’identifiant. L’entreprise le saisit depuis son propre SMS.',
+    ambiguous: 'Ce texte contient plusieurs paiements. Collez un seul SMS.',
+  },
+  smsAmountDiffers:
+    'Votre SMS indique {{smsAmount, money}}, mais ce paiement est de {{amount, money}}.',
+  reverseTitle: 'Enregistré par erreur ?',
+  reason: 'Motif',
+  reverseHint:
+    'Le paiement reste dans la liste avec votre motif et ne compte plus. Aucun argent n’est transféré.',
+  reversedToast: 'Paiement annulé',
 };

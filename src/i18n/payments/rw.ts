@@ -45,10 +45,38 @@ export const rw: Translation<typeof en> = {
   errors: {
     payment_reference_required: "Andika nimero y'igikorwa kugira ngo wemeze ubu bwishyu.",
     payment_not_pending: 'Ubu bwishyu bwamaze kwemezwa cyangwa kwangwa.',
+    payment_reference_used:
+      'Iyi nimero yamaze kwemezwa, kuri {{amount, money}} ku wa {{date, date}}.',
+    payment_not_confirmed: 'Ubwishyu bwemejwe ni bwo bwonyine busubizwa, rimwe gusa.',
   },
   changes: {
     recordJobPayment: 'Ubwishyu',
     confirmPayment: 'Emeza ubwishyu',
     failPayment: 'Emeza ko ubwishyu bwanze',
+    reversePayment: 'Subiza ubwishyu',
   },
+  receipt: 'Inyemezabwishyu',
+  deposit: 'Avansi',
+  depositHint: 'Avansi ibarwa kuri fagitire.',
+  method: 'Uburyo bwo kwishyura',
+  reference: "Nimero y'igikorwa",
+  received: 'Ayakiriwe',
+  paidToDate: 'Ayishyuwe yose',
+  tendered: 'Kashi yatanzwe',
+  tenderedTooSmall: 'Ni make ku mafaranga yanditswe. Niba ari igice, gabanya amafaranga.',
+  change: 'Ayo kugarura',
+  dialToPay: 'Hamagara MoMo wishyure',
+  payerDials: 'Umukiriya akanda',
+  smsHints: {
+    none: 'Shyiramo SMS yose cyangwa wandike nimero yayo.',
+    read: 'Byujujwe bivuye muri SMS.',
+    withoutId: 'Iyi SMS nta nimero ifite. Uwishyuwe ayikura muri SMS ye.',
+    ambiguous: 'Iyi nyandiko irimo ubwishyu bwinshi. Shyiramo SMS imwe.',
+  },
+  smsAmountDiffers: 'SMS yawe ivuga {{smsAmount, money}}, ariko ubu bwishyu ni {{amount, money}}.',
+  reverseTitle: 'Bwanditswe mu makosa?',
+  reason: 'Impamvu',
+  reverseHint:
+    "Ubwishyu buguma ku rutonde n'impamvu yawe, ariko ntibubarwe. Nta mafaranga yoherezwa.",
+  reversedToast: 'Ubwishyu bwasubijwe',
 };

@@ -1,32 +1,66 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getApprovedPricing } from '../../../domain/billing/approvedPricing';
+import { invoiceInputSchema } from '../../../domain/billing/createInvoice';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import { QueryScreen } from '../../components/screen/QueryScreen';
+import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useJobDetails } from '../../hooks/useJobDetails';
 import { useNewId } from '../../hooks/useNewId';
 import type { RouteProps } from '../../navigation/routes';
+import type { JobRecords } from '../../services/jobs/loadJobRecords';
+import { useCustomerVehicle } from '../Customers/hooks/useCustomerVehicles';
 import { PricingEditor } from './components/PricingEditor';
+import type { BillValues } from './hooks/useBillForm';
 
-export function InvoiceEditorScreen({ route }: RouteProps<'InvoiceEditor'>) {
-  const { jobId } = route.params;
+/** Starts from the approved quotes, or from the issued invoice that it will void. */
+function InvoiceEditor({ records }: { records: JobRecords }) {
   const { t } = useTranslation();
   const { outbox } = useAccount();
-  const query = useJobDetails(jobId);
   const invoiceId = useNewId();
+  const [{ job, quotes, invoice: voidedInvoice }] = useState(records);
+  const customerQuery = useCustomerVehicle(job.garageVehicleId);
 
+  function submitInvoice({ voidReason, ...values }: BillValues) {
+    const input = invoiceInputSchema.parse({ ...values, jobId: job.id, invoiceId });
+    return voidedInvoice
+      ? outbox.submitCommand('reissueInvoice', {
+          ...input,
+          voidedInvoiceId: voidedInvoice.id,
+          voidReason,
+        })
+      : outbox.submitCommand('sendInvoice', input);
+  }
+
+  if (customerQuery.isPending) {
+    return (
+      <Screen title={t('billing.invoice')}>
+        <Skeleton />
+      </Screen>
+    );
+  }
+  return (
+    <PricingEditor
+      kind={voidedInvoice ? 'reissue' : 'invoice'}
+      records={records}
+      initialValues={
+        voidedInvoice ?? {
+          ...getApprovedPricing(quotes),
+          customerTin: customerQuery.data?.customer.tin,
+        }
+      }
+      onSubmit={submitInvoice}
+    />
+  );
+}
+
+export function InvoiceEditorScreen({ route }: RouteProps<'InvoiceEditor'>) {
+  const { t } = useTranslation();
+  const query = useJobDetails(route.params.jobId);
   return (
     <QueryScreen title={t('billing.invoice')} query={query}>
-      {({ job, quote }) => (
-        <PricingEditor
-          title={t('billing.invoice')}
-          job={job}
-          initialPricing={quote}
-          submitLabel={t('changes.sendInvoice')}
-          successMessage={t('billing.invoiceSaved')}
-          onSubmit={pricing =>
-            outbox.submitCommand('sendInvoice', { ...pricing, jobId, invoiceId })
-          }
-        />
-      )}
+      {records => <InvoiceEditor records={records} />}
     </QueryScreen>
   );
 }

@@ -4,25 +4,30 @@ import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useJobDetails, type JobDetails } from '../../hooks/useJobDetails';
+import { useJobDetails } from '../../hooks/useJobDetails';
 import { useJobViewer } from '../../hooks/useJobViewer';
 import type { RouteProps } from '../../navigation/routes';
+import { listJobDocuments } from '../../services/jobs/documents/shareJobDocument';
+import type { JobRecords } from '../../services/jobs/loadJobRecords';
 import { joinDetails } from '../../utils/joinDetails';
-import { InvoiceSection } from '../Billing/components/InvoiceSection';
-import { QuoteSection } from '../Billing/components/QuoteSection';
+import { JobBillsSection } from '../Billing/components/JobBillsSection';
 import { PaymentsSection } from '../Payments/components/PaymentsSection';
 import { JobReviewSection } from '../Reviews/components/JobReviewSection';
 import { JobPartsSection } from '../Stock/components/JobPartsSection';
 import { JobActionBar } from './components/JobActionBar';
 import { JobConflictBanner } from './components/JobConflictBanner';
 import { JobPartiesCard } from './components/JobPartiesCard';
-import { JobRequestSection } from './components/JobRequestSection';
 import { JobSecondaryActions } from './components/JobSecondaryActions';
+import { JobShortcuts } from './components/JobShortcuts';
 import { JobStatusCard } from './components/JobStatusCard';
+import { JobTicketSection } from './components/JobTicketSection';
+import { JobUpdatesSection } from './components/JobUpdatesSection';
+import { ReworkLinks } from './components/ReworkLinks';
+import { ShareDocumentButton } from './components/ShareDocumentButton';
 import { WorkLinesSection } from './components/WorkLinesSection';
 
-function JobDetail({ details }: { details: JobDetails }) {
-  const { job, quote, invoice, payments } = details;
+function JobDetail({ details }: { details: JobRecords }) {
+  const { job, payments } = details;
   const { formatReference } = useFormatters();
   const { runAction, errorMessage } = useAction();
   const viewer = useJobViewer(job);
@@ -32,9 +37,10 @@ function JobDetail({ details }: { details: JobDetails }) {
     <Screen
       title={job.description}
       subtitle={joinDetails(
-        viewer === 'customer' ? job.businessName : job.customerName,
         formatReference('JOB', job),
+        viewer === 'customer' ? job.businessName : job.customerName,
       )}
+      actions={<ShareDocumentButton records={details} documents={listJobDocuments(details)} />}
       errorMessage={errorMessage}
       footer={
         nextAction && <JobActionBar action={nextAction} details={details} runAction={runAction} />
@@ -42,14 +48,15 @@ function JobDetail({ details }: { details: JobDetails }) {
     >
       <JobConflictBanner details={details} runAction={runAction} />
       <JobStatusCard details={details} />
+      <JobShortcuts details={details} />
+      <ReworkLinks job={job} />
       {viewer === 'customer' ? <JobReviewSection job={job} /> : <JobPartsSection job={job} />}
-      <JobPartiesCard job={job} />
-      {invoice && <InvoiceSection invoice={invoice} payments={payments} />}
-      {quote && !invoice && <QuoteSection quote={quote} />}
+      <JobPartiesCard job={job} runAction={runAction} />
+      <JobUpdatesSection job={job} />
+      <JobBillsSection records={details} runAction={runAction} />
       {viewer === 'mechanic' && <WorkLinesSection lines={job.workLines} />}
       <PaymentsSection payments={payments} isPayee={viewer === 'owner'} />
-      <JobRequestSection job={job} />
-      {quote && invoice && quote.total !== invoice.total && <QuoteSection quote={quote} />}
+      <JobTicketSection job={job} runAction={runAction} />
       <JobSecondaryActions job={job} nextAction={nextAction} runAction={runAction} />
     </Screen>
   );
@@ -60,7 +67,7 @@ export function JobDetailScreen({ route }: RouteProps<'JobDetail'>) {
   const query = useJobDetails(route.params.jobId);
   return (
     <QueryScreen title={t('jobs.job')} query={query}>
-      {details => <JobDetail details={details} />}
+      {details => <JobDetail key={details.job.id} details={details} />}
     </QueryScreen>
   );
 }

@@ -1,10 +1,8 @@
 import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getLastEventTime, type Job } from '../../../domain/jobs/job';
-import { JOB_STATUSES } from '../../../domain/jobs/jobStatus';
-import { ChipRow } from '../../components/controls/ChipRow';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { IconButton } from '../../components/controls/IconButton';
 import { NoResultsState } from '../../components/feedback/NoResultsState';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { SearchField } from '../../components/forms/SearchField';
@@ -16,39 +14,46 @@ import { useIdentity } from '../../hooks/useIdentity';
 import { useRecords } from '../../hooks/useRecords';
 import type { TabParams } from '../../navigation/routes';
 import type { TabRoute } from '../../navigation/tabs';
-import { joinDetails } from '../../utils/joinDetails';
 import { sortDescending } from '../../utils/sortDescending';
 import { BusinessSetupPrompt } from '../Business/components/BusinessSetupPrompt';
 import { JobCard } from './components/JobCard';
-import { filterJobsByStatus, searchJobs, type JobFilter } from './filterJobs';
+import { JobFilterRow } from './components/JobFilterRow';
+import { NoJobsState } from './components/NoJobsState';
+import { ANY_MECHANIC, filterJobsByMechanic, filterJobsByStatus, searchJobs } from './filterJobs';
 
-const FILTERS: JobFilter[] = ['open', ...JOB_STATUSES];
+const JobResults = memo(function JobResultsContent({ jobs }: { jobs: Job[] }) {
+  const { sync } = useAccount();
+  return (
+    <VirtualList
+      items={jobs}
+      renderItem={job => <JobCard job={job} partyName={job.customerName} />}
+      emptyState={<NoResultsState />}
+      onRefresh={() => sync.restartTransfers()}
+    />
+  );
+});
 
 function JobList({ jobs }: { jobs: Job[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<TabParams, 'Jobs'>>();
-  const filter = useRoute<TabRoute<'Jobs'>>().params?.filter ?? 'open';
-  const { sync } = useAccount();
+  const { filter = 'open', mechanicFilter = ANY_MECHANIC } =
+    useRoute<TabRoute<'Jobs'>>().params ?? {};
   const [searchText, setSearchText] = useState('');
-  const isSearching = searchText.trim() !== '';
+  // The typed character renders first, and a further keystroke interrupts the list's render.
+  const query = useDeferredValue(searchText.trim());
 
   const sortedJobs = useMemo(() => sortDescending(jobs, getLastEventTime), [jobs]);
-  const filterOptions = useMemo(
+  // A search covers every job, whatever the filters.
+  const visibleJobs = useMemo(
     () =>
-      FILTERS.map(value => ({
-        value,
-        label: joinDetails(
-          t(value === 'open' ? 'jobs.open' : `jobs.statuses.${value}`),
-          String(filterJobsByStatus(jobs, value).length),
-        ),
-      })),
-    [jobs, t],
+      query
+        ? searchJobs(sortedJobs, query)
+        : filterJobsByStatus(filterJobsByMechanic(sortedJobs, mechanicFilter), filter),
+    [sortedJobs, query, mechanicFilter, filter],
   );
 
   if (jobs.length === 0) {
-    return (
-      <EmptyState icon="construct" title={t('jobs.emptyTitle')} message={t('jobs.emptyMessage')} />
-    );
+    return <NoJobsState title={t('jobs.emptyTitle')} />;
   }
   return (
     <>
@@ -58,22 +63,16 @@ function JobList({ jobs }: { jobs: Job[] }) {
           value={searchText}
           onChangeText={setSearchText}
         />
-        {!isSearching && (
-          <ChipRow
-            options={filterOptions}
-            value={filter}
-            onChange={value => navigation.setParams({ filter: value })}
+        {!query && (
+          <JobFilterRow
+            jobs={sortedJobs}
+            statusFilter={filter}
+            mechanicFilter={mechanicFilter}
+            onChange={navigation.setParams}
           />
         )}
       </Column>
-      <VirtualList
-        items={
-          isSearching ? searchJobs(sortedJobs, searchText) : filterJobsByStatus(sortedJobs, filter)
-        }
-        renderItem={job => <JobCard job={job} partyName={job.customerName} />}
-        emptyState={<NoResultsState />}
-        onRefresh={() => sync.restartTransfers()}
-      />
+      <JobResults jobs={visibleJobs} />
     </>
   );
 }
@@ -85,9 +84,23 @@ function GarageJobs({ businessId }: { businessId: string }) {
 
 export function JobListScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { business } = useIdentity();
+
   return (
-    <Screen title={t('common.tabs.Jobs')} isScrollable={!business}>
+    <Screen
+      title={t('common.tabs.Jobs')}
+      isScrollable={!business}
+      actions={
+        business && (
+          <IconButton
+            icon="add"
+            accessibilityLabel={t('jobs.newJob')}
+            onPress={() => navigation.navigate('NewJob')}
+          />
+        )
+      }
+    >
       {business ? <GarageJobs businessId={business.id} /> : <BusinessSetupPrompt />}
     </Screen>
   );

@@ -1,17 +1,26 @@
 import { useTranslation } from 'react-i18next';
+import { findExpectedTotal } from '../../../domain/billing/approvedPricing';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useJobDetails, type JobDetails } from '../../hooks/useJobDetails';
+import { useIdentity } from '../../hooks/useIdentity';
+import { useJobDetails } from '../../hooks/useJobDetails';
 import { useJobViewer } from '../../hooks/useJobViewer';
 import type { RouteProps } from '../../navigation/routes';
+import type { JobRecords } from '../../services/jobs/loadJobRecords';
 import { joinDetails } from '../../utils/joinDetails';
 import { PaymentForm } from './components/PaymentForm';
 
-function JobPayment({ details: { job, quote, invoice, payments } }: { details: JobDetails }) {
+function JobPayment({ records: { job, quotes, invoice, payments } }: { records: JobRecords }) {
   const { formatReference } = useFormatters();
   const { outbox } = useAccount();
+  const { business } = useIdentity();
   const isPayee = useJobViewer(job) === 'owner';
+  // The garage's own record includes profile changes that are still in the Outbox.
+  const payee =
+    business?.id === job.businessId
+      ? business
+      : { phone: job.businessPhone, mobileMoneyCode: job.businessMobileMoneyCode };
 
   return (
     <PaymentForm
@@ -19,11 +28,13 @@ function JobPayment({ details: { job, quote, invoice, payments } }: { details: J
         invoice && formatReference('INV', invoice),
         isPayee ? job.customerName : job.businessName,
       )}
-      payee={{ phone: job.businessPhone, mobileMoneyCode: null }}
-      total={(invoice ?? quote)?.total ?? 0}
+      payee={payee}
+      payerPhone={job.customerPhone}
+      total={findExpectedTotal(invoice, quotes)}
       payments={payments}
       isSettled={invoice?.status === 'paid'}
       isPayee={isPayee}
+      isDeposit={!invoice}
       onSubmit={payment => outbox.submitCommand('recordJobPayment', { ...payment, jobId: job.id })}
     />
   );
@@ -34,7 +45,7 @@ export function JobPaymentScreen({ route }: RouteProps<'JobPayment'>) {
   const query = useJobDetails(route.params.jobId);
   return (
     <QueryScreen title={t('payments.pay')} query={query}>
-      {details => <JobPayment details={details} />}
+      {records => <JobPayment records={records} />}
     </QueryScreen>
   );
 }

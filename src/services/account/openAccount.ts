@@ -4,6 +4,7 @@ import { createFileTransport } from '../firebase/createFileTransport';
 import type { FirebaseClient } from '../firebase/createFirebaseClient';
 import { createMutationTransport } from '../firebase/createMutationTransport';
 import { ServerConnection } from '../firebase/ServerConnection';
+import { watchStaffAccess } from '../jobs/watchStaffAccess';
 import { Account, GUEST_ACCOUNT_ID } from './Account';
 import { discardOrphanedUploads } from './discardOrphanedUploads';
 import { importGuestData } from './importGuestData';
@@ -35,6 +36,7 @@ export async function openAccount(
   }
   await discardOrphanedUploads(account);
   if (!account.isGuest) {
+    watchStaffAccess(account);
     account.sync.start();
   }
   return account;

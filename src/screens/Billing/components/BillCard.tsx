@@ -4,11 +4,12 @@ import type { Bill } from '../../../../domain/billing/bill';
 import { calculateLineTotal } from '../../../../domain/billing/calculateTotals';
 import { AppText } from '../../../components/content/AppText';
 import { Card } from '../../../components/layout/Card';
-import { Column } from '../../../components/layout/Column';
 import { Divider } from '../../../components/layout/Divider';
 import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { formatLinePrice } from '../../../services/jobs/documents/billText';
 import { joinDetails } from '../../../utils/joinDetails';
+import { BillLineRow } from './BillLineRow';
 import { TotalsSummary } from './TotalsSummary';
 
 interface BillCardProps {
@@ -20,7 +21,7 @@ interface BillCardProps {
 
 export function BillCard({ bill, caption, statusPill, children }: BillCardProps) {
   const { t } = useTranslation();
-  const { formatNumber, formatQuantity } = useFormatters();
+  const formatters = useFormatters();
   return (
     <Card>
       <Row gap="sm" justify="space-between" canWrap>
@@ -30,21 +31,20 @@ export function BillCard({ bill, caption, statusPill, children }: BillCardProps)
         {statusPill}
       </Row>
       {bill.lines.map(line => (
-        <Row key={line.id}>
-          <Column flex={1}>
-            <AppText variant="bodyStrong">{line.description}</AppText>
-            <AppText variant="caption" color="muted">
-              {joinDetails(
-                t(`billing.kinds.${line.kind}`),
-                `${formatQuantity(line.qty)} × ${formatNumber(line.unitPrice)}`,
-              )}
-            </AppText>
-          </Column>
-          <AppText variant="bodyStrong">{formatNumber(calculateLineTotal(line))}</AppText>
-        </Row>
+        <BillLineRow
+          key={line.id}
+          title={line.description}
+          detail={joinDetails(t(`billing.kinds.${line.kind}`), formatLinePrice(formatters, line))}
+          amountText={formatters.formatNumber(calculateLineTotal(line))}
+        />
       ))}
       <Divider />
-      <TotalsSummary totals={bill} taxRatePct={bill.taxRatePct} />
+      <TotalsSummary
+        totals={bill}
+        taxRatePct={bill.taxRatePct}
+        taxMode={bill.taxMode}
+        discount={bill.discount}
+      />
       {children}
     </Card>
   );

@@ -1,10 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { lineItemSchema, type LineItem } from '../../../../domain/billing/pricing';
+import { LINE_KINDS, lineItemSchema, type LineItem } from '../../../../domain/billing/pricing';
+import { isUnpricedInspectionLine } from '../../../../domain/inspections/failedItemLines';
 import { idSchema } from '../../../../domain/records/fieldSchemas';
 import { Button } from '../../../components/controls/Button';
 import { ButtonPair } from '../../../components/controls/ButtonPair';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
+import { Banner } from '../../../components/feedback/Banner';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
@@ -16,6 +19,7 @@ import { moneyField, quantityField } from '../../../utils/formFields';
 import { PartSuggestions } from '../../Stock/components/PartSuggestions';
 
 const formSchema = z.object({
+  kind: lineItemSchema.shape.kind,
   description: lineItemSchema.shape.description,
   partId: idSchema.nullable(),
   qty: quantityField.pipe(lineItemSchema.shape.qty),
@@ -31,20 +35,27 @@ interface LineItemSheetProps {
   onClose(): void;
 }
 
-export function LineItemSheet({ kind, line, onSave, onRemove, onClose }: LineItemSheetProps) {
+export function LineItemSheet({
+  kind: initialKind,
+  line,
+  onSave,
+  onRemove,
+  onClose,
+}: LineItemSheetProps) {
   const { t } = useTranslation();
   const { formatNumber, formatQuantity } = useFormatters();
   const newLineId = useNewId();
   const form = useZodForm(formSchema, {
+    kind: initialKind,
     description: line?.description ?? '',
     partId: line?.partId ?? null,
     qty: formatQuantity(line?.qty ?? 1),
-    unitPrice: line ? formatNumber(line.unitPrice) : '',
+    unitPrice: line && !isUnpricedInspectionLine(line) ? formatNumber(line.unitPrice) : '',
   });
 
-  const [description, partId] = useWatch({
+  const [kind, description, partId] = useWatch({
     control: form.control,
-    name: ['description', 'partId'],
+    name: ['kind', 'description', 'partId'],
   });
 
   function selectPart(part: Pick<LineItem, 'partId' | 'description' | 'unitPrice'>) {
@@ -53,8 +64,15 @@ export function LineItemSheet({ kind, line, onSave, onRemove, onClose }: LineIte
     form.setValue('unitPrice', formatNumber(part.unitPrice));
   }
 
+  function selectKind(nextKind: LineItem['kind']) {
+    if (nextKind !== kind) {
+      form.setValue('kind', nextKind, { shouldDirty: true });
+      form.setValue('partId', null);
+    }
+  }
+
   const submitForm = form.handleSubmit(values =>
-    onSave({ id: newLineId, kind, currency: 'RWF', ...line, ...values }),
+    onSave({ id: newLineId, currency: 'RWF', ...line, ...values }),
   );
   const saveAction = { label: t('billing.saveLine'), onPress: submitForm };
 
@@ -74,6 +92,13 @@ export function LineItemSheet({ kind, line, onSave, onRemove, onClose }: LineIte
         )
       }
     >
+      {line && (
+        <SegmentedControl
+          options={LINE_KINDS.map(value => ({ value, label: t(`billing.kinds.${value}`) }))}
+          value={kind}
+          onChange={selectKind}
+        />
+      )}
       <FormTextField
         form={form}
         name="description"
@@ -83,6 +108,17 @@ export function LineItemSheet({ kind, line, onSave, onRemove, onClose }: LineIte
       />
       {kind === 'part' && !partId && (
         <PartSuggestions searchText={description} onSelect={selectPart} />
+      )}
+      {partId && (
+        <Banner
+          tone="success"
+          icon="cube-outline"
+          message={t('billing.fromStock')}
+          action={{
+            label: t('billing.unlinkStock'),
+            onPress: () => form.setValue('partId', null, { shouldDirty: true }),
+          }}
+        />
       )}
       <Row align="flex-start">
         <Column flex={2}>

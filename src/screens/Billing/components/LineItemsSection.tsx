@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateLineTotal } from '../../../../domain/billing/calculateTotals';
 import type { LineItem } from '../../../../domain/billing/pricing';
+import { isUnpricedInspectionLine } from '../../../../domain/inspections/failedItemLines';
 import { LIMITS } from '../../../../domain/limits';
 import { AppText } from '../../../components/content/AppText';
 import { Stepper } from '../../../components/controls/Stepper';
@@ -11,6 +12,7 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { formatLinePrice } from '../../../services/jobs/documents/billText';
 import { PartAvailabilityPill } from '../../Stock/components/PartAvailabilityPill';
 
 interface LineItemsSectionProps {
@@ -23,7 +25,8 @@ interface LineItemsSectionProps {
 
 export function LineItemsSection({ kind, lines, onAdd, onEdit, onChange }: LineItemsSectionProps) {
   const { t } = useTranslation();
-  const { formatNumber, formatQuantity } = useFormatters();
+  const formatters = useFormatters();
+  const { formatNumber, formatQuantity } = formatters;
 
   function stepQuantity(line: LineItem, delta: number) {
     onChange({ ...line, qty: Math.min(LIMITS.quantity, Number((line.qty + delta).toFixed(2))) });
@@ -45,7 +48,11 @@ export function LineItemsSection({ kind, lines, onAdd, onEdit, onChange }: LineI
           <View key={line.id}>
             <ListRow
               title={line.description}
-              subtitle={`${formatQuantity(line.qty)} × ${formatNumber(line.unitPrice)}`}
+              subtitle={
+                isUnpricedInspectionLine(line)
+                  ? t('billing.setPrice')
+                  : formatLinePrice(formatters, line)
+              }
               value={formatNumber(calculateLineTotal(line))}
               onPress={() => onEdit(line)}
             />

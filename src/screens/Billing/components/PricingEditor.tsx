@@ -1,105 +1,114 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { calculateTotals } from '../../../../domain/billing/calculateTotals';
+import type { LineItem } from '../../../../domain/billing/pricing';
 import {
-  lineItemSchema,
-  STANDARD_TAX_RATE_PCT,
-  taxRateSchema,
-  type LineItem,
-  type Pricing,
-} from '../../../../domain/billing/pricing';
-import type { Job } from '../../../../domain/jobs/job';
+  findUnquotedFailedItems,
+  isUnpricedInspectionLine,
+} from '../../../../domain/inspections/failedItemLines';
 import { LIMITS } from '../../../../domain/limits';
 import { Button } from '../../../components/controls/Button';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { useConfirmation } from '../../../components/overlays/ConfirmProvider';
 import { useToast } from '../../../components/overlays/ToastProvider';
 import { Screen } from '../../../components/screen/Screen';
 import { useAction } from '../../../hooks/useAction';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useIdentity } from '../../../hooks/useIdentity';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { useZodForm } from '../../../hooks/useZodForm';
-import { percentageField } from '../../../utils/formFields';
+import type { JobRecords } from '../../../services/jobs/loadJobRecords';
 import { joinDetails } from '../../../utils/joinDetails';
-import { LineItemSheet } from './LineItemSheet';
-import { LineItemsSection } from './LineItemsSection';
+import {
+  useBillForm,
+  type BillKind,
+  type BillValues,
+  type InitialBillValues,
+} from '../hooks/useBillForm';
+import { BillTermsFields } from './BillTermsFields';
+import { FailedItemBanners } from './FailedItemBanners';
+import { InvoiceDifferences } from './InvoiceDifferences';
+import { LineItemsEditor } from './LineItemsEditor';
+import { SavedServiceChips } from './SavedServiceChips';
 import { TotalsSummary } from './TotalsSummary';
 
-const LINE_KINDS = lineItemSchema.shape.kind.options;
-
-const formSchema = z.object({
-  lines: z.array(z.custom<LineItem>()).max(LIMITS.lineCount),
-  taxRatePct: percentageField.pipe(taxRateSchema),
-});
-
 interface PricingEditorProps {
-  title: string;
-  job: Job;
-  initialPricing: Pricing | null;
-  submitLabel: string;
-  successMessage: string;
-  onSubmit(pricing: z.output<typeof formSchema>): Promise<void>;
+  kind: BillKind;
+  records: JobRecords;
+  initialValues: InitialBillValues;
+  onSubmit(values: BillValues): Promise<void>;
 }
 
-/** The editor of a quote or an invoice: labour and part lines, a tax rate and live totals. */
+const TEXT_KEYS = {
+  quote: {
+    title: 'billing.quote',
+    submit: 'billing.sendToCustomer',
+    success: 'billing.quoteSaved',
+  },
+  supplement: {
+    title: 'jobs.shortcuts.quoteExtraWork',
+    submit: 'billing.sendToCustomer',
+    success: 'billing.quoteSaved',
+  },
+  invoice: {
+    title: 'billing.invoice',
+    submit: 'changes.sendInvoice',
+    success: 'billing.invoiceSaved',
+  },
+  reissue: {
+    title: 'billing.newInvoice',
+    submit: 'changes.reissueInvoice',
+    success: 'billing.invoiceSaved',
+  },
+} as const;
+
+/** The editor of a quote or an invoice: lines, terms and live totals. */
 export function PricingEditor({
-  title,
-  job,
-  initialPricing,
-  submitLabel,
-  successMessage,
+  kind,
+  records: { job, quotes, inspection },
+  initialValues,
   onSubmit,
 }: PricingEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatQuantity } = useFormatters();
-  const { business } = useIdentity();
   const showToast = useToast();
+  const requestConfirmation = useConfirmation();
   const { runAction, clearError, errorMessage } = useAction();
-  const [editedLine, setEditedLine] = useState<{ kind: LineItem['kind']; line?: LineItem } | null>(
-    null,
-  );
-  const form = useZodForm(formSchema, {
-    lines: initialPricing?.lines ?? [],
-    taxRatePct: formatQuantity(
-      initialPricing?.taxRatePct ?? business?.defaultTaxRatePct ?? STANDARD_TAX_RATE_PCT,
-    ),
-  });
+  const { form, pricing } = useBillForm(kind, initialValues);
   const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
-
-  const [lines, taxRateText] = useWatch({ control: form.control, name: ['lines', 'taxRatePct'] });
-  const taxRatePct = formSchema.shape.taxRatePct.safeParse(taxRateText).data ?? 0;
+  const { lines } = pricing;
+  const isQuote = kind === 'quote' || kind === 'supplement';
 
   function setLines(nextLines: LineItem[]) {
     form.setValue('lines', nextLines, { shouldDirty: true, shouldValidate: true });
-    setEditedLine(null);
     clearError();
   }
+  const addLines = (newLines: LineItem[]) => setLines([...lines, ...newLines]);
 
-  function saveLine(savedLine: LineItem) {
-    const isNew = !lines.some(line => line.id === savedLine.id);
-    setLines(
-      isNew
-        ? [...lines, savedLine]
-        : lines.map(line => (line.id === savedLine.id ? savedLine : line)),
-    );
+  async function confirmUnpricedLines(): Promise<boolean> {
+    const descriptions = lines.filter(isUnpricedInspectionLine).map(line => line.description);
+    if (!isQuote || descriptions.length === 0) {
+      return true;
+    }
+    return requestConfirmation({
+      title: t('billing.unpricedTitle'),
+      message: t('billing.unpricedMessage', { descriptions: descriptions.join(', ') }),
+      confirmLabel: t('billing.sendAnyway'),
+      cancelLabel: t('common.keepEditing'),
+    });
   }
 
-  const submitForm = form.handleSubmit(pricing =>
+  const submitForm = form.handleSubmit(values =>
     runAction(async () => {
-      await onSubmit(pricing);
-      showToast(successMessage);
-      allowExit();
-      navigation.goBack();
+      if (await confirmUnpricedLines()) {
+        await onSubmit(values);
+        showToast(t(TEXT_KEYS[kind].success));
+        allowExit();
+        navigation.goBack();
+      }
     }),
   );
 
   return (
     <Screen
-      title={title}
+      title={t(TEXT_KEYS[kind].title)}
       subtitle={joinDetails(job.plate, job.vehicleName)}
       errorMessage={
         form.formState.errors.lines
@@ -108,34 +117,39 @@ export function PricingEditor({
       }
       footer={
         <>
-          <TotalsSummary totals={calculateTotals({ lines, taxRatePct })} taxRatePct={taxRatePct} />
-          <Button icon="send" label={submitLabel} onPress={submitForm} />
+          <TotalsSummary
+            totals={calculateTotals(pricing)}
+            taxRatePct={pricing.taxRatePct}
+            taxMode={pricing.taxMode}
+          />
+          <Button icon="send" label={t(TEXT_KEYS[kind].submit)} onPress={submitForm} />
         </>
       }
     >
-      {LINE_KINDS.map(kind => (
-        <LineItemsSection
-          key={kind}
-          kind={kind}
-          lines={lines.filter(line => line.kind === kind)}
-          onAdd={() => setEditedLine({ kind })}
-          onEdit={line => setEditedLine({ kind, line })}
-          onChange={saveLine}
+      {kind === 'reissue' && (
+        <FormTextField
+          form={form}
+          name="voidReason"
+          label={t('billing.voidReason')}
+          hint={t('billing.reissueHint')}
         />
-      ))}
-      <FormTextField
-        form={form}
-        name="taxRatePct"
-        kind="decimal"
-        unit="%"
-        label={t('billing.taxRate')}
-      />
-      {editedLine && (
-        <LineItemSheet
-          {...editedLine}
-          onSave={saveLine}
-          onRemove={removedLine => setLines(lines.filter(line => line.id !== removedLine.id))}
-          onClose={() => setEditedLine(null)}
+      )}
+      {isQuote && inspection && (
+        <FailedItemBanners
+          items={findUnquotedFailedItems(inspection.items, [...job.workLines, ...lines])}
+          onAdd={addLines}
+        />
+      )}
+      <SavedServiceChips businessId={job.businessId} onAdd={addLines} />
+      <LineItemsEditor lines={lines} onChange={setLines} />
+      <BillTermsFields form={form} kind={kind} />
+      {!isQuote && <InvoiceDifferences invoice={pricing} quotes={quotes} />}
+      {isQuote && lines.length > 0 && (
+        <Button
+          variant="link"
+          icon="bookmark-outline"
+          label={t('billing.saveAsService')}
+          onPress={() => navigation.navigate('SavedServiceEditor', { lines })}
         />
       )}
     </Screen>

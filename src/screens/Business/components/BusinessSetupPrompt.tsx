@@ -15,6 +15,11 @@ export function BusinessSetupPrompt() {
         icon="construct"
         title={t('business.noGarageTitle')}
         message={t('business.noGarageMessage')}
+        action={{
+          label: t('staff.enterInvite'),
+          icon: 'key-outline',
+          onPress: () => navigation.navigate('JoinGarage'),
+        }}
       />
     );
   }

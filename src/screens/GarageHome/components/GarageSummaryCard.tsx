@@ -1,52 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { isOpenJobStatus, JOB_STATUSES } from '../../../../domain/jobs/jobStatus';
 import { Stat } from '../../../components/content/Stat';
-import { StatTile } from '../../../components/content/StatTile';
+import { Touchable } from '../../../components/controls/Touchable';
 import { Card } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Row';
-import { ScrollRow } from '../../../components/layout/ScrollRow';
-import { JOB_STATUS_TONES } from '../../../constants/statusTones';
+import { sizes } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIdentity } from '../../../hooks/useIdentity';
-import { filterJobsByStatus } from '../../Jobs/filterJobs';
 import type { GarageOverview } from '../hooks/useGarageOverview';
+import { JobStatusTiles } from './JobStatusTiles';
 
 export function GarageSummaryCard({ overview }: { overview: GarageOverview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatNumber } = useFormatters();
-  const { role } = useIdentity();
+  const { formatMoney } = useFormatters();
 
   return (
     <Card>
-      {role === 'owner' && (
-        <Row justify="space-between" align="flex-end" canWrap>
+      <Row justify="space-between" align="flex-end" canWrap>
+        <Touchable style={styles.figure} onPress={() => navigation.navigate('Reports')}>
           <Stat
             size="title"
             label={t('jobs.receivedToday')}
             value={formatMoney(overview.receivedTodayAmount)}
           />
+        </Touchable>
+        <Touchable style={styles.figure} onPress={() => navigation.navigate('Debtors')}>
           <Stat
             align="right"
             label={t('payments.unpaid')}
             value={formatMoney(overview.unpaidAmount)}
           />
-        </Row>
-      )}
-      <ScrollRow parentPadding="lg">
-        {JOB_STATUSES.filter(isOpenJobStatus).map(status => (
-          <StatTile
-            key={status}
-            tone={JOB_STATUS_TONES[status]}
-            label={t(`jobs.statuses.${status}`)}
-            value={formatNumber(filterJobsByStatus(overview.openJobs, status).length)}
-            onPress={() =>
-              navigation.navigate('Tabs', { screen: 'Jobs', params: { filter: status } })
-            }
-          />
-        ))}
-      </ScrollRow>
+        </Touchable>
+      </Row>
+      <JobStatusTiles jobs={overview.openJobs} statuses={JOB_STATUSES.filter(isOpenJobStatus)} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { minHeight: sizes.touchTarget, justifyContent: 'flex-end' },
+});

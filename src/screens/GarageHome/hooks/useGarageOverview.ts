@@ -1,10 +1,12 @@
 import { getLastEventTime, type Job } from '../../../../domain/jobs/job';
-import { calculateBalance, sumPayments } from '../../../../domain/payments/calculateBalance';
+import { sumPayments } from '../../../../domain/payments/calculateBalance';
 import type { Payment } from '../../../../domain/payments/payment';
+import { sumDebts } from '../../../../domain/reports/findJobDebt';
 import { getKigaliDate } from '../../../../domain/time/kigaliTime';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useLocalQuery } from '../../../hooks/useRecords';
 import { LocalDatabase } from '../../../services/cache/LocalDatabase';
+import { loadJobDebts } from '../../../services/jobs/loadJobDebts';
 import { sortDescending } from '../../../utils/sortDescending';
 
 export interface GarageOverview {
@@ -28,38 +30,25 @@ async function loadPendingPayments(database: LocalDatabase, businessId: string) 
   return pairs.flat();
 }
 
-/** Computed from the payments rather than invoice.paidAmount, so that cash taken offline counts. */
-async function loadUnpaidAmount(database: LocalDatabase, businessId: string): Promise<number> {
-  let unpaidAmount = 0;
-  for (const invoice of await database.queryRecords('invoices', {
-    view: 'unpaid',
-    where: { businessId },
-  })) {
-    const payments = await database.queryRecords('payments', { where: { jobId: invoice.jobId } });
-    unpaidAmount += calculateBalance(invoice.total, payments).dueAmount;
-  }
-  return unpaidAmount;
-}
-
 /** Reads indexes only, so its cost does not grow with the garage's history. */
 export function useGarageOverview(businessId: string) {
   const date = getKigaliDate(useCurrentTime());
 
   return useLocalQuery(
     ['garageOverview', businessId, date],
-    ['jobs', 'invoices', 'payments'],
+    ['jobs', 'quotes', 'invoices', 'payments'],
     async (database): Promise<GarageOverview> => {
-      const [openJobs, todayPayments, pendingPayments, unpaidAmount] = await Promise.all([
+      const [openJobs, todayPayments, pendingPayments, debts] = await Promise.all([
         database.queryRecords('jobs', { view: 'open', where: { businessId } }),
         database.queryRecords('payments', { where: { date, businessId } }),
         loadPendingPayments(database, businessId),
-        loadUnpaidAmount(database, businessId),
+        loadJobDebts(database, businessId),
       ]);
       return {
         openJobs: sortDescending(openJobs, getLastEventTime),
         pendingPayments,
         receivedTodayAmount: sumPayments(todayPayments, 'confirmed'),
-        unpaidAmount,
+        unpaidAmount: sumDebts(debts),
       };
     },
   );

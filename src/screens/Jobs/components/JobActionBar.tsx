@@ -55,9 +55,13 @@ export function JobActionBar({ action, details, runAction }: JobActionBarProps) 
           onPress: () => navigation.navigate('JobPayment', { jobId }),
         };
       }
+      case 'completeJob':
+        return {
+          label: t('changes.completeJob'),
+          onPress: () => navigation.navigate('JobCompletion', { jobId }),
+        };
       case 'startWork':
       case 'markJobReady':
-      case 'completeJob':
         return {
           label: t(`changes.${singleAction}`),
           onPress: () => runAction(() => outbox.submitCommand(singleAction, { jobId })),

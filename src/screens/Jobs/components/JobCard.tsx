@@ -9,6 +9,7 @@ import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
 import { PendingSyncLabel } from '../../Common/PendingSyncLabel';
+import { JobFlags } from './JobFlags';
 import { JobStatusPill } from './JobStatusPill';
 
 interface JobCardProps {
@@ -36,6 +37,7 @@ export const JobCard = memo(function JobCardContent({ job, partyName }: JobCardP
         </AppText>
         <PendingSyncLabel recordId={job.id} />
       </Column>
+      <JobFlags job={job} />
     </Card>
   );
 });

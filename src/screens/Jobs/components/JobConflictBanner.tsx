@@ -5,24 +5,24 @@ import { Button } from '../../../components/controls/Button';
 import { Banner } from '../../../components/feedback/Banner';
 import { useAccount } from '../../../hooks/useAccount';
 import type { RunAction } from '../../../hooks/useAction';
-import type { JobDetails } from '../../../hooks/useJobDetails';
 import { useJobViewer } from '../../../hooks/useJobViewer';
 import { useObservable } from '../../../hooks/useObservable';
 import { translateRejection } from '../../../i18n/translateError';
+import type { JobRecords } from '../../../services/jobs/loadJobRecords';
 import {
   findRejectedJobEntries,
-  findRejectedPricing,
+  getReopenedPricing,
 } from '../../../services/jobs/rejectedJobEntries';
 import { reopenCancelledJob } from '../../../services/jobs/reopenCancelledJob';
 
 interface JobConflictBannerProps {
-  details: JobDetails;
+  details: JobRecords;
   runAction: RunAction;
 }
 
 /** Explains changes that the server rejected, and offers to reopen a cancelled job that has work or money on it. */
 export function JobConflictBanner({
-  details: { job, quote, payments },
+  details: { job, quotes, payments },
   runAction,
 }: JobConflictBannerProps) {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function JobConflictBanner({
     job.id,
   );
   const rejection = rejectedEntries[0]?.rejection;
-  const pricing = findRejectedPricing(rejectedEntries) ?? quote;
+  const pricing = getReopenedPricing(quotes, rejectedEntries);
   const openJob = (jobId: string) => navigation.navigate('JobDetail', { jobId });
 
   const { reopenedAsJobId } = job;

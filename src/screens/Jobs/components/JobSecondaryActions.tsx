@@ -1,12 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { JobAction } from '../../../../domain/jobs/getNextJobAction';
 import type { Job } from '../../../../domain/jobs/job';
 import { canTransitionJob } from '../../../../domain/jobs/jobStatus';
 import { Button } from '../../../components/controls/Button';
+import { ListCard } from '../../../components/layout/ListCard';
+import { ListRow } from '../../../components/layout/ListRow';
 import { useConfirmation } from '../../../components/overlays/ConfirmProvider';
 import { useAccount } from '../../../hooks/useAccount';
 import type { RunAction } from '../../../hooks/useAction';
 import { useJobViewer } from '../../../hooks/useJobViewer';
+import { ClaimCodeRow } from '../../Customers/components/ClaimCodeRow';
 
 interface JobSecondaryActionsProps {
   job: Job;
@@ -16,38 +20,48 @@ interface JobSecondaryActionsProps {
 
 export function JobSecondaryActions({ job, nextAction, runAction }: JobSecondaryActionsProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { outbox } = useAccount();
   const requestConfirmation = useConfirmation();
   const viewer = useJobViewer(job);
+  const { id: jobId, garageVehicleId } = job;
 
-  async function confirmCommand(name: 'cancelJob' | 'completeJob') {
+  async function confirmCancellation() {
     const isConfirmed = await requestConfirmation({
-      title: t(`jobs.confirmations.${name}.title`),
-      message: t(`jobs.confirmations.${name}.message`),
-      confirmLabel: t(`changes.${name}`),
+      title: t('jobs.confirmations.cancelJob.title'),
+      message: t('jobs.confirmations.cancelJob.message'),
+      confirmLabel: t('changes.cancelJob'),
     });
     if (isConfirmed) {
-      await runAction(() => outbox.submitCommand(name, { jobId: job.id }));
+      await runAction(() => outbox.submitCommand('cancelJob', { jobId }));
     }
   }
 
-  if (viewer !== 'mechanic' && canTransitionJob(job.status, 'cancelled')) {
-    return (
-      <Button
-        variant="link"
-        label={t('changes.cancelJob')}
-        onPress={() => confirmCommand('cancelJob')}
-      />
-    );
-  }
-  if (viewer === 'owner' && job.status === 'ready' && nextAction !== 'completeJob') {
-    return (
-      <Button
-        variant="link"
-        label={t('jobs.completeUnpaid')}
-        onPress={() => confirmCommand('completeJob')}
-      />
-    );
-  }
-  return null;
+  return (
+    <>
+      {viewer === 'owner' && garageVehicleId && (
+        <ListCard>
+          <ListRow
+            icon="person-outline"
+            title={t('customers.record')}
+            subtitle={t('customers.recordHint')}
+            onPress={() => navigation.navigate('CustomerDetail', { garageVehicleId })}
+          />
+          {!job.customerId && (
+            <ClaimCodeRow garageVehicleId={garageVehicleId} businessName={job.businessName} />
+          )}
+        </ListCard>
+      )}
+      {viewer !== 'mechanic' && canTransitionJob(job.status, 'cancelled') && (
+        <Button variant="link" label={t('changes.cancelJob')} onPress={confirmCancellation} />
+      )}
+      {viewer === 'owner' && job.status === 'ready' && nextAction !== 'completeJob' && (
+        <Button
+          variant="link"
+          label={t('jobs.completeUnpaid')}
+          onPress={() => navigation.navigate('JobCompletion', { jobId })}
+        />
+      )}
+    </>
+  );
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getLastEventTime } from '../../../../domain/jobs/job';
-import { JOB_STEPS } from '../../../../domain/jobs/jobStatus';
+import type { Quote } from '../../../../domain/billing/quote';
+import { getLastEventTime, type Job } from '../../../../domain/jobs/job';
+import { canQuoteExtraWork, JOB_STEPS } from '../../../../domain/jobs/jobStatus';
 import { AppText } from '../../../components/content/AppText';
 import { StepProgress } from '../../../components/content/StepProgress';
 import { Timeline } from '../../../components/content/Timeline';
@@ -16,21 +17,28 @@ import type { JobDetails } from '../../../hooks/useJobDetails';
 import { useJobViewer } from '../../../hooks/useJobViewer';
 import { joinDetails } from '../../../utils/joinDetails';
 import { PendingSyncLabel } from '../../Common/PendingSyncLabel';
+import { JobFlags } from './JobFlags';
 import { JobStatusPill } from './JobStatusPill';
+
+function getHeadlineState(job: Job, quote: Quote | null) {
+  if (job.status === 'quoted' && quote?.status === 'declined') {
+    return 'declined';
+  }
+  return canQuoteExtraWork(job.status) && quote?.status === 'sent' ? 'extra_quoted' : job.status;
+}
 
 export function JobStatusCard({ details: { job, quote } }: { details: JobDetails }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const [isTimelineVisible, setIsTimelineVisible] = useState(false);
   const headlines = useJobViewer(job) === 'customer' ? 'customerHeadlines' : 'garageHeadlines';
-  const state = job.status === 'quoted' && quote?.status === 'declined' ? 'declined' : job.status;
   const stepNumber = JOB_STEPS.findIndex(step => step === job.status) + 1;
 
   return (
     <Card>
       <Column gap="xs">
         <AppText variant="heading" aria-live="polite">
-          {t(`jobs.${headlines}.${state}`)}
+          {t(`jobs.${headlines}.${getHeadlineState(job, quote)}`)}
         </AppText>
         <Row gap="sm" justify="space-between" canWrap>
           <AppText variant="caption" color="muted">
@@ -40,6 +48,7 @@ export function JobStatusCard({ details: { job, quote } }: { details: JobDetails
         </Row>
         <PendingSyncLabel recordId={job.id} />
       </Column>
+      <JobFlags job={job} />
       <StepProgress completedCount={stepNumber} stepCount={JOB_STEPS.length} />
       <View style={styles.footer}>
         <AppText variant="caption" color="muted">

@@ -1,27 +1,35 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { paymentReferenceSchema, type Payment } from '../../../../domain/payments/payment';
-import { Stat } from '../../../components/content/Stat';
+import { AppText } from '../../../components/content/AppText';
 import { ButtonPair } from '../../../components/controls/ButtonPair';
-import { FormTextField } from '../../../components/forms/FormTextField';
+import { Banner } from '../../../components/feedback/Banner';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useToast } from '../../../components/overlays/ToastProvider';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { allowBlank } from '../../../utils/formFields';
-import { joinDetails } from '../../../utils/joinDetails';
+import { PaymentReferenceField } from './PaymentReferenceField';
+import { PaymentStat } from './PaymentStat';
 
 const formSchema = z.object({ reference: allowBlank(paymentReferenceSchema) });
 
 export function PaymentReviewSheet({ payment, onClose }: { payment: Payment; onClose(): void }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatMoney } = useFormatters();
   const { outbox } = useAccount();
   const showToast = useToast();
   const { runAction, errorMessage } = useAction();
   const form = useZodForm(formSchema, { reference: payment.reference ?? '' });
+  const referenceField = useController({ control: form.control, name: 'reference' });
+  const [smsAmount, setSmsAmount] = useState<number | null>(null);
+
+  function changeReference(reference: string) {
+    referenceField.field.onChange(reference);
+    setSmsAmount(null);
+  }
 
   const submitConfirmation = form.handleSubmit(({ reference }) =>
     runAction(async () => {
@@ -50,22 +58,24 @@ export function PaymentReviewSheet({ payment, onClose }: { payment: Payment; onC
         />
       }
     >
-      <Stat
-        size="display"
-        label={joinDetails(
-          t(`payments.methods.${payment.method}`),
-          payment.payerName,
-          formatDateTime(payment.at),
-        )}
-        value={formatMoney(payment.amount)}
-      />
+      <PaymentStat payment={payment} />
       {payment.method !== 'cash' && (
-        <FormTextField
-          form={form}
-          name="reference"
-          kind="code"
-          label={t(`payments.referenceLabels.${payment.method}`)}
-          hint={t('payments.payeeReferenceHint')}
+        <>
+          <AppText color="muted">{t('payments.payeeReferenceHint')}</AppText>
+          <PaymentReferenceField
+            method={payment.method}
+            value={referenceField.field.value}
+            errorMessage={referenceField.fieldState.error?.message}
+            onChange={changeReference}
+            onSmsAmount={setSmsAmount}
+          />
+        </>
+      )}
+      {smsAmount !== null && smsAmount !== payment.amount && (
+        <Banner
+          tone="warning"
+          icon="warning-outline"
+          message={t('payments.smsAmountDiffers', { smsAmount, amount: payment.amount })}
         />
       )}
     </Sheet>

@@ -11,18 +11,19 @@ import { PAYMENT_METHOD_ICONS } from '../../../constants/icons';
 import { PAYMENT_STATUS_TONES } from '../../../constants/statusTones';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
+import { PaymentReversalSheet } from './PaymentReversalSheet';
 import { PaymentReviewSheet } from './PaymentReviewSheet';
 
 interface PaymentsSectionProps {
   payments: Payment[];
-  /** The payee can open a pending payment, to confirm it or mark it failed. */
+  /** The payee can open a pending payment, to confirm it or mark it failed, and a confirmed one, to reverse it. */
   isPayee: boolean;
 }
 
 export function PaymentsSection({ payments, isPayee }: PaymentsSectionProps) {
   const { t } = useTranslation();
   const { formatDateTime, formatNumber } = useFormatters();
-  const [reviewedPayment, setReviewedPayment] = useState<Payment | null>(null);
+  const [selectedPayment, setSelectedPayment] = useState<Payment | null>(null);
 
   if (payments.length === 0) {
     return null;
@@ -37,7 +38,11 @@ export function PaymentsSection({ payments, isPayee }: PaymentsSectionProps) {
             icon={PAYMENT_METHOD_ICONS[payment.method]}
             tone={PAYMENT_STATUS_TONES[payment.status]}
             title={t(`payments.methods.${payment.method}`)}
-            subtitle={joinDetails(formatDateTime(payment.at), payment.reference)}
+            subtitle={joinDetails(
+              formatDateTime(payment.at),
+              payment.reference,
+              payment.reversalReason,
+            )}
             trailing={
               <Column gap="xs" align="flex-end">
                 <AppText variant="subheading">{formatNumber(payment.amount)}</AppText>
@@ -48,15 +53,18 @@ export function PaymentsSection({ payments, isPayee }: PaymentsSectionProps) {
               </Column>
             }
             onPress={
-              isPayee && payment.status === 'pending'
-                ? () => setReviewedPayment(payment)
+              isPayee && (payment.status === 'pending' || payment.status === 'confirmed')
+                ? () => setSelectedPayment(payment)
                 : undefined
             }
           />
         ))}
       </ListCard>
-      {reviewedPayment && (
-        <PaymentReviewSheet payment={reviewedPayment} onClose={() => setReviewedPayment(null)} />
+      {selectedPayment?.status === 'confirmed' && (
+        <PaymentReversalSheet payment={selectedPayment} onClose={() => setSelectedPayment(null)} />
+      )}
+      {selectedPayment?.status === 'pending' && (
+        <PaymentReviewSheet payment={selectedPayment} onClose={() => setSelectedPayment(null)} />
       )}
     </>
   );

@@ -1,0 +1,4 @@
+/** For a French month or weekday that starts a line. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,0 +1,25 @@
+import type { CustomerVehicle } from '../../../../domain/customers/customerVehicle';
+import { formatPhone } from '../../../../domain/input/phoneNumber';
+import { getVehicleName } from '../../../../domain/vehicles/vehicle';
+import { PlateBadge } from '../../../components/content/PlateBadge';
+import { ListRow } from '../../../components/layout/ListRow';
+import { joinDetails } from '../../../utils/joinDetails';
+
+interface CustomerVehicleRowProps {
+  entry: CustomerVehicle;
+  onPress(): void;
+}
+
+export function CustomerVehicleRow({
+  entry: { customer, vehicle },
+  onPress,
+}: CustomerVehicleRowProps) {
+  return (
+    <ListRow
+      title={customer.name}
+      subtitle={joinDetails(getVehicleName(vehicle), customer.phone && formatPhone(customer.phone))}
+      trailing={<PlateBadge plate={vehicle.plate} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  findRepeatedRecords,
+  type CustomerVehicle,
+} from '../../../domain/customers/customerVehicle';
+import { Button } from '../../components/controls/Button';
+import { ButtonPair } from '../../components/controls/ButtonPair';
+import { FieldFrame } from '../../components/forms/FieldFrame';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { SectionTitle } from '../../components/layout/SectionTitle';
+import { QueryScreen } from '../../components/screen/QueryScreen';
+import { Screen } from '../../components/screen/Screen';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useIdentity } from '../../hooks/useIdentity';
+import { useNewId } from '../../hooks/useNewId';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import type { RouteProps } from '../../navigation/routes';
+import { BusinessScreen } from '../Business/components/BusinessScreen';
+import { PhotoField } from '../Common/photos/PhotoField';
+import { useCustomerVehicles } from '../Customers/hooks/useCustomerVehicles';
+import { NewJobPartyFields } from './components/NewJobPartyFields';
+import { PromisedTimeField } from './components/PromisedTimeField';
+import { useNewJobForm } from './hooks/useNewJobForm';
+
+interface NewJobEditorProps {
+  businessId: string;
+  entries: CustomerVehicle[];
+  initialVehicleId?: string;
+}
+
+function NewJobEditor({ businessId, entries, initialVehicleId }: NewJobEditorProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RouteProps<'NewJob'>['navigation']>();
+  const { outbox } = useAccount();
+  const { role } = useIdentity();
+  const { runAction, errorMessage } = useAction();
+  const [jobId, newCustomerId, newVehicleId] = [useNewId(), useNewId(), useNewId()];
+  const form = useNewJobForm(entries.find(({ id }) => id === initialVehicleId) ?? {});
+  const promisedAt = useController({ control: form.control, name: 'promisedAt' }).field;
+  const photoIds = useController({ control: form.control, name: 'photoIds' }).field;
+  const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
+
+  const createSubmitHandler = (nextRouteName?: 'QuoteEditor') =>
+    form.handleSubmit(
+      ({ customerId, name, phone, vehicleId, plate, type, make, model, ...intake }) =>
+        runAction(async () => {
+          const repeatedRecords = findRepeatedRecords(entries, { customerId, name, phone, plate });
+          await outbox.submitCommand('createWalkInJob', {
+            ...intake,
+            jobId,
+            businessId,
+            customer: { id: repeatedRecords.customer?.id ?? newCustomerId, name, phone },
+            vehicle: {
+              id: vehicleId ?? repeatedRecords.vehicle?.id ?? newVehicleId,
+              plate,
+              type,
+              make,
+              model,
+            },
+          });
+          allowExit();
+          navigation.replace('JobDetail', { jobId });
+          if (nextRouteName) {
+            navigation.navigate(nextRouteName, { jobId });
+          }
+        }),
+    );
+  const createAction = { label: t('changes.createWalkInJob'), onPress: createSubmitHandler() };
+  const quoteAction = {
+    label: t('jobs.createAndQuote'),
+    onPress: createSubmitHandler('QuoteEditor'),
+  };
+
+  return (
+    <Screen
+      title={t('jobs.newJob')}
+      errorMessage={errorMessage}
+      footer={
+        role === 'owner' ? (
+          <ButtonPair secondary={createAction} primary={quoteAction} />
+        ) : (
+          <Button {...createAction} />
+        )
+      }
+    >
+      <NewJobPartyFields form={form} entries={entries} />
+      <SectionTitle title={t('jobs.job')} />
+      <FormTextField
+        form={form}
+        name="description"
+        kind="note"
+        label={t('jobs.problem')}
+        placeholder={t('jobs.problemPlaceholder')}
+      />
+      <FormTextField
+        form={form}
+        name="odometerKm"
+        kind="integer"
+        unit={t('common.kilometres')}
+        label={t('jobs.odometer')}
+        placeholder={t('common.optional')}
+      />
+      <PromisedTimeField value={promisedAt.value} onChange={promisedAt.onChange} />
+      <FieldFrame label={t('jobs.intakePhotos')}>
+        <PhotoField photoIds={photoIds.value} onChange={photoIds.onChange} />
+      </FieldFrame>
+    </Screen>
+  );
+}
+
+function NewJobLoader(props: Omit<NewJobEditorProps, 'entries'>) {
+  const { t } = useTranslation();
+  const query = useCustomerVehicles(props.businessId);
+  return (
+    <QueryScreen title={t('jobs.newJob')} query={query}>
+      {entries => <NewJobEditor {...props} entries={entries} />}
+    </QueryScreen>
+  );
+}
+
+export function NewJobScreen({ route }: RouteProps<'NewJob'>) {
+  const { t } = useTranslation();
+  return (
+    <BusinessScreen title={t('jobs.newJob')}>
+      {business => (
+        <NewJobLoader businessId={business.id} initialVehicleId={route.params?.garageVehicleId} />
+      )}
+    </BusinessScreen>
+  );
+}

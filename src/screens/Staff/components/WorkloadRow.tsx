@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import type { StaffWorkload } from '../../../../domain/staff/getStaffWorkloads';
+import { Avatar } from '../../../components/content/Avatar';
+import { IconCircle } from '../../../components/content/IconCircle';
+import { Pill } from '../../../components/content/Pill';
+import { ListRow } from '../../../components/layout/ListRow';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { joinDetails } from '../../../utils/joinDetails';
+import { formatShiftHours } from '../formatShiftHours';
+
+interface WorkloadRowProps {
+  workload: StaffWorkload;
+  isAssigned?: boolean;
+  onPress(): void;
+}
+
+export function WorkloadRow({
+  workload: { member, todayShifts, isOnShift, jobCount },
+  isAssigned,
+  onPress,
+}: WorkloadRowProps) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+
+  return (
+    <ListRow
+      leading={
+        isAssigned ? <IconCircle icon="checkmark" tone="gradient" /> : <Avatar name={member.name} />
+      }
+      title={member.name}
+      subtitle={joinDetails(
+        isAssigned && t('staff.assigned'),
+        formatShiftHours(formatters, todayShifts),
+        t('jobs.jobCount', { count: jobCount }),
+      )}
+      trailing={
+        <Pill
+          tone={isOnShift ? 'success' : 'neutral'}
+          label={t(isOnShift ? 'staff.onShift' : 'staff.offShift')}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}
