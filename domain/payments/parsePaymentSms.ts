@@ -7,6 +7,8 @@ export interface PaymentSms {
 }
 
 const MAX_SMS_LENGTH = 2000;
+/** Shorter text is a typed reference, even when it resembles an amount, as RF123456 does. */
+const MIN_SMS_WORD_COUNT = 4;
 
 const REFERENCE_PATTERN =
   /\b(external )?(?:txn?\.? ?id|ft ?id|tid|trans(?:action|\.)? ?id|id de (?:la )?transaction)[ :.#]*((?=[a-z]*\d)[a-z\d][a-z\d.]{4,}?)(?=$|[^a-z\d.]|\.(?![a-z]?\d))/gi;
@@ -44,7 +46,7 @@ function findPaidAmount(text: string): number | null {
 export function parsePaymentSms(smsText: string): PaymentSms | 'ambiguous' | null {
   const text = smsText.slice(0, MAX_SMS_LENGTH).normalize('NFKC').replace(/\s+/g, ' ');
   const [reference = null, ...otherReferences] = findReferences(text);
-  const amount = findPaidAmount(text);
+  const amount = text.trim().split(' ').length < MIN_SMS_WORD_COUNT ? null : findPaidAmount(text);
 
   if (otherReferences.length > 0) {
     return 'ambiguous';

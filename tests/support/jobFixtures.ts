@@ -22,7 +22,7 @@ export function createActor(id, name, businessScopes = []) {
 
 export const CUSTOMER = createActor('customer', 'Aline');
 export const OWNER = createActor('owner', 'Claude', ['owner:garage', 'staff:garage']);
-export const MECHANIC = createActor('mechanic', 'Eric', ['staff:garage']);
+export const MECHANIC = createActor('mechanic', 'Eric', ['staff:garage', 'member:eric']);
 
 export const PRICING = {
   lines: [createLineItem(), createPartLine('Brake pad set', 2, 5000)],
