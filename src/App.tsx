@@ -11,6 +11,7 @@ import { ConfirmProvider } from './components/overlays/ConfirmProvider';
 import { ToastProvider } from './components/overlays/ToastProvider';
 import { ServicesContext, type AppServices } from './hooks/useServices';
 import { SessionRouter } from './navigation/SessionRouter';
+import { CrashBoundary } from './providers/CrashBoundary';
 import { PreferencesProvider } from './providers/PreferencesProvider';
 import { createAppStore } from './redux/createAppStore';
 
@@ -31,11 +32,13 @@ export function App({ services, initialMetrics = initialWindowMetrics }: AppProp
           <Provider store={store}>
             <PersistGate persistor={persistor}>
               <PreferencesProvider>
-                <ToastProvider>
-                  <ConfirmProvider>
-                    <SessionRouter />
-                  </ConfirmProvider>
-                </ToastProvider>
+                <CrashBoundary reportError={services.platform.reportError}>
+                  <ToastProvider>
+                    <ConfirmProvider>
+                      <SessionRouter />
+                    </ConfirmProvider>
+                  </ToastProvider>
+                </CrashBoundary>
               </PreferencesProvider>
             </PersistGate>
           </Provider>

@@ -24,7 +24,9 @@ export function useAccountQueryClient(account: Account): QueryClient {
       queryClient.cancelQueries({ predicate });
       queryClient.invalidateQueries({ predicate });
       // A form takes its initial values from the first result, so that result must not be stale.
-      queryClient.removeQueries({ predicate, type: 'inactive' });
+      queryClient.removeQueries({
+        predicate: query => predicate(query) && query.getObserversCount() === 0,
+      });
     });
     return () => {
       unsubscribe();

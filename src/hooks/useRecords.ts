@@ -3,6 +3,7 @@ import type { CollectionName } from '../../domain/registry/collections';
 import { LocalDatabase } from '../services/cache/LocalDatabase';
 import type { RecordQuery } from '../services/cache/recordQuery';
 import { useAccount } from './useAccount';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 /**
  * Reads local data, and reads it again whenever one of the collections changes. key must identify
@@ -17,6 +18,8 @@ export function useLocalQuery<Data>(
   return useQuery({
     queryKey: ['local', ...key],
     queryFn: () => loadData(database),
+    // A covered screen keeps its last result, and reads again when it returns to the front.
+    enabled: useIsScreenFocused(),
     meta: { collections },
     staleTime: Infinity,
     // An unchanged record keeps its identity already, so a deep comparison would be wasted work.

@@ -1,26 +1,20 @@
-import { StyleSheet, View } from 'react-native';
-import { lightTheme, radius } from '../../constants/theme';
-import { ThemeContext } from '../theme/ThemeContext';
-import { Icon } from './Icon';
+import { View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { radius } from '../../constants/theme';
+import { useTheme } from '../theme/ThemeContext';
+
+/** A letter D whose counter is the jaw of a spanner. The launcher icons use the same path. */
+const MARK_PATH =
+  'M38,32H55A22,22 0 0 1 55,76H38A4,4 0 0 1 34,72V60H45.5L49,65H60L66.5,54L60,43H49L45.5,48H34V36A4,4 0 0 1 38,32Z';
 
 export function AppLogo() {
+  const { colors } = useTheme();
   return (
-    <View style={styles.tile}>
-      {/* The tile is white in both themes. */}
-      <ThemeContext value={lightTheme}>
-        <Icon name="build" size={42} color="brand" />
-      </ThemeContext>
+    <View aria-hidden>
+      <Svg width={72} height={72} viewBox="18 18 72 72">
+        <Rect x={18} y={18} width={72} height={72} rx={radius.card} fill={colors.onBrand} />
+        <Path d={MARK_PATH} fill={colors.brand} />
+      </Svg>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    width: 72,
-    height: 72,
-    borderRadius: radius.card,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: lightTheme.colors.surface,
-  },
-});

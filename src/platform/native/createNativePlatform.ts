@@ -4,6 +4,7 @@ import type { PlatformServices } from '../PlatformServices';
 import { buildSettings } from './buildSettings';
 import { createNativeLocationProvider } from './createNativeLocationProvider';
 import { createNativeNotifier } from './createNativeNotifier';
+import { installGlobalErrorHandler, reportNativeError } from './nativeCrashReporting';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileSystem } from './nativeFileSystem';
@@ -13,12 +14,14 @@ import { nativeSharing } from './nativeSharing';
 import { observeNativeConnectivity } from './observeNativeConnectivity';
 
 export function createNativePlatform(): PlatformServices {
+  installGlobalErrorHandler();
+
   return {
     openStorage: createAsyncStorage,
     isOnline: observeNativeConnectivity(),
     getCurrentTime: Date.now,
     getDeviceLocale: () => Intl.DateTimeFormat().resolvedOptions().locale,
-    reportError: error => console.error(error),
+    reportError: reportNativeError,
     permissions: nativePermissions,
     fileSystem: nativeFileSystem,
     filePicker: nativeFilePicker,

@@ -1,0 +1,9 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="108"
+    android:viewportHeight="108">
+    <path
+        android:fillColor="#FFFFFF"
+        android:pathData="M38,32H55A22,22 0 0 1 55,76H38A4,4 0 0 1 34,72V60H45.5L49,65H60L66.5,54L60,43H49L45.5,48H34V36A4,4 0 0 1 38,32Z" />
+</vector>
