@@ -12,6 +12,7 @@ import { ToastProvider } from './components/overlays/ToastProvider';
 import { ServicesContext, type AppServices } from './hooks/useServices';
 import { SessionRouter } from './navigation/SessionRouter';
 import { CrashBoundary } from './providers/CrashBoundary';
+import { LockGate } from './providers/LockGate';
 import { PreferencesProvider } from './providers/PreferencesProvider';
 import { createAppStore } from './redux/createAppStore';
 
@@ -33,11 +34,13 @@ export function App({ services, initialMetrics = initialWindowMetrics }: AppProp
             <PersistGate persistor={persistor}>
               <PreferencesProvider>
                 <CrashBoundary reportError={services.platform.reportError}>
-                  <ToastProvider>
-                    <ConfirmProvider>
-                      <SessionRouter />
-                    </ConfirmProvider>
-                  </ToastProvider>
+                  <LockGate>
+                    <ToastProvider>
+                      <ConfirmProvider>
+                        <SessionRouter />
+                      </ConfirmProvider>
+                    </ToastProvider>
+                  </LockGate>
                 </CrashBoundary>
               </PreferencesProvider>
             </PersistGate>

@@ -1,5 +1,6 @@
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
+import { PRIVACY_NOTICE_VERSION } from '../../domain/account/profile';
 import type { Role } from '../../domain/account/roles';
 import { CommandError } from '../../domain/commands/CommandError';
 import { matchesFilter, type RecordFilter } from '../../domain/records/RecordReader';
@@ -52,7 +53,13 @@ export class HeadlessClient {
     const account = await this.session.signUp({ email, password });
     // The emulator can miss a write that races a listener's first snapshot.
     await waitUntil(() => account.sync.downloadStatus.getValue().phase === 'profileMissing');
-    await account.callFunction('createProfile', { name, phone, roles, language: 'en' });
+    await account.callFunction('createProfile', {
+      name,
+      phone,
+      roles,
+      language: 'en',
+      acceptedPrivacyVersion: PRIVACY_NOTICE_VERSION,
+    });
   }
 
   async signIn(credentials: Credentials): Promise<void> {

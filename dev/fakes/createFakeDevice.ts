@@ -2,6 +2,7 @@ import type { DeviceServices } from '../../src/platform/PlatformServices';
 import type { KeyValueStorage } from '../../src/platform/storage';
 import { Observable } from '../../src/utils/Observable';
 import { createFakeFileSystem } from './createFakeFileSystem';
+import { FakeBiometrics } from './FakeBiometrics';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNotifier } from './FakeNotifier';
@@ -21,6 +22,8 @@ export function createFakeDevice<Storage extends KeyValueStorage>(
   const services = {
     openStorage,
     isOnline: new Observable(true),
+    isForeground: new Observable(true),
+    biometrics: new FakeBiometrics(),
     getCurrentTime,
     getDeviceLocale: (): string => 'en-RW',
     reportError: (error: unknown) => {

@@ -37,6 +37,8 @@ function setFault(fault: DeviceFault, isActive: boolean): void {
   saveDeviceFault(fault, isActive);
   if (fault === 'offline') {
     device.isOnline.setValue(!isActive);
+  } else if (fault === 'biometrics') {
+    device.biometrics.defaultResult = isActive ? 'failed' : 'verified';
   } else if (isActive) {
     device.permissions.deniedNames.add(fault);
   } else {

@@ -1,7 +1,7 @@
 import type { PermissionName } from '../../src/platform/permissions';
 import type { Credentials } from '../../src/services/auth/credentials';
 
-export type DeviceFault = 'offline' | PermissionName;
+export type DeviceFault = 'offline' | 'biometrics' | PermissionName;
 
 /** What the side panel and the browser tests can do to the previewed phone. */
 export interface PreviewControls {

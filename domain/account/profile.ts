@@ -8,11 +8,15 @@ export const LANGUAGES = ['en', 'fr', 'rw'] as const;
 export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;
 
+export const PRIVACY_NOTICE_VERSION = 1;
+
 export const newProfileSchema = z.object({
   name: nameSchema,
   phone: phoneSchema,
   roles: z.array(roleSchema).min(1).max(ROLES.length),
   language: languageSchema,
+  /** The privacy notice that the user accepted at createdAt. */
+  acceptedPrivacyVersion: z.number().int().positive(),
 });
 
 export const profileSchema = syncedRecordSchema.extend({

@@ -19,10 +19,11 @@ export const accountCommands = { updateProfile };
 
 export const accountCallables = {
   createProfile: { inputSchema: newProfileSchema, outputSchema: z.null() },
+  updateRoles: { inputSchema: newProfileSchema.pick({ roles: true }), outputSchema: z.null() },
   createBusiness: {
     inputSchema: newBusinessSchema,
     outputSchema: z.object({ businessId: idSchema }),
   },
 };
 
-export type AccountErrorCode = 'role_required';
+export type AccountErrorCode = 'role_required' | 'role_in_use';

@@ -32,6 +32,7 @@ export function useAction() {
 
   return {
     runAction,
+    error: failure?.error,
     clearError: () => setFailure(null),
     errorMessage: failure && translateError(t, failure.error),
   };

@@ -6,6 +6,7 @@ import { usePreferences } from '../hooks/usePreferences';
 import { useLocalQuery } from '../hooks/useRecords';
 import { ProfileSetupScreen } from '../screens/Auth/ProfileSetupScreen';
 import { LaunchView } from '../screens/Common/LaunchView';
+import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
 import { accountRoutes, authRoutes } from './accountRoutes';
 import { garageRoutes } from './garageRoutes';
 import { RoleTabs } from './RoleTabs';
@@ -34,6 +35,7 @@ export function AccountRouter() {
     return (
       <RootStack>
         <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </RootStack>
     );
   }

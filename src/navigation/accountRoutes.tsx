@@ -1,5 +1,7 @@
 import { SignUpScreen } from '../screens/Auth/SignUpScreen';
 import { WelcomeScreen } from '../screens/Auth/WelcomeScreen';
+import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
+import { ProfileScreen } from '../screens/Settings/ProfileScreen';
 import { SyncStatusScreen } from '../screens/Sync/SyncStatusScreen';
 import { Stack } from './RootStack';
 
@@ -8,6 +10,8 @@ export type AccountRouteParams = {
   SignUp: undefined;
   ProfileSetup: undefined;
   SyncStatus: undefined;
+  Profile: undefined;
+  Privacy: undefined;
 };
 
 export const authRoutes = (
@@ -17,4 +21,10 @@ export const authRoutes = (
   </>
 );
 
-export const accountRoutes = <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />;
+export const accountRoutes = (
+  <>
+    <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+    <Stack.Screen name="Profile" component={ProfileScreen} />
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+  </>
+);

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { ReadonlyObservable } from '../utils/Observable';
+import type { BiometricSensor } from './biometrics';
 import type { FilePicker, PrivateFileSystem, SharingGateway } from './files';
 import type { LocationProvider } from './location';
 import type { LocalNotifier } from './notifications';
@@ -11,6 +12,8 @@ import type { DatePickerProps, MapViewProps } from './views';
 export interface DeviceServices {
   openStorage(name: string): KeyValueStorage;
   isOnline: ReadonlyObservable<boolean>;
+  isForeground: ReadonlyObservable<boolean>;
+  biometrics: BiometricSensor;
   /** The device's clock, in epoch milliseconds. It can be wrong. */
   getCurrentTime(): number;
   /** A BCP 47 tag, such as fr-RW. */

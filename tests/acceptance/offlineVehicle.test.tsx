@@ -53,6 +53,7 @@ describe('check 1: a vehicle added offline is listed, and reaches the server', (
     await app.fill('Full name', login.name);
     await app.fill('Phone number', '0788 000 001');
     await app.press('Customer', 'checkbox');
+    await app.press('I agree to the privacy notice', 'checkbox');
     await app.press('Start using Dukanike');
 
     expect(await waitForServerVehicle(client)).toMatchObject({

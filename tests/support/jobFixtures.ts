@@ -12,6 +12,7 @@ export function createActor(id, name, businessScopes = []) {
     phone: '+250788000001',
     roles: ['customer'],
     language: 'en',
+    acceptedPrivacyVersion: 1,
     readScopes: userScopes,
     grantedScopes: [...userScopes, ...businessScopes],
     biometricOn: false,

@@ -41,4 +41,34 @@ export const accountScenes: Scene[] = [
       await captureScreen('sign-out');
     },
   },
+  {
+    name: 'profile',
+    login: 'customer',
+    async run({ phone, t, captureScreen }) {
+      await phone.press(t('common.tabs.Settings'), 'tab');
+      await phone.press(new RegExp(TEST_LOGINS.customer.name));
+      await phone.findText(t('account.notVerified'));
+      await captureScreen('details');
+      await phone.press(new RegExp(t('account.yourRoles')));
+      await captureScreen('roles');
+      await phone.press(t('common.close'));
+      await phone.press(t('account.changePassword'));
+      await captureScreen('password');
+      await phone.press(t('common.close'));
+      await phone.press(t('common.back'));
+      await phone.press(t('account.privacyNotice'));
+      await captureScreen('privacy');
+      await phone.press(t('common.back'));
+      await phone.press(t('account.about'));
+      await captureScreen('about');
+      await phone.press(t('common.close'));
+      await phone.setFault('offline');
+      await phone.press(t('account.biometricUnlock'), 'switch');
+      await captureScreen('biometrics');
+      await phone.setFault('biometrics');
+      await phone.restartApp();
+      await phone.findText(t('account.lockedTitle'));
+      await captureScreen('locked');
+    },
+  },
 ];

@@ -1,2 +1,3 @@
 export { createBusiness } from './createBusiness';
 export { createProfile } from './createProfile';
+export { updateRoles } from './updateRoles';

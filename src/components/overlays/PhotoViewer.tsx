@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { AppText } from '../content/AppText';
 import { IconButton } from '../controls/IconButton';
 import { Column } from '../layout/Column';
 import { createStyles } from '../theme/createStyles';
+import { OverlayVisibilityContext } from './OverlayVisibilityContext';
 
 interface PhotoViewerProps {
   photoCount: number;
@@ -27,12 +28,18 @@ export function PhotoViewer({
 }: PhotoViewerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isVisible = useContext(OverlayVisibilityContext);
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
   const moveIndex = (delta: number) => setIndex((index + delta + photoCount) % photoCount);
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      visible={isVisible}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={styles.bar}>
           <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />

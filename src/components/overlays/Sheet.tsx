@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { Banner } from '../feedback/Banner';
 import { ErrorBanner } from '../feedback/ErrorBanner';
 import { createStyles } from '../theme/createStyles';
 import { useReducedMotion } from '../theme/ThemeProvider';
+import { OverlayVisibilityContext } from './OverlayVisibilityContext';
 
 interface SheetProps {
   title: string;
@@ -31,6 +32,7 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isVisible = useContext(OverlayVisibilityContext);
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
@@ -38,6 +40,7 @@ export function Sheet({
 
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -4,6 +4,7 @@ import type { PlatformServices } from '../PlatformServices';
 import { buildSettings } from './buildSettings';
 import { createNativeLocationProvider } from './createNativeLocationProvider';
 import { createNativeNotifier } from './createNativeNotifier';
+import { nativeBiometrics } from './nativeBiometrics';
 import { installGlobalErrorHandler, reportNativeError } from './nativeCrashReporting';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFilePicker } from './nativeFilePicker';
@@ -11,6 +12,7 @@ import { nativeFileSystem } from './nativeFileSystem';
 import { NativeMapView } from './NativeMapView';
 import { nativePermissions } from './nativePermissions';
 import { nativeSharing } from './nativeSharing';
+import { observeNativeAppState } from './observeNativeAppState';
 import { observeNativeConnectivity } from './observeNativeConnectivity';
 
 export function createNativePlatform(): PlatformServices {
@@ -19,6 +21,8 @@ export function createNativePlatform(): PlatformServices {
   return {
     openStorage: createAsyncStorage,
     isOnline: observeNativeConnectivity(),
+    isForeground: observeNativeAppState(),
+    biometrics: nativeBiometrics,
     getCurrentTime: Date.now,
     getDeviceLocale: () => Intl.DateTimeFormat().resolvedOptions().locale,
     reportError: reportNativeError,

@@ -18,6 +18,7 @@ import { useSession } from '../../hooks/useServices';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { RouteProps } from '../../navigation/routes';
 import { emailSchema } from '../../services/auth/credentials';
+import { isNetworkError } from '../../utils/errorCodes';
 import { PasswordResetSheet } from './components/PasswordResetSheet';
 import { WelcomeHero } from './components/WelcomeHero';
 
@@ -28,7 +29,7 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>) {
   const styles = useStyles();
   const session = useSession();
   const sessionState = useObservable(session.state);
-  const { runAction, errorMessage } = useAction();
+  const { runAction, error, errorMessage } = useAction();
   const form = useZodForm(formSchema, { email: '', password: '' });
   const [isResettingPassword, setIsResettingPassword] = useState(false);
 
@@ -70,7 +71,10 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>) {
           </Row>
         </Column>
         <ErrorBanner message={errorMessage} />
-        <Button label={t('account.signIn')} onPress={submitForm} />
+        <Button
+          label={t(isNetworkError(error) ? 'common.retry' : 'account.signIn')}
+          onPress={submitForm}
+        />
         <Button
           variant="secondary"
           label={t('account.createAccount')}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
 import { HeaderChip } from '../../components/controls/HeaderChip';
 import { OptionSheet } from '../../components/overlays/OptionSheet';
 import { useIdentity } from '../../hooks/useIdentity';
@@ -13,6 +14,11 @@ export function RoleSwitcher() {
   const { profile, role } = useIdentity();
   const { updatePreferences } = usePreferences();
   const [isOpen, setIsOpen] = useState(false);
+
+  function openProfile() {
+    setIsOpen(false);
+    navigation.navigate('Profile');
+  }
 
   if (!profile) {
     return (
@@ -30,6 +36,9 @@ export function RoleSwitcher() {
         <OptionSheet
           title={t('account.switchRole')}
           options={profile.roles.map(option => getRoleOption(t, option))}
+          footer={
+            <Button variant="secondary" label={t('account.manageRoles')} onPress={openProfile} />
+          }
           value={role}
           onChange={activeRole => updatePreferences({ activeRole })}
           onClose={() => setIsOpen(false)}

@@ -17,18 +17,22 @@ import { useIdentity } from '../../hooks/useIdentity';
 import { usePreferences } from '../../hooks/usePreferences';
 import { LANGUAGE_NAMES } from '../../i18n/createI18n';
 import { THEME_MODES } from '../../redux/preferencesSlice';
+import { shareAccountData } from '../../services/account/shareAccountData';
 import { LanguageSheet } from '../Common/LanguageSheet';
+import { AboutSheet } from './components/AboutSheet';
+import { BiometricLockCard } from './components/BiometricLockCard';
 import { SignOutButton } from './components/SignOutButton';
 import { SyncStatusRow } from './components/SyncStatusRow';
 
 export function SettingsScreen() {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const { outbox } = useAccount();
+  const account = useAccount();
+  const { outbox } = account;
   const { profile } = useIdentity();
   const { preferences, updatePreferences } = usePreferences();
   const { runAction, errorMessage } = useAction();
-  const [openSheet, setOpenSheet] = useState<'language' | 'theme' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'language' | 'theme' | 'about' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   function saveProfileLanguage(language: Language) {
@@ -45,6 +49,7 @@ export function SettingsScreen() {
             leading={<Avatar name={profile.name} tone="brand" />}
             title={profile.name}
             subtitle={formatPhone(profile.phone)}
+            onPress={() => navigation.navigate('Profile')}
           >
             <Row gap="xs" canWrap>
               {profile.roles.map(role => (
@@ -77,14 +82,33 @@ export function SettingsScreen() {
         />
       </ListCard>
       {profile && (
-        <>
-          <SectionTitle title={t('account.yourData')} />
-          <ListCard>
-            <SyncStatusRow />
-          </ListCard>
-          <SignOutButton runAction={runAction} />
-        </>
+        <BiometricLockCard
+          runAction={runAction}
+          onChange={biometricOn => outbox.submitCommand('updateProfile', { biometricOn })}
+        />
       )}
+      <SectionTitle title={t('account.yourData')} />
+      <ListCard>
+        {profile && <SyncStatusRow />}
+        <ListRow
+          icon="download-outline"
+          title={t('account.exportData')}
+          subtitle={t('account.exportHint')}
+          onPress={() => runAction(() => shareAccountData(account))}
+        />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('account.privacyNotice')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          icon="information-circle-outline"
+          title={t('account.about')}
+          onPress={() => setOpenSheet('about')}
+        />
+      </ListCard>
+      {profile && <SignOutButton runAction={runAction} />}
+      {openSheet === 'about' && <AboutSheet onClose={closeSheet} />}
       {openSheet === 'language' && (
         <LanguageSheet onChange={saveProfileLanguage} onClose={closeSheet} />
       )}

@@ -14,6 +14,7 @@ import { withTimeout } from '../../utils/withTimeout';
 import { Account, GUEST_ACCOUNT_ID } from '../account/Account';
 import { openAccount } from '../account/openAccount';
 import type { FirebaseClient } from '../firebase/createFirebaseClient';
+import { BiometricLock } from './BiometricLock';
 import type { Credentials } from './credentials';
 
 const ACCOUNT_ID_KEY = 'accountId';
@@ -28,6 +29,7 @@ export type SessionState =
 /** Signs in and out, and keeps exactly one account open. */
 export class SessionManager {
   readonly state = new Observable<SessionState>({ status: 'restoring' });
+  readonly lock: BiometricLock;
   private readonly storage: KeyValueStorage;
   private readonly mutex = new Mutex();
   private unsubscribeFromAuth: (() => void) | null = null;
@@ -37,6 +39,7 @@ export class SessionManager {
     private readonly firebase: FirebaseClient,
   ) {
     this.storage = device.openStorage('session');
+    this.lock = new BiometricLock(device, () => this.requirePassword());
   }
 
   /** Starts from the stored account id, because Firebase Auth blocks on a stalled network. */
@@ -47,6 +50,7 @@ export class SessionManager {
         if (!accountId) {
           this.state.setValue({ status: 'signedOut', hasExpired: false });
         } else if (!this.getAccount()) {
+          await this.lock.openAccount(accountId, { hasEnteredPassword: false });
           await this.activateAccount(accountId);
         }
         this.unsubscribeFromAuth ??= onAuthStateChanged(this.firebase.auth, () => {
@@ -85,6 +89,14 @@ export class SessionManager {
     });
   }
 
+  /** Returns to the sign-in screen, and keeps the account's local data. */
+  requirePassword(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.deactivateAccount({ hasExpired: true });
+      await signOut(this.firebase.auth);
+    });
+  }
+
   close(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       this.unsubscribeFromAuth?.();
@@ -107,6 +119,7 @@ export class SessionManager {
   private switchAccount(accountId: string): Promise<Account> {
     return this.mutex.runExclusive(async () => {
       await this.storage.setItem(ACCOUNT_ID_KEY, accountId);
+      await this.lock.openAccount(accountId, { hasEnteredPassword: true });
       return this.activateAccount(accountId);
     });
   }
@@ -126,6 +139,7 @@ export class SessionManager {
     const account = this.getAccount();
     await this.storage.removeItem(ACCOUNT_ID_KEY);
     this.state.setValue({ status: 'signedOut', hasExpired });
+    this.lock.closeAccount();
     await account?.close();
     return account;
   }

@@ -1,4 +1,5 @@
 import { FirebaseError } from 'firebase/app';
+import type { User } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 import { CommandError, rejectionSchema } from '../../../domain/commands/CommandError';
 import { withTimeout } from '../../utils/withTimeout';
@@ -15,10 +16,10 @@ export class ServerConnection {
 
   /** Runs request under a timeout, and only while accountId is the signed-in user. */
   sendRequest<Result>(
-    request: () => Promise<Result>,
+    request: (user: User) => Promise<Result>,
     timeoutMs = REQUEST_TIMEOUT_MS,
   ): Promise<Result> {
-    return withTimeout(this.assertSignedIn().then(request), timeoutMs);
+    return withTimeout(this.getSignedInUser().then(request), timeoutMs);
   }
 
   /** Throws a CommandError when the server rejects the input. */
@@ -32,11 +33,12 @@ export class ServerConnection {
     }
   }
 
-  private async assertSignedIn(): Promise<void> {
+  private async getSignedInUser(): Promise<User> {
     const { auth } = this.firebase;
     await auth.authStateReady();
     if (auth.currentUser?.uid !== this.accountId) {
       throw new FirebaseError('unauthenticated', 'auth.currentUser.uid does not equal accountId');
     }
+    return auth.currentUser;
   }
 }
