@@ -11,6 +11,8 @@ import { ConfirmProvider } from './components/overlays/ConfirmProvider';
 import { ToastProvider } from './components/overlays/ToastProvider';
 import { ServicesContext, type AppServices } from './hooks/useServices';
 import { SessionRouter } from './navigation/SessionRouter';
+import { CrashBoundary } from './providers/CrashBoundary';
+import { LockGate } from './providers/LockGate';
 import { PreferencesProvider } from './providers/PreferencesProvider';
 import { createAppStore } from './redux/createAppStore';
 
@@ -31,11 +33,15 @@ export function App({ services, initialMetrics = initialWindowMetrics }: AppProp
           <Provider store={store}>
             <PersistGate persistor={persistor}>
               <PreferencesProvider>
-                <ToastProvider>
-                  <ConfirmProvider>
-                    <SessionRouter />
-                  </ConfirmProvider>
-                </ToastProvider>
+                <CrashBoundary reportError={services.platform.reportError}>
+                  <LockGate>
+                    <ToastProvider>
+                      <ConfirmProvider>
+                        <SessionRouter />
+                      </ConfirmProvider>
+                    </ToastProvider>
+                  </LockGate>
+                </CrashBoundary>
               </PreferencesProvider>
             </PersistGate>
           </Provider>

@@ -4,21 +4,28 @@ import type { PlatformServices } from '../PlatformServices';
 import { buildSettings } from './buildSettings';
 import { createNativeLocationProvider } from './createNativeLocationProvider';
 import { createNativeNotifier } from './createNativeNotifier';
+import { nativeBiometrics } from './nativeBiometrics';
+import { installGlobalErrorHandler, reportNativeError } from './nativeCrashReporting';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileSystem } from './nativeFileSystem';
 import { NativeMapView } from './NativeMapView';
 import { nativePermissions } from './nativePermissions';
 import { nativeSharing } from './nativeSharing';
+import { observeNativeAppState } from './observeNativeAppState';
 import { observeNativeConnectivity } from './observeNativeConnectivity';
 
 export function createNativePlatform(): PlatformServices {
+  installGlobalErrorHandler();
+
   return {
     openStorage: createAsyncStorage,
     isOnline: observeNativeConnectivity(),
+    isForeground: observeNativeAppState(),
+    biometrics: nativeBiometrics,
     getCurrentTime: Date.now,
     getDeviceLocale: () => Intl.DateTimeFormat().resolvedOptions().locale,
-    reportError: error => console.error(error),
+    reportError: reportNativeError,
     permissions: nativePermissions,
     fileSystem: nativeFileSystem,
     filePicker: nativeFilePicker,
