@@ -1,7 +1,7 @@
 import { assertBusinessOwner } from '../commands/authorization';
 import { CommandError } from '../commands/CommandError';
 import { defineCommand } from '../commands/defineCommand';
-import { assertJobNotCancelled, canQuoteExtraWork } from '../jobs/jobStatus';
+import { assertJobNotCancelled, isApprovedOpenStatus } from '../jobs/jobStatus';
 import { appendJobEvent } from '../jobs/jobWrites';
 import { idSchema } from '../records/fieldSchemas';
 import { findIssuedInvoice } from './invoice';
@@ -19,7 +19,7 @@ export const sendSupplementaryQuote = defineCommand(inputSchema, async (input, c
 
   assertBusinessOwner(context.actor, job.businessId);
   assertJobNotCancelled(job.status);
-  if (!canQuoteExtraWork(job.status)) {
+  if (!isApprovedOpenStatus(job.status)) {
     throw new CommandError('job_transition_invalid', { from: job.status });
   }
   if (findIssuedInvoice(invoices)) {

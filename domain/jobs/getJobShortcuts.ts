@@ -1,6 +1,6 @@
 import type { JobBilling, JobViewer } from './getNextJobAction';
 import type { Job } from './job';
-import { canQuoteExtraWork, isOpenJobStatus } from './jobStatus';
+import { isApprovedOpenStatus, isOpenJobStatus } from './jobStatus';
 
 export type JobShortcut =
   | 'postUpdate'
@@ -25,7 +25,7 @@ export function getJobShortcuts(
   const availability: Record<JobShortcut, boolean> = {
     postUpdate: isEditable,
     reviseQuote: isBeforeInvoice && isAwaitingAnswer,
-    quoteExtraWork: isBeforeInvoice && !isAwaitingAnswer && canQuoteExtraWork(job.status),
+    quoteExtraWork: isBeforeInvoice && !isAwaitingAnswer && isApprovedOpenStatus(job.status),
     takeDeposit: isBeforeInvoice,
     reissueInvoice: isOwner && invoice !== null,
     editDetails: isEditable,

@@ -30,7 +30,7 @@ export function canInvoiceJob(status: JobStatus): boolean {
   return status === 'ready' || status === 'completed';
 }
 
-export function canQuoteExtraWork(status: JobStatus): boolean {
+export function isApprovedOpenStatus(status: JobStatus): boolean {
   return status === 'approved' || status === 'in_progress' || status === 'ready';
 }
 

@@ -66,3 +66,26 @@ it('shows the change for cash', async () => {
 
   expect(await app.findByLabelText('Change: RWF 1,400')).toBeOnTheScreen();
 });
+
+it('offers only the gallery once the camera is denied', async () => {
+  const { owner } = await createTestRepair('requested');
+  owner.device.permissions.deniedNames.add('camera');
+  const app = await openInspection(owner);
+  await app.press('Fail', 'radio');
+  await app.press('Add a photo');
+
+  await app.press('Take a photo');
+
+  expect(await app.findByText(/Camera access is off/)).toBeOnTheScreen();
+  expect(app.queryByText('Take a photo')).toBeNull();
+});
+
+it('shows the customer a progress update live', async () => {
+  const { customer, owner, jobId } = await createTestRepair('in_progress');
+  const app = renderApp(customer);
+  await app.press(/Front brake pads/);
+
+  await owner.runCommand('postJobUpdate', { jobId, note: 'The discs are fine' });
+
+  expect(await app.findByText('The discs are fine')).toBeOnTheScreen();
+});

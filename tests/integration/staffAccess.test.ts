@@ -6,7 +6,11 @@ import {
 import { waitUntil } from '../../dev/client/waitUntil';
 import { loadInspectionDraft, saveInspectionDraft } from '../../src/services/jobs/inspectionDrafts';
 import { createInspectionItem, expectRejection } from '../support/garageFixtures';
-import { fetchServerRecords, updateServerRecord } from '../support/serverRecords';
+import {
+  fetchServerRecord,
+  fetchServerRecords,
+  updateServerRecord,
+} from '../support/serverRecords';
 import { createTestAccount, createTestGarage } from '../support/testClients';
 
 const createMechanicAccount = () => createTestAccount({ roles: ['mechanic'] });
@@ -73,4 +77,18 @@ it("deactivation clears the garage's records and drafts from the phone", async (
   const records = await Promise.all(collections.map(name => account.database.queryRecords(name)));
   expect(records.flat()).toEqual([]);
   expect(await loadInspectionDraft(account, job)).toBeNull();
+});
+
+it('deactivation clears a change that the mechanic queued offline', async () => {
+  const walkIn = createWalkInInput(garage.businessId);
+  await inviteMechanic(garage.owner, mechanic, staffId);
+  const { queue } = mechanic.account.outbox;
+  mechanic.device.isOnline.setValue(false);
+  await mechanic.account.outbox.submitCommand('createWalkInJob', walkIn);
+  await garage.owner.runCommand('deactivateStaffMember', { staffId });
+
+  mechanic.device.isOnline.setValue(true);
+
+  await expect(waitUntil(() => queue.getEntries().length === 0)).resolves.toBe(true);
+  expect(await fetchServerRecord('jobs', walkIn.jobId)).toBeUndefined();
 });

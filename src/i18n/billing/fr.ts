@@ -54,7 +54,7 @@ export const fr: Translation<typeof en> = {
     quote_revision_mismatch: 'Le garage a modifié le devis. Il est maintenant de {{total, money}}.',
     quote_already_answered: 'Ce devis a déjà reçu une réponse.',
     invoice_exists: 'Cette intervention a déjà une facture.',
-    quote_awaiting_answer: 'Un autre devis de ce dossier attend encore une réponse.',
+    quote_awaiting_answer: 'Un autre devis de cette intervention attend encore une réponse.',
     invoice_already_void: 'Cette facture a déjà été remplacée.',
   },
   changes: {

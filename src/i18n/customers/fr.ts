@@ -31,9 +31,9 @@ export const fr: Translation<typeof en> = {
   usesApp: 'Utilise l’application',
   usesAppHint: 'Suit les travaux et accepte les devis sur son téléphone.',
   invite: 'Inviter dans l’application',
-  inviteHint: 'Un code ajoute ce véhicule et ses dossiers à son compte.',
+  inviteHint: 'Un code ajoute ce véhicule et ses interventions à son compte.',
   inviteInstructions:
-    'Ne donnez le code qu’à ce client. Il ouvre ses dossiers, devis, factures et paiements pour ce véhicule.',
+    'Ne donnez le code qu’à ce client. Il ouvre ses interventions, devis, factures et paiements pour ce véhicule.',
   inviteMessage:
     'Suivez vos réparations chez {{businessName}} dans l’application Dukanike. Ouvrez Véhicules et saisissez ce code : {{code}}',
   claimTitle: 'Code du garage',

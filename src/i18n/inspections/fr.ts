@@ -4,7 +4,7 @@ import type { en } from './en';
 export const fr: Translation<typeof en> = {
   errors: {
     inspection_already_signed:
-      'L’inspection de ce dossier est déjà signée et ne peut plus être modifiée.',
+      'L’inspection de cette intervention est déjà signée et ne peut plus être modifiée.',
   },
   changes: {
     signInspection: 'Signer l’inspection',

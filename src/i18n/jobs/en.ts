@@ -161,4 +161,5 @@ export const en = {
   reworkedAs: 'Came back as {{reference}}',
   everyone: 'Everyone',
   unassigned: 'Unassigned',
+  create: 'Create job',
 };

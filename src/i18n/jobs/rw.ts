@@ -121,7 +121,7 @@ export const rw: Translation<typeof en> = {
     createRework: 'Gusubiramo',
   },
   newJob: 'Akazi gashya',
-  createAndQuote: 'Kora na proforma',
+  createAndQuote: 'Bika ukore proforma',
   createHint:
     'Fungura akazi igihe ikinyabiziga kigeze. Ubusabe bwo muri porogaramu na bwo bugaragara hano.',
   noOpenJobs: 'Nta kazi gakomeje',
@@ -165,4 +165,5 @@ export const rw: Translation<typeof en> = {
   reworkedAs: 'Kasubiwemo nka {{reference}}',
   everyone: 'Bose',
   unassigned: 'Nta mukanishi',
+  create: 'Bika',
 };

@@ -78,4 +78,6 @@ export const en = {
   reverseHint:
     'The payment stays in the list with your reason, and no longer counts. No money is moved.',
   reversedToast: 'Payment reversed',
+  payByUssd: 'To pay by mobile money, dial {{ussdCode}}',
+  payDeposit: 'Pay a deposit',
 };

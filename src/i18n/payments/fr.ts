@@ -82,4 +82,6 @@ export const fr: Translation<typeof en> = {
   reverseHint:
     'Le paiement reste dans la liste avec votre motif et ne compte plus. Aucun argent n’est transféré.',
   reversedToast: 'Paiement annulé',
+  payByUssd: 'Pour payer par mobile money, composez {{ussdCode}}',
+  payDeposit: 'Verser un acompte',
 };

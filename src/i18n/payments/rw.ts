@@ -79,4 +79,6 @@ export const rw: Translation<typeof en> = {
   reverseHint:
     "Ubwishyu buguma ku rutonde n'impamvu yawe, ariko ntibubarwe. Nta mafaranga yoherezwa.",
   reversedToast: 'Ubwishyu bwasubijwe',
+  payByUssd: 'Kwishyura na MoMo, kanda {{ussdCode}}',
+  payDeposit: 'Tanga avansi',
 };

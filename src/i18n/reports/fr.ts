@@ -25,7 +25,7 @@ export const fr: Translation<typeof en> = {
   byMethod: 'Par mode de paiement',
   byKind: 'Main-d’œuvre et pièces',
   allocationHint:
-    'Montants TTC. Chaque paiement est réparti au prorata de la main-d’œuvre et des pièces du dossier.',
+    'Montants TTC. Chaque paiement est réparti au prorata de la main-d’œuvre et des pièces de l’intervention.',
   percentage: '{{value}} %',
   thousands: '{{value}}k',
   millions: '{{value}}M',

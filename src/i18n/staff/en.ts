@@ -60,7 +60,7 @@ export const en = {
   shiftsCopied: "Last week's shifts copied",
   noShiftsTitle: 'No shifts this week',
   noShiftsMessage: 'Your shifts appear here once the owner plans them.',
-  weekHours: '{{hours}} h in this week',
+  weekHours: '{{hours}} h scheduled',
   performance: 'Performance',
   performanceHint: 'The average runs from starting work to marking it ready.',
   jobsDone: 'Jobs done',

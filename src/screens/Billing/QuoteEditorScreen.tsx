@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pricingSchema } from '../../../domain/billing/pricing';
-import { canQuoteExtraWork } from '../../../domain/jobs/jobStatus';
+import { isApprovedOpenStatus } from '../../../domain/jobs/jobStatus';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { useAccount } from '../../hooks/useAccount';
 import { useJobDetails } from '../../hooks/useJobDetails';
@@ -16,7 +16,7 @@ function QuoteEditor({ records }: { records: JobRecords }) {
   const newQuoteId = useNewId();
   // Fixed on opening: an approval that arrives meanwhile must reject the revision, not turn it into extra work.
   const [{ job, quote }] = useState(records);
-  const isSupplement = canQuoteExtraWork(job.status);
+  const isSupplement = isApprovedOpenStatus(job.status);
   const revisedQuote = quote?.status === 'accepted' ? null : quote;
 
   function submitQuote({ promisedAt, ...values }: BillValues) {

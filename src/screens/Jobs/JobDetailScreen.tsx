@@ -50,14 +50,14 @@ function JobDetail({ details }: { details: JobRecords }) {
       <JobStatusCard details={details} />
       <JobShortcuts details={details} />
       <ReworkLinks job={job} />
+      {viewer === 'mechanic' && <WorkLinesSection lines={job.workLines} />}
       {viewer === 'customer' ? <JobReviewSection job={job} /> : <JobPartsSection job={job} />}
       <JobPartiesCard job={job} runAction={runAction} />
       <JobUpdatesSection job={job} />
       <JobBillsSection records={details} runAction={runAction} />
-      {viewer === 'mechanic' && <WorkLinesSection lines={job.workLines} />}
       <PaymentsSection payments={payments} isPayee={viewer === 'owner'} />
       <JobTicketSection job={job} runAction={runAction} />
-      <JobSecondaryActions job={job} nextAction={nextAction} runAction={runAction} />
+      <JobSecondaryActions details={details} nextAction={nextAction} runAction={runAction} />
     </Screen>
   );
 }

@@ -68,7 +68,7 @@ function NewJobEditor({ businessId, entries, initialVehicleId }: NewJobEditorPro
           }
         }),
     );
-  const createAction = { label: t('changes.createWalkInJob'), onPress: createSubmitHandler() };
+  const createAction = { label: t('jobs.create'), onPress: createSubmitHandler() };
   const quoteAction = {
     label: t('jobs.createAndQuote'),
     onPress: createSubmitHandler('QuoteEditor'),

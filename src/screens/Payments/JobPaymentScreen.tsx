@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { findExpectedTotal } from '../../../domain/billing/approvedPricing';
+import { getJobPayee } from '../../../domain/jobs/getJobPayee';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -17,10 +18,7 @@ function JobPayment({ records: { job, quotes, invoice, payments } }: { records: 
   const { business } = useIdentity();
   const isPayee = useJobViewer(job) === 'owner';
   // The garage's own record includes profile changes that are still in the Outbox.
-  const payee =
-    business?.id === job.businessId
-      ? business
-      : { phone: job.businessPhone, mobileMoneyCode: job.businessMobileMoneyCode };
+  const payee = business?.id === job.businessId ? business : getJobPayee(job);
 
   return (
     <PaymentForm

@@ -2,13 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import type { JobStatus } from '../../../../domain/jobs/jobStatus';
+import { AppText } from '../../../components/content/AppText';
+import { IconCircle } from '../../../components/content/IconCircle';
+import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/layout/Card';
+import { Column } from '../../../components/layout/Column';
 import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
+import { Row } from '../../../components/layout/Row';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { JobCard } from '../../Jobs/components/JobCard';
-import { NoJobsState } from '../../Jobs/components/NoJobsState';
+import { ANY_MECHANIC } from '../../Jobs/filterJobs';
 import type { GarageOverview } from '../hooks/useGarageOverview';
 import { PendingPaymentCard } from './PendingPaymentCard';
 
@@ -43,7 +48,20 @@ export function ActionableJobs({
   if (openJobs.length + pendingPayments.length === 0) {
     return (
       <Card>
-        <NoJobsState title={t('jobs.noOpenJobs')} />
+        <Row>
+          <IconCircle icon="construct" tone="gradient" size="large" />
+          <Column flex={1}>
+            <AppText variant="section">{t('jobs.noOpenJobs')}</AppText>
+            <AppText variant="caption" color="muted">
+              {t('jobs.createHint')}
+            </AppText>
+          </Column>
+        </Row>
+        <Button
+          icon="add"
+          label={t('changes.createWalkInJob')}
+          onPress={() => navigation.navigate('NewJob')}
+        />
       </Card>
     );
   }
@@ -54,7 +72,10 @@ export function ActionableJobs({
         action={{
           label: t('jobs.allJobs'),
           onPress: () =>
-            navigation.navigate('Tabs', { screen: 'Jobs', params: { filter: 'open' } }),
+            navigation.navigate('Tabs', {
+              screen: 'Jobs',
+              params: { filter: 'open', mechanicFilter: ANY_MECHANIC },
+            }),
         }}
       />
       {pendingPayments.map(({ payment, job }) => (

@@ -1,24 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { JobAction } from '../../../../domain/jobs/getNextJobAction';
-import type { Job } from '../../../../domain/jobs/job';
-import { canTransitionJob } from '../../../../domain/jobs/jobStatus';
+import { canTransitionJob, isApprovedOpenStatus } from '../../../../domain/jobs/jobStatus';
 import { Button } from '../../../components/controls/Button';
 import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
 import { useConfirmation } from '../../../components/overlays/ConfirmProvider';
 import { useAccount } from '../../../hooks/useAccount';
 import type { RunAction } from '../../../hooks/useAction';
+import type { JobDetails } from '../../../hooks/useJobDetails';
 import { useJobViewer } from '../../../hooks/useJobViewer';
 import { ClaimCodeRow } from '../../Customers/components/ClaimCodeRow';
 
 interface JobSecondaryActionsProps {
-  job: Job;
+  details: JobDetails;
   nextAction: JobAction | null;
   runAction: RunAction;
 }
 
-export function JobSecondaryActions({ job, nextAction, runAction }: JobSecondaryActionsProps) {
+export function JobSecondaryActions({
+  details: { job, invoice },
+  nextAction,
+  runAction,
+}: JobSecondaryActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { outbox } = useAccount();
@@ -51,6 +55,14 @@ export function JobSecondaryActions({ job, nextAction, runAction }: JobSecondary
             <ClaimCodeRow garageVehicleId={garageVehicleId} businessName={job.businessName} />
           )}
         </ListCard>
+      )}
+      {viewer === 'customer' && isApprovedOpenStatus(job.status) && !invoice && (
+        <Button
+          variant="secondary"
+          icon="cash-outline"
+          label={t('payments.payDeposit')}
+          onPress={() => navigation.navigate('JobPayment', { jobId })}
+        />
       )}
       {viewer !== 'mechanic' && canTransitionJob(job.status, 'cancelled') && (
         <Button variant="link" label={t('changes.cancelJob')} onPress={confirmCancellation} />

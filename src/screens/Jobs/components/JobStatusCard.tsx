@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Quote } from '../../../../domain/billing/quote';
 import { getLastEventTime, type Job } from '../../../../domain/jobs/job';
-import { canQuoteExtraWork, JOB_STEPS } from '../../../../domain/jobs/jobStatus';
+import { isApprovedOpenStatus, JOB_STEPS } from '../../../../domain/jobs/jobStatus';
 import { AppText } from '../../../components/content/AppText';
 import { StepProgress } from '../../../components/content/StepProgress';
 import { Timeline } from '../../../components/content/Timeline';
@@ -24,7 +24,7 @@ function getHeadlineState(job: Job, quote: Quote | null) {
   if (job.status === 'quoted' && quote?.status === 'declined') {
     return 'declined';
   }
-  return canQuoteExtraWork(job.status) && quote?.status === 'sent' ? 'extra_quoted' : job.status;
+  return isApprovedOpenStatus(job.status) && quote?.status === 'sent' ? 'extra_quoted' : job.status;
 }
 
 export function JobStatusCard({ details: { job, quote } }: { details: JobDetails }) {

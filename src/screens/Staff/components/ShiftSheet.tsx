@@ -47,12 +47,15 @@ export function ShiftSheet({ member, date, weekShifts, onClose }: ShiftSheetProp
   const newShiftId = useNewId();
   const dayShifts = weekShifts.filter(shift => shift.date === date);
   const [shiftId, setShiftId] = useState(dayShifts[0]?.id ?? newShiftId);
-  const [hours, setHours] = useState(getShiftHours(dayShifts[0] ?? weekShifts.at(-1)));
+  const [editedHours, setEditedHours] = useState<ShiftHours | null>(null);
+  const hours =
+    editedHours ??
+    getShiftHours(dayShifts.find(shift => shift.id === shiftId) ?? weekShifts.at(-1));
   const dateText = capitalizeText(formatters.formatPattern(date, 'dddd D MMMM'));
 
   function selectShift(selectedId: string) {
     setShiftId(selectedId);
-    setHours(getShiftHours(dayShifts.find(shift => shift.id === selectedId)));
+    setEditedHours(null);
   }
 
   const submitChange = (name: 'saveShift' | 'deleteShift') =>
@@ -67,6 +70,7 @@ export function ShiftSheet({ member, date, weekShifts, onClose }: ShiftSheetProp
     <Sheet
       title={member.name}
       errorMessage={errorMessage}
+      hasUnsavedChanges={editedHours !== null}
       footer={
         shiftId === newShiftId ? (
           <Button {...saveAction} />
@@ -94,13 +98,13 @@ export function ShiftSheet({ member, date, weekShifts, onClose }: ShiftSheetProp
         <TimeOfDayField
           label={t('staff.start')}
           value={hours.startMinute}
-          onChange={startMinute => setHours({ ...hours, startMinute })}
+          onChange={startMinute => setEditedHours({ ...hours, startMinute })}
         />
         <TimeOfDayField
           label={t('staff.end')}
           hint={hours.endMinute < hours.startMinute ? t('staff.endsNextDay') : undefined}
           value={hours.endMinute}
-          onChange={endMinute => setHours({ ...hours, endMinute })}
+          onChange={endMinute => setEditedHours({ ...hours, endMinute })}
         />
       </FieldRow>
     </Sheet>

@@ -3,7 +3,9 @@ import { calculateLineTotal } from '../../../../domain/billing/calculateTotals';
 import { compareInvoice } from '../../../../domain/billing/compareInvoice';
 import type { Invoice } from '../../../../domain/billing/invoice';
 import type { Quote } from '../../../../domain/billing/quote';
+import { getJobPayee } from '../../../../domain/jobs/getJobPayee';
 import type { Job } from '../../../../domain/jobs/job';
+import { buildUssdCode } from '../../../../domain/payments/buildUssdCode';
 import { calculateBalance } from '../../../../domain/payments/calculateBalance';
 import { joinDetails } from '../../../utils/joinDetails';
 import type { PdfBlock, PdfContent } from '../../export/PdfContent';
@@ -107,6 +109,7 @@ export function getInvoicePdf(
 ): PdfContent {
   const { t, formatFullDate, formatMoney, formatNumber, formatReference } = locale;
   const { paidAmount, dueAmount, overpaidAmount } = calculateBalance(invoice.total, payments);
+  const ussdCode = dueAmount > 0 && buildUssdCode(getJobPayee(job), dueAmount, job.customerPhone);
 
   return {
     ...getJobPdfFrame(locale, job, invoice),
@@ -132,6 +135,7 @@ export function getInvoicePdf(
         ],
       },
       ...getParagraphBlocks([
+        ussdCode && t('payments.payByUssd', { ussdCode }),
         job.warrantyEndsOn && t('jobs.warrantyUntil', { date: formatFullDate(job.warrantyEndsOn) }),
       ]),
       ...getParagraphBlocks([t('billing.ebmNotice')], true),

@@ -99,7 +99,10 @@ export function getDifferenceRows(
   if (comparison.isDiscountChanged) {
     rows.push({
       title: t('billing.discount'),
-      detail: t('billing.differences.changed', { approvedText: formatNumber(discount) }),
+      detail:
+        discount === 0
+          ? t('billing.differences.added')
+          : t('billing.differences.changed', { approvedText: formatNumber(discount) }),
       amountText: formatSignedAmount(locale, discount - invoice.discount),
     });
   }

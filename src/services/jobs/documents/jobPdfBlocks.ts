@@ -28,6 +28,7 @@ export function getJobPdfFrame(
   };
 }
 
+/** An invoice prints the name and plate that it was issued with, even after a correction to the job. */
 export function getJobPartiesBlock(
   { t, formatDistance, formatReference }: DocumentLocale,
   job: Job,
@@ -39,7 +40,7 @@ export function getJobPartiesBlock(
       {
         title: t('customers.customer'),
         lines: removeBlankLines([
-          job.customerName,
+          (invoice ?? job).customerName,
           formatPhone(job.customerPhone),
           invoice?.customerTin && t('billing.tinValue', { tin: invoice.customerTin }),
         ]),
@@ -47,7 +48,7 @@ export function getJobPartiesBlock(
       {
         title: t('customers.vehicle'),
         lines: removeBlankLines([
-          job.plate,
+          (invoice ?? job).plate,
           job.vehicleName,
           job.odometerKm !== null && formatDistance(job.odometerKm),
         ]),

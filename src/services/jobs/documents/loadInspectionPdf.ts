@@ -46,6 +46,40 @@ async function loadPhotoBlocks(
   ];
 }
 
+/** Returns a table of the items, followed by their photos. */
+async function loadItemBlocks(
+  locale: DocumentLocale,
+  account: Account,
+  items: InspectionItem[],
+): Promise<PdfBlock[]> {
+  const { t } = locale;
+  if (items.length === 0) {
+    return [];
+  }
+  const blocks: PdfBlock[] = [
+    {
+      type: 'table',
+      columns: [
+        { title: t('inspections.item'), weight: 3 },
+        { title: t('inspections.result'), weight: 1.6 },
+        { title: t('inspections.note'), weight: 4 },
+      ],
+      rows: items.map(item => [
+        getInspectionItemLabel(t, item),
+        {
+          text: t(`inspections.results.${item.result}`),
+          tone: INSPECTION_RESULT_TONES[item.result],
+        },
+        item.note,
+      ]),
+    },
+  ];
+  for (const item of items.filter(({ photoIds }) => photoIds.length > 0)) {
+    blocks.push(...(await loadPhotoBlocks(locale, account, item)));
+  }
+  return blocks;
+}
+
 export async function loadInspectionPdf(
   locale: DocumentLocale,
   account: Account,
@@ -54,11 +88,8 @@ export async function loadInspectionPdf(
 ): Promise<PdfContent> {
   const { t, formatFullDate } = locale;
   const groups = groupItemsByResult(inspection.items);
-  const items = groups.flatMap(group => group.items);
-  const photoBlocks: PdfBlock[] = [];
-  for (const item of items.filter(({ photoIds }) => photoIds.length > 0)) {
-    photoBlocks.push(...(await loadPhotoBlocks(locale, account, item)));
-  }
+  const findings = groups.filter(({ result }) => result !== 'ok').flatMap(({ items }) => items);
+  const passedItems = inspection.items.filter(({ result }) => result === 'ok');
 
   return {
     ...getJobPdfFrame(locale, job),
@@ -77,23 +108,8 @@ export async function loadInspectionPdf(
           ),
         ),
       },
-      {
-        type: 'table',
-        columns: [
-          { title: t('inspections.item'), weight: 3 },
-          { title: t('inspections.result'), weight: 1.6 },
-          { title: t('inspections.note'), weight: 4 },
-        ],
-        rows: items.map(item => [
-          getInspectionItemLabel(t, item),
-          {
-            text: t(`inspections.results.${item.result}`),
-            tone: INSPECTION_RESULT_TONES[item.result],
-          },
-          item.note,
-        ]),
-      },
-      ...photoBlocks,
+      ...(await loadItemBlocks(locale, account, findings)),
+      ...(await loadItemBlocks(locale, account, passedItems)),
     ],
   };
 }
