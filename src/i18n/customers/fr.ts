@@ -27,7 +27,7 @@ export const fr: Translation<typeof en> = {
   recordHint: 'Coordonnées et historique',
   saved: 'Client enregistré',
   editHint:
-    'Pour corriger seulement. Si le véhicule a été vendu, créez un dossier et choisissez « Autre propriétaire ».',
+    'Pour corriger seulement. Si le véhicule a été vendu, créez une intervention et choisissez « Autre propriétaire ».',
   usesApp: 'Utilise l’application',
   usesAppHint: 'Suit les travaux et accepte les devis sur son téléphone.',
   invite: 'Inviter dans l’application',

@@ -48,7 +48,7 @@ export const fr: Translation<typeof en> = {
       'Saisissez la référence de la transaction pour confirmer ce paiement.',
     payment_not_pending: 'Ce paiement a déjà été confirmé ou marqué comme échoué.',
     payment_reference_used:
-      'Cette référence a déjà été confirmée, pour {{amount, money}} le {{date, date}}.',
+      'Cette référence a déjà été confirmée le {{date, date}}, pour {{amount, money}}.',
     payment_not_confirmed: 'Seul un paiement confirmé peut être annulé, une seule fois.',
   },
   changes: {

@@ -46,7 +46,7 @@ export const rw: Translation<typeof en> = {
     payment_reference_required: "Andika nimero y'igikorwa kugira ngo wemeze ubu bwishyu.",
     payment_not_pending: 'Ubu bwishyu bwamaze kwemezwa cyangwa kwangwa.',
     payment_reference_used:
-      'Iyi nimero yamaze kwemezwa, kuri {{amount, money}} ku wa {{date, date}}.',
+      'Iyi nimero yamaze kwemezwa ku wa {{date, date}}, kuri {{amount, money}}.',
     payment_not_confirmed: 'Ubwishyu bwemejwe ni bwo bwonyine busubizwa, rimwe gusa.',
   },
   changes: {

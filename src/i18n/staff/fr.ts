@@ -6,7 +6,7 @@ export const fr: Translation<typeof en> = {
     staff_inactive: '{{name}} ne fait plus partie de votre équipe.',
     already_in_garage: 'Vous travaillez déjà dans ce garage ou dans un autre.',
     shift_empty: 'L’heure de fin doit différer de l’heure de début.',
-    shift_overlap: 'Cet horaire chevauche celui de {{name}} du {{date, date}}.',
+    shift_overlap: 'Cet horaire en chevauche un autre de {{name}} ({{date, date}}).',
     no_shifts_to_copy:
       'Rien à copier : la semaine précédente est vide ou ses horaires sont déjà là.',
   },
@@ -44,8 +44,8 @@ export const fr: Translation<typeof en> = {
   deactivateTitle: 'Désactiver {{name}} ?',
   deactivateMessage:
     'Son accès prend fin et les données du garage quittent son téléphone à sa prochaine connexion. Ses interventions en cours sont libérées et ses horaires à venir supprimés.',
-  onShift: 'En service',
-  offShift: 'Absent',
+  onShift: 'En poste',
+  offShift: 'Hors poste',
   assigned: 'Attribué',
   unassign: 'Ne pas attribuer',
   assignedJobs: 'Interventions attribuées',

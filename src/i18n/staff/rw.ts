@@ -6,7 +6,7 @@ export const rw: Translation<typeof en> = {
     staff_inactive: '{{name}} ntakiri mu bakozi bawe.',
     already_in_garage: 'Usanzwe ukora muri iri garaje cyangwa irindi.',
     shift_empty: "Isaha yo kurangiza igomba gutandukana n'iyo gutangira.",
-    shift_overlap: "Aya masaha agongana n'ayo {{name}} afite ku wa {{date, date}}.",
+    shift_overlap: "Aya masaha agongana n'ayo {{name}} asanganywe ({{date, date}}).",
     no_shifts_to_copy:
       'Nta cyo gukoporora: icyumweru kibanza kirimo ubusa cyangwa amasaha yacyo asanzwe hano.',
   },

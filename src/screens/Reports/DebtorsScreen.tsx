@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { getDebtAgeDays, sumDebts, type JobDebt } from '../../../domain/reports/findJobDebt';
 import { getKigaliDate } from '../../../domain/time/kigaliTime';
 import { AppText } from '../../components/content/AppText';
-import { Avatar } from '../../components/content/Avatar';
 import { Pill } from '../../components/content/Pill';
 import { Stat } from '../../components/content/Stat';
 import { IconButton } from '../../components/controls/IconButton';
@@ -47,7 +46,6 @@ function DebtRow({ debt, currentTime }: { debt: JobDebt; currentTime: number }) 
 
   return (
     <ListRow
-      leading={<Avatar name={job.customerName} />}
       title={job.customerName}
       subtitle={joinDetails(
         job.plate,

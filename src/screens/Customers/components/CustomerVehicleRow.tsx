@@ -14,10 +14,13 @@ export function CustomerVehicleRow({
   entry: { customer, vehicle },
   onPress,
 }: CustomerVehicleRowProps) {
+  // No-break spaces keep the number on one line.
+  const phoneText = formatPhone(customer.phone ?? '').replace(/ /g, '\u00A0');
+
   return (
     <ListRow
       title={customer.name}
-      subtitle={joinDetails(getVehicleName(vehicle), customer.phone && formatPhone(customer.phone))}
+      subtitle={joinDetails(getVehicleName(vehicle), phoneText)}
       trailing={<PlateBadge plate={vehicle.plate} />}
       onPress={onPress}
     />

@@ -4,17 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { buildUssdCode, type MobileMoneyPayee } from '../../../../domain/payments/buildUssdCode';
 import { calculateBalance } from '../../../../domain/payments/calculateBalance';
 import { paymentInputSchema, type PaymentInput } from '../../../../domain/payments/createPayment';
-import { PAYMENT_METHODS, type Payment } from '../../../../domain/payments/payment';
+import type { Payment } from '../../../../domain/payments/payment';
 import { AmountRow } from '../../../components/content/AmountRow';
 import { AppText } from '../../../components/content/AppText';
 import { Button } from '../../../components/controls/Button';
-import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Card } from '../../../components/layout/Card';
 import { useConfirmation } from '../../../components/overlays/ConfirmProvider';
 import { useToast } from '../../../components/overlays/ToastProvider';
 import { Screen } from '../../../components/screen/Screen';
-import { PAYMENT_METHOD_ICONS } from '../../../constants/icons';
 import { useAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIdentity } from '../../../hooks/useIdentity';
@@ -22,6 +20,7 @@ import { useNewId } from '../../../hooks/useNewId';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { paymentAmountField, usePaymentForm } from '../hooks/usePaymentForm';
 import { BalanceCard } from './BalanceCard';
+import { PaymentMethodControl } from './PaymentMethodControl';
 import { PaymentReferenceField } from './PaymentReferenceField';
 import { UssdDialRow } from './UssdDialRow';
 
@@ -105,15 +104,7 @@ export function PaymentForm({
       footer={<Button label={t('payments.record')} onPress={submitForm} />}
     >
       {total !== null && <BalanceCard total={total} balance={balance} isSettled={isSettled} />}
-      <SegmentedControl
-        options={PAYMENT_METHODS.map(value => ({
-          value,
-          label: t(`payments.methods.${value}`),
-          icon: PAYMENT_METHOD_ICONS[value],
-        }))}
-        value={method.value}
-        onChange={method.onChange}
-      />
+      <PaymentMethodControl value={method.value} onChange={method.onChange} />
       <FormTextField
         form={form}
         name="amount"
