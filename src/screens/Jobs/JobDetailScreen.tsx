@@ -32,6 +32,9 @@ function JobDetail({ details }: { details: JobRecords }) {
   const { runAction, errorMessage } = useAction();
   const viewer = useJobViewer(job);
   const nextAction = getNextJobAction(viewer, job, details);
+  // A quote that awaits the viewer's answer comes first, so its lines are visible above the buttons.
+  const isAnswerDue = nextAction === 'answerQuote';
+  const billsSection = <JobBillsSection records={details} runAction={runAction} />;
 
   return (
     <Screen
@@ -52,9 +55,10 @@ function JobDetail({ details }: { details: JobRecords }) {
       <ReworkLinks job={job} />
       {viewer === 'mechanic' && <WorkLinesSection lines={job.workLines} />}
       {viewer === 'customer' ? <JobReviewSection job={job} /> : <JobPartsSection job={job} />}
+      {isAnswerDue && billsSection}
       <JobPartiesCard job={job} runAction={runAction} />
       <JobUpdatesSection job={job} />
-      <JobBillsSection records={details} runAction={runAction} />
+      {!isAnswerDue && billsSection}
       <PaymentsSection payments={payments} isPayee={viewer === 'owner'} />
       <JobTicketSection job={job} runAction={runAction} />
       <JobSecondaryActions details={details} nextAction={nextAction} runAction={runAction} />

@@ -29,6 +29,7 @@ export function JobSecondaryActions({
   const requestConfirmation = useConfirmation();
   const viewer = useJobViewer(job);
   const { id: jobId, garageVehicleId } = job;
+  const canCancel = viewer !== 'mechanic' && canTransitionJob(job.status, 'cancelled');
 
   async function confirmCancellation() {
     const isConfirmed = await requestConfirmation({
@@ -64,7 +65,7 @@ export function JobSecondaryActions({
           onPress={() => navigation.navigate('JobPayment', { jobId })}
         />
       )}
-      {viewer !== 'mechanic' && canTransitionJob(job.status, 'cancelled') && (
+      {canCancel && (
         <Button variant="link" label={t('changes.cancelJob')} onPress={confirmCancellation} />
       )}
       {viewer === 'owner' && job.status === 'ready' && nextAction !== 'completeJob' && (
