@@ -1,5 +1,6 @@
 import type { LineItem } from '../../domain/billing/pricing';
 import type { CallableInput } from '../../domain/registry/callables';
+import { VEHICLE_DEFAULTS } from '../../domain/vehicles/vehicle';
 import type { PersonalFields } from '../../src/services/outbox/Outbox';
 import { createId } from '../../src/utils/createId';
 import { HeadlessClient } from './HeadlessClient';
@@ -25,6 +26,7 @@ export function createVehicleFields(
   overrides: Partial<PersonalFields<'vehicles'>> = {},
 ): PersonalFields<'vehicles'> {
   return {
+    ...VEHICLE_DEFAULTS,
     id: createId(),
     type: 'car',
     make: 'Toyota',

@@ -1,11 +1,15 @@
 import { MS_PER_DAY } from '../../domain/time/kigaliTime';
 import { addVehicle } from '../client/factories';
 import type { SeedContext } from './SeedContext';
+import { seedVehicleRecords } from './seedVehicleRecords';
 
-export async function seedVehicles({ clients }: SeedContext) {
-  const { customer, fleetCustomer, driver } = clients;
-  return {
-    rav4: await addVehicle(customer, { createdAt: Date.now() - 200 * MS_PER_DAY }),
+export async function seedVehicles(context: SeedContext) {
+  const { customer, fleetCustomer, driver } = context.clients;
+  const vehicleIds = {
+    rav4: await addVehicle(customer, {
+      odometerKm: 120_600,
+      createdAt: Date.now() - 200 * MS_PER_DAY,
+    }),
     hiace: await addVehicle(fleetCustomer, {
       type: 'van',
       model: 'Hiace',
@@ -35,9 +39,12 @@ export async function seedVehicles({ clients }: SeedContext) {
       model: 'HLX 125',
       year: 2022,
       plate: 'RG 614 C',
-      odometerKm: 44_880,
+      odometerKm: 40_000,
+      createdAt: Date.now() - 40 * MS_PER_DAY,
     }),
   };
+  await seedVehicleRecords(context, vehicleIds);
+  return vehicleIds;
 }
 
 export type SeedVehicleIds = Awaited<ReturnType<typeof seedVehicles>>;

@@ -1,8 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Role } from '../../domain/account/roles';
 import { useIdentity } from '../hooks/useIdentity';
+import { useReminders } from '../hooks/useReminders';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { garageHomeTab, jobsTab, mechanicTabs } from './garageRoutes';
+import { useNotificationRouting } from './notificationRouting';
 import type { TabParams } from './routes';
 import { garageStockTabs, retailerTabs } from './stockRoutes';
 import { TabBar } from './TabBar';
@@ -25,6 +27,8 @@ const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
 
 export function RoleTabs() {
   const { role } = useIdentity();
+  useReminders();
+  useNotificationRouting();
   const tabs = TABS_BY_ROLE[role];
   const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} tabs={tabs} />;
 

@@ -9,7 +9,7 @@ import { parsePhone } from '../../domain/input/phoneNumber';
 
 // These schemas turn typed text into values. Pipe each into the domain schema that holds its limits.
 
-function createNumberField(parseText: (text: string) => ParsedNumber) {
+export function createNumberField(parseText: (text: string) => ParsedNumber) {
   return z.string().transform((text, context) => {
     const result = parseText(text);
     if ('error' in result) {

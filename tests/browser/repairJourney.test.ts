@@ -27,6 +27,7 @@ it('takes a repair with a photo from request to paid across two tabs', async () 
   const [customerPhone, garagePhone] = await Promise.all([customer, owner].map(openPreviewPhone));
 
   await customerPhone.press('Find', 'tab');
+  await customerPhone.press('Search garages');
   await customerPhone.fill('Garage name or area', garageName);
   await customerPhone.press('Request service');
   await customerPhone.fill('What needs attention?', 'Brakes squeal');

@@ -1,5 +1,7 @@
 import { createSamplePhoto } from '../../seed/createSamplePhoto';
 import type { Scene } from '../Scene';
+import { finderScenes } from './finderScenes';
+import { vehicleDetailScenes } from './vehicleDetailScenes';
 
 export const vehicleScenes: Scene[] = [
   {
@@ -37,12 +39,8 @@ export const vehicleScenes: Scene[] = [
       await captureScreen('home');
       await phone.press(t('vehicles.history'));
       await captureScreen('history');
-      await phone.press(t('common.back'));
-      await phone.press(t('common.tabs.Find'), 'tab');
-      await phone.findText('Kimisagara Motors');
-      await captureScreen('find');
-      await phone.press(t('changes.requestService'));
-      await captureScreen('service-request');
     },
   },
+  ...vehicleDetailScenes,
+  ...finderScenes,
 ];

@@ -1,3 +1,4 @@
 import type { Effect } from '../effects/defineEffect';
+import { publishReview } from './publishReview';
 
-export const vehicleEffects: Effect[] = [];
+export const vehicleEffects: Effect[] = [publishReview];

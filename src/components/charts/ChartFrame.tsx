@@ -16,7 +16,7 @@ export interface ChartProps {
   formatValue(value: number): string;
 }
 
-const CHART_HEIGHT = 160;
+const CHART_HEIGHT = 150;
 
 /** Returns the chart-kit props that the line and bar charts share. */
 export function useChartProps({ points, accessibilityLabel, formatValue }: ChartProps) {

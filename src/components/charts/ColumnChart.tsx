@@ -24,14 +24,23 @@ export function ColumnChart(props: ColumnChartProps) {
         height={height}
         rx={Math.min(6, height / 2)}
         fill={fill}
-        opacity={bar.dataIndex === highlightedIndex ? 1 : 0.35}
+        opacity={bar.dataIndex === highlightedIndex ? 1 : 0.32}
       />
     );
   }
 
   return (
     <ChartFrame>
-      {width => <BarChart {...chartProps} width={width} yTickCount={3} renderBar={renderBar} />}
+      {width => (
+        <BarChart
+          {...chartProps}
+          width={width}
+          barWidthRatio={0.8}
+          showYAxisLabels={false}
+          showHorizontalGridLines={false}
+          renderBar={renderBar}
+        />
+      )}
     </ChartFrame>
   );
 }

@@ -37,6 +37,45 @@ export const en = {
   },
   changes: {
     vehicles: 'Vehicle',
+    deleteVehicle: 'Delete vehicle',
   },
-  errors: {},
+  errors: {
+    vehicle_has_open_job:
+      'This vehicle has an open job at {{businessName}}. You can delete it once that job is completed or cancelled.',
+  },
+  tabs: {
+    history: 'History',
+    fuel: 'Fuel',
+    documents: 'Documents',
+    health: 'Health',
+  },
+  date: 'Date',
+  cost: 'Cost',
+  search: 'Make, model or plate',
+  searchCatalogue: 'Search makes and models',
+  moreModels: '{{hiddenCount}} more. Type the model to narrow the list.',
+  notInCatalogue: 'Not in our list. Type the make and model below.',
+  yearTooLate: 'Must be {{year}} or earlier.',
+  claim: 'I have a code from my garage',
+  initialOdometer: 'First odometer reading',
+  initialOdometerHint:
+    'The first reading is from {{date, date}}. The current one, {{odometerKm, number}} km, follows your fill-ups and services; you can also update it under Health.',
+  lastReading: 'Last reading: {{odometerKm, number}} km',
+  odometerConflicts: {
+    too_low: 'Must be more than {{odometerKm, number}} km, {{source}}.',
+    too_high: 'Must be less than {{odometerKm, number}} km, {{source}}.',
+    duplicate: '{{odometerKm, number}} km is already {{source}}.',
+  },
+  readingSources: {
+    fuel: 'your {{date, date}} entry',
+    initial: "the vehicle's first reading on {{date, date}}",
+    manual: 'your {{date, date}} odometer update',
+    service: 'your {{date, date}} service',
+    garage: "the garage's reading on {{date, date}}",
+  },
+  entryDeleted: 'Entry deleted',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage:
+    'Its photo, alerts and reminders are deleted for good, along with:\n\nFuel entries: {{fuelCount, number}}\nDocuments: {{documentCount, number}}\nServices you entered: {{serviceCount, number}}\n\nGarage jobs and invoices stay under History on Home.',
+  deleted: 'Vehicle deleted',
 };

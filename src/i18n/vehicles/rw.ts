@@ -39,6 +39,45 @@ export const rw: Translation<typeof en> = {
   },
   changes: {
     vehicles: 'Ikinyabiziga',
+    deleteVehicle: 'Siba ikinyabiziga',
   },
-  errors: {},
+  errors: {
+    vehicle_has_open_job:
+      'Iki kinyabiziga gifite akazi katararangira kuri {{businessName}}. Uzagisiba karangiye cyangwa gahagaritswe.',
+  },
+  tabs: {
+    history: 'Amateka',
+    fuel: 'Lisansi',
+    documents: 'Impapuro',
+    health: 'Imiterere',
+  },
+  date: 'Itariki',
+  cost: 'Ikiguzi',
+  search: 'Ubwoko, moderi cyangwa pulake',
+  searchCatalogue: 'Shakisha ubwoko na moderi',
+  moreModels: 'Izindi: {{hiddenCount}}. Andika moderi ugabanye urutonde.',
+  notInCatalogue: 'Ntikiri ku rutonde. Andika ubwoko na moderi hasi.',
+  yearTooLate: 'Ntugomba kurenza {{year}}.',
+  claim: "Mfite kode y'igaraje ryanjye",
+  initialOdometer: 'Kilometero za mbere',
+  initialOdometerHint:
+    "Kilometero za mbere ni izo ku wa {{date, date}}. Iz'ubu, km {{odometerKm, number}}, zikurikira lisansi na serivisi wanditse; ushobora no kuzihindura muri Imiterere.",
+  lastReading: 'Iziheruka: km {{odometerKm, number}}',
+  odometerConflicts: {
+    too_low: 'Zigomba kurenga km {{odometerKm, number}}, {{source}}.',
+    too_high: 'Zigomba kuba munsi ya km {{odometerKm, number}}, {{source}}.',
+    duplicate: 'Km {{odometerKm, number}} zisanzwe ari {{source}}.',
+  },
+  readingSources: {
+    fuel: 'izo wanditse ku wa {{date, date}}',
+    initial: "iza mbere z'ikinyabiziga ku wa {{date, date}}",
+    manual: 'izo wavuguruye ku wa {{date, date}}',
+    service: 'iza serivisi yo ku wa {{date, date}}',
+    garage: 'izo igaraje ryanditse ku wa {{date, date}}',
+  },
+  entryDeleted: 'Byasibwe',
+  deleteTitle: 'Gusiba {{name}}?',
+  deleteMessage:
+    "Ifoto, imiburo n'ibyibutso byacyo bisibwa burundu, hamwe na:\n\nLisansi yanditswe: {{fuelCount, number}}\nImpapuro: {{documentCount, number}}\nSerivisi wanditse: {{serviceCount, number}}\n\nImirimo y'igaraje na fagitire biguma mu Mateka ari Ahabanza.",
+  deleted: 'Ikinyabiziga cyasibwe',
 };

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -35,21 +35,21 @@ const formSchema = z.object({
   preferredDate: timestampSchema.transform(getKigaliDate).nullable(),
 });
 
-interface ServiceRequestFormProps {
-  garage: RouteParams['ServiceRequest']['garage'];
-  vehicles: Vehicle[];
-}
+/** The screens of a request, which the new job replaces on the stack. */
+const REQUEST_ROUTE_NAMES = ['GarageFinder', 'GarageDetail', 'ServiceRequest'];
 
-function ServiceRequestForm({ garage, vehicles }: ServiceRequestFormProps) {
+type ServiceRequestFormProps = RouteParams['ServiceRequest'] & { vehicles: Vehicle[] };
+
+function ServiceRequestForm({ garage, draft, vehicles }: ServiceRequestFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RouteProps<'ServiceRequest'>['navigation']>();
   const { getCurrentTime } = usePlatform();
-  const { outbox } = useAccount();
+  const { outbox, database } = useAccount();
   const { runAction, errorMessage } = useAction();
   const jobId = useNewId();
   const form = useZodForm(formSchema, {
-    vehicleId: vehicles[0]?.id ?? '',
-    description: '',
+    vehicleId: draft?.vehicleId ?? vehicles[0]?.id ?? '',
+    description: draft?.description ?? '',
     photoIds: [],
     preferredDate: null,
   });
@@ -58,11 +58,30 @@ function ServiceRequestForm({ garage, vehicles }: ServiceRequestFormProps) {
   const preferredDate = useController({ control: form.control, name: 'preferredDate' }).field;
   const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
 
+  function openJob() {
+    const routes = navigation
+      .getState()
+      .routes.filter(route => !REQUEST_ROUTE_NAMES.includes(route.name));
+    navigation.dispatch(
+      CommonActions.reset({
+        ...navigation.getState(),
+        index: routes.length,
+        routes: [...routes, { key: jobId, name: 'JobDetail', params: { jobId } }],
+      }),
+    );
+  }
+
   const submitForm = form.handleSubmit(values =>
     runAction(async () => {
       await outbox.submitCommand('requestService', { ...values, jobId, garage });
+      const alert = draft?.alertId
+        ? await database.findRecord('healthAlerts', draft.alertId)
+        : null;
+      if (alert?.vehicleId === values.vehicleId) {
+        await outbox.saveRecord('healthAlerts', { ...alert, jobId });
+      }
       allowExit();
-      navigation.replace('JobDetail', { jobId });
+      openJob();
     }),
   );
 
@@ -125,7 +144,7 @@ export function ServiceRequestScreen({ route }: RouteProps<'ServiceRequest'>) {
           </Screen>
         ) : (
           <ServiceRequestForm
-            garage={route.params.garage}
+            {...route.params}
             vehicles={sortDescending(vehicles, vehicle => vehicle.createdAt)}
           />
         )

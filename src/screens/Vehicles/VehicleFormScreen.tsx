@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '../../components/screen/QueryScreen';
-import { useRecord } from '../../hooks/useRecords';
+import { useVehicleOverview } from '../../hooks/useVehicleOverview';
 import type { RouteProps } from '../../navigation/routes';
 import { VehicleEditor } from './components/VehicleEditor';
 
 function ExistingVehicleEditor({ vehicleId }: { vehicleId: string }) {
   const { t } = useTranslation();
-  const query = useRecord('vehicles', vehicleId);
+  const query = useVehicleOverview(vehicleId);
+
   return (
     <QueryScreen title={t('vehicles.edit')} query={query}>
-      {vehicle => <VehicleEditor vehicle={vehicle} />}
+      {overview => <VehicleEditor overview={overview} />}
     </QueryScreen>
   );
 }

@@ -1,19 +1,72 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createSearchFilter } from '../../../domain/input/search';
+import type { VehicleOverview } from '../../../domain/vehicles/buildVehicleOverview';
+import { getVehicleName } from '../../../domain/vehicles/vehicle';
+import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
+import { NoResultsState } from '../../components/feedback/NoResultsState';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
-import { Skeleton } from '../../components/feedback/Skeleton';
+import { SearchField } from '../../components/forms/SearchField';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
-import { useRecords } from '../../hooks/useRecords';
-import { sortDescending } from '../../utils/sortDescending';
+import { useAccount } from '../../hooks/useAccount';
+import { useVehicleOverviews } from '../../hooks/useVehicleOverview';
 import { AddVehiclePrompt } from './components/AddVehiclePrompt';
 import { VehicleSummaryCard } from './components/VehicleSummaryCard';
+
+const MIN_SEARCHABLE_COUNT = 4;
+
+const searchVehicles = createSearchFilter(({ vehicle }: VehicleOverview) => [
+  getVehicleName(vehicle),
+  vehicle.plate,
+]);
+
+function ClaimVehicleButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (useAccount().isGuest) {
+    return null;
+  }
+  return (
+    <Button
+      variant="link"
+      icon="key-outline"
+      label={t('vehicles.claim')}
+      onPress={() => navigation.navigate('ClaimVehicle')}
+    />
+  );
+}
+
+function VehicleList({ overviews }: { overviews: VehicleOverview[] }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+
+  return (
+    <>
+      {(overviews.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
+        <SearchField
+          placeholder={t('vehicles.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      <VirtualList
+        items={searchVehicles(overviews, searchText)}
+        renderItem={overview => <VehicleSummaryCard overview={overview} />}
+        emptyState={<NoResultsState />}
+        footer={<ClaimVehicleButton />}
+      />
+    </>
+  );
+}
 
 export function VehiclesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useRecords('vehicles');
+  const query = useVehicleOverviews();
   const hasVehicles = Boolean(query.data?.length);
 
   return (
@@ -30,15 +83,15 @@ export function VehiclesScreen() {
         )
       }
     >
-      <QueryBoundary query={query} skeleton={<Skeleton shape="rows" />}>
-        {vehicles =>
+      <QueryBoundary query={query}>
+        {overviews =>
           hasVehicles ? (
-            <VirtualList
-              items={sortDescending(vehicles, vehicle => vehicle.createdAt)}
-              renderItem={vehicle => <VehicleSummaryCard vehicle={vehicle} />}
-            />
+            <VehicleList overviews={overviews} />
           ) : (
-            <AddVehiclePrompt />
+            <>
+              <AddVehiclePrompt />
+              <ClaimVehicleButton />
+            </>
           )
         }
       </QueryBoundary>

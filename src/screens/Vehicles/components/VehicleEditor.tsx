@@ -1,14 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { normalizePlate } from '../../../../domain/input/normalizePlate';
-import {
-  FUEL_TYPES,
-  VEHICLE_TYPES,
-  vehicleSchema,
-  type Vehicle,
-} from '../../../../domain/vehicles/vehicle';
+import type { VehicleOverview } from '../../../../domain/vehicles/buildVehicleOverview';
+import { FUEL_TYPES, VEHICLE_DEFAULTS, VEHICLE_TYPES } from '../../../../domain/vehicles/vehicle';
 import { AppText } from '../../../components/content/AppText';
 import { Button } from '../../../components/controls/Button';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
@@ -20,53 +14,49 @@ import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { useToast } from '../../../components/overlays/ToastProvider';
 import { Screen } from '../../../components/screen/Screen';
+import type { CatalogueModel } from '../../../constants/vehicleCatalogue';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useNewId } from '../../../hooks/useNewId';
 import { usePlatform } from '../../../hooks/useServices';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { useZodForm } from '../../../hooks/useZodForm';
-import { allowBlank, integerField } from '../../../utils/formFields';
+import type { RouteProps } from '../../../navigation/routes';
 import { PhotoField } from '../../Common/photos/PhotoField';
+import { useVehicleForm } from '../hooks/useVehicleForm';
+import { CatalogueSearch } from './CatalogueSearch';
+import { DeleteVehicleButton } from './DeleteVehicleButton';
 
-const formSchema = vehicleSchema
-  .pick({ type: true, make: true, model: true, fuelType: true, photoId: true })
-  .extend({
-    year: integerField.pipe(vehicleSchema.shape.year),
-    plate: z.string().transform(normalizePlate).pipe(vehicleSchema.shape.plate),
-    vin: allowBlank(vehicleSchema.shape.vin.unwrap().toUpperCase()),
-    odometerKm: integerField.pipe(vehicleSchema.shape.odometerKm),
-  });
-
-export function VehicleEditor({ vehicle }: { vehicle?: Vehicle }) {
+export function VehicleEditor({ overview }: { overview?: VehicleOverview }) {
+  const vehicle = overview?.vehicle;
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatNumber } = useFormatters();
+  const navigation = useNavigation<RouteProps<'VehicleForm'>['navigation']>();
   const { getCurrentTime } = usePlatform();
   const { outbox } = useAccount();
   const showToast = useToast();
   const { runAction, errorMessage } = useAction();
   const newVehicleId = useNewId();
-  const form = useZodForm(formSchema, {
-    type: vehicle?.type ?? 'car',
-    make: vehicle?.make ?? '',
-    model: vehicle?.model ?? '',
-    year: vehicle ? String(vehicle.year) : '',
-    plate: vehicle?.plate ?? '',
-    vin: vehicle?.vin ?? '',
-    odometerKm: vehicle ? formatNumber(vehicle.odometerKm) : '',
-    fuelType: vehicle?.fuelType ?? 'petrol',
-    photoId: vehicle?.photoId ?? null,
-  });
+  const form = useVehicleForm(overview);
   const type = useController({ control: form.control, name: 'type' }).field;
   const fuelType = useController({ control: form.control, name: 'fuelType' }).field;
   const photoId = useController({ control: form.control, name: 'photoId' }).field;
   const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
 
+  function selectModel(model: CatalogueModel) {
+    for (const name of ['type', 'make', 'model', 'fuelType'] as const) {
+      form.setValue(name, model[name], { shouldDirty: true, shouldValidate: true });
+    }
+    form.setFocus('plate');
+  }
+
+  function leaveDeletedVehicle() {
+    allowExit();
+    navigation.popToTop();
+  }
+
   const submitForm = form.handleSubmit(values =>
     runAction(async () => {
       await outbox.saveRecord('vehicles', {
+        ...VEHICLE_DEFAULTS,
         id: newVehicleId,
         createdAt: getCurrentTime(),
         ...vehicle,
@@ -99,6 +89,7 @@ export function VehicleEditor({ vehicle }: { vehicle?: Vehicle }) {
           </Column>
         </Row>
       </Card>
+      <CatalogueSearch onSelect={selectModel} />
       <SegmentedControl
         options={VEHICLE_TYPES.map(value => ({ value, label: t(`vehicles.types.${value}`) }))}
         value={type.value}
@@ -143,7 +134,7 @@ export function VehicleEditor({ vehicle }: { vehicle?: Vehicle }) {
           nextName="vin"
           kind="integer"
           unit={t('common.kilometres')}
-          label={t('vehicles.odometer')}
+          label={t(vehicle ? 'vehicles.initialOdometer' : 'vehicles.odometer')}
         />
         <OptionField
           label={t('vehicles.fuelType')}
@@ -152,6 +143,14 @@ export function VehicleEditor({ vehicle }: { vehicle?: Vehicle }) {
           onChange={fuelType.onChange}
         />
       </FieldRow>
+      {overview && (
+        <AppText variant="caption" color="muted">
+          {t('vehicles.initialOdometerHint', {
+            date: overview.vehicle.createdAt,
+            odometerKm: overview.odometerKm,
+          })}
+        </AppText>
+      )}
       <FormTextField
         form={form}
         name="vin"
@@ -159,6 +158,13 @@ export function VehicleEditor({ vehicle }: { vehicle?: Vehicle }) {
         label={t('vehicles.vin')}
         hint={t('common.optional')}
       />
+      {overview && (
+        <DeleteVehicleButton
+          records={overview}
+          runAction={runAction}
+          onDeleted={leaveDeletedVehicle}
+        />
+      )}
     </Screen>
   );
 }

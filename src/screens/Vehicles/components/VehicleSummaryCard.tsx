@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { getVehicleName, type Vehicle } from '../../../../domain/vehicles/vehicle';
+import type { VehicleOverview } from '../../../../domain/vehicles/buildVehicleOverview';
+import { getVehicleName } from '../../../../domain/vehicles/vehicle';
 import { AppText } from '../../../components/content/AppText';
 import { Icon } from '../../../components/content/Icon';
 import { IconCircle } from '../../../components/content/IconCircle';
 import { PlateBadge } from '../../../components/content/PlateBadge';
 import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Column';
+import { Divider } from '../../../components/layout/Divider';
 import { Row } from '../../../components/layout/Row';
 import { VEHICLE_ICONS } from '../../../constants/icons';
 import { radius } from '../../../constants/theme';
@@ -14,13 +16,15 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
 import { PendingSyncLabel } from '../../Common/PendingSyncLabel';
 import { StoredPhoto } from '../../Common/photos/StoredPhoto';
+import { VehicleStats } from './VehicleStats';
 
-export function VehicleSummaryCard({ vehicle }: { vehicle: Vehicle }) {
+export function VehicleSummaryCard({ overview }: { overview: VehicleOverview }) {
+  const { vehicle } = overview;
   const navigation = useNavigation();
   const { formatDistance } = useFormatters();
 
   return (
-    <Card onPress={() => navigation.navigate('VehicleForm', { vehicleId: vehicle.id })}>
+    <Card onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}>
       <Row>
         {vehicle.photoId ? (
           <View style={styles.photo}>
@@ -36,13 +40,15 @@ export function VehicleSummaryCard({ vehicle }: { vehicle: Vehicle }) {
           <Row gap="xs" canWrap>
             <PlateBadge plate={vehicle.plate} />
             <AppText variant="caption" color="muted">
-              {joinDetails(String(vehicle.year), formatDistance(vehicle.odometerKm))}
+              {joinDetails(String(vehicle.year), formatDistance(overview.odometerKm))}
             </AppText>
           </Row>
           <PendingSyncLabel recordId={vehicle.id} />
         </Column>
         <Icon name="chevron-forward" color="muted" />
       </Row>
+      <Divider />
+      <VehicleStats overview={overview} />
     </Card>
   );
 }

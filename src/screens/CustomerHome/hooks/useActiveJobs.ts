@@ -5,19 +5,18 @@ import { loadJobBilling, type JobDetails } from '../../../hooks/useJobDetails';
 import { useLocalQuery } from '../../../hooks/useRecords';
 import { sortDescending } from '../../../utils/sortDescending';
 
-export function useCustomerOverview() {
+/** The customer's open jobs, and the completed ones that are not paid yet. */
+export function useActiveJobs() {
   const customerId = useAccount().id;
 
   return useLocalQuery(
-    ['customerOverview'],
-    ['vehicles', 'jobs', 'quotes', 'invoices', 'payments'],
-    async database => {
-      const [vehicles, openJobs, unpaidInvoices] = await Promise.all([
-        database.queryRecords('vehicles'),
+    ['customerActiveJobs'],
+    ['jobs', 'quotes', 'invoices', 'payments'],
+    async (database): Promise<JobDetails[]> => {
+      const [openJobs, unpaidInvoices] = await Promise.all([
         database.queryRecords('jobs', { view: 'open', where: { customerId } }),
         database.queryRecords('invoices', { view: 'unpaid', where: { customerId } }),
       ]);
-      // A completed job stays on Home until it is paid.
       const unpaidJobs = await Promise.all(
         unpaidInvoices.map(invoice => database.findRecord('jobs', invoice.jobId)),
       );
@@ -26,13 +25,12 @@ export function useCustomerOverview() {
         ...unpaidJobs.filter(job => job !== null).filter(job => !isOpenJobStatus(job.status)),
       ];
 
-      const activeJobs: JobDetails[] = await Promise.all(
+      return Promise.all(
         sortDescending(jobs, getLastEventTime).map(async job => ({
           job,
           ...(await loadJobBilling(database, job.id)),
         })),
       );
-      return { vehicles: sortDescending(vehicles, vehicle => vehicle.createdAt), activeJobs };
     },
   );
 }

@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FuelEntry } from '../../../domain/fuel/fuelEntry';
+import { compareReadings } from '../../../domain/vehicles/odometerReadings';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { VirtualList } from '../../components/layout/VirtualList';
+import type { VehicleTabProps } from '../Vehicles/VehicleDetailScreen';
+import { FuelCharts } from './components/FuelCharts';
+import { FuelEntryRow } from './components/FuelEntryRow';
+import { FuelEntrySheet } from './components/FuelEntrySheet';
+import { getFuelEntryKind } from './getFuelEntryKind';
+
+export function FuelTab({ overview }: VehicleTabProps) {
+  const { fuelEntries, fuelLog } = overview;
+  const { t } = useTranslation();
+  const [editedEntry, setEditedEntry] = useState<FuelEntry | null>(null);
+  const kind = getFuelEntryKind(fuelLog);
+  const entries = useMemo(() => [...fuelEntries].sort(compareReadings).reverse(), [fuelEntries]);
+  const intervalsByEntryId = useMemo(
+    () => new Map(fuelLog.consumption.intervals.map(interval => [interval.entryId, interval])),
+    [fuelLog],
+  );
+
+  return (
+    <>
+      <VirtualList
+        layout="rows"
+        items={entries}
+        header={entries.length > 0 ? <FuelCharts log={fuelLog} /> : undefined}
+        renderItem={entry => (
+          <FuelEntryRow
+            entry={entry}
+            interval={intervalsByEntryId.get(entry.id)}
+            onPress={() => setEditedEntry(entry)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={fuelLog.isElectric ? 'flash' : 'water'}
+            title={t(`fuel.${kind}.emptyTitle`)}
+            message={t(`fuel.${kind}.emptyMessage`)}
+          />
+        }
+      />
+      {editedEntry && (
+        <FuelEntrySheet
+          overview={overview}
+          entry={editedEntry}
+          onClose={() => setEditedEntry(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { HealthAlert } from '../../../../domain/health/deriveHealthAlerts';
+import type { StoredAlert } from '../../../../domain/health/storedAlert';
+import { AppText } from '../../../components/content/AppText';
+import { IconCircle } from '../../../components/content/IconCircle';
+import { Button } from '../../../components/controls/Button';
+import { ButtonPair } from '../../../components/controls/ButtonPair';
+import { ErrorBanner } from '../../../components/feedback/ErrorBanner';
+import { Card } from '../../../components/layout/Card';
+import { Column } from '../../../components/layout/Column';
+import { Row } from '../../../components/layout/Row';
+import { useConfirmation } from '../../../components/overlays/ConfirmProvider';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAction } from '../../../hooks/useAction';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { joinDetails } from '../../../utils/joinDetails';
+import { PendingSyncLabel } from '../../Common/PendingSyncLabel';
+import { describeHealthAlert } from '../describeHealthAlert';
+
+function StoredAlertActions({ record, description }: { record: StoredAlert; description: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { outbox } = useAccount();
+  const requestConfirmation = useConfirmation();
+  const { runAction, errorMessage } = useAction();
+  const draft = { vehicleId: record.vehicleId, description, alertId: record.id };
+
+  async function resolveAlert() {
+    const isConfirmed = await requestConfirmation({
+      title: t('health.resolveTitle'),
+      message: t('health.resolveMessage'),
+      confirmLabel: t('health.confirmResolve'),
+    });
+    if (isConfirmed) {
+      await outbox.saveRecord('healthAlerts', { ...record, resolved: true });
+    }
+  }
+
+  return (
+    <>
+      <ErrorBanner message={errorMessage} />
+      <ButtonPair
+        secondary={{ label: t('health.resolve'), onPress: () => runAction(resolveAlert) }}
+        primary={{
+          label: t('changes.requestService'),
+          onPress: () => navigation.navigate('GarageFinder', { draft }),
+        }}
+      />
+    </>
+  );
+}
+
+function AlertActions({ alert, title }: { alert: HealthAlert; title: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (alert.kind === 'service_due') {
+    const draft = { vehicleId: alert.vehicle.id, description: t('health.routineService') };
+    return (
+      <Button
+        label={t('vehicles.bookService')}
+        onPress={() => navigation.navigate('GarageFinder', { draft })}
+      />
+    );
+  }
+  if (alert.kind === 'document_expiry') {
+    const documentId = alert.document.id;
+    return (
+      <Button
+        variant="secondary"
+        label={t('documents.renew')}
+        onPress={() => navigation.navigate('DocumentForm', { documentId, isRenewal: true })}
+      />
+    );
+  }
+  if (alert.openJob) {
+    const jobId = alert.openJob.id;
+    return (
+      <Button
+        variant="secondary"
+        label={t('health.viewJob')}
+        onPress={() => navigation.navigate('JobDetail', { jobId })}
+      />
+    );
+  }
+  return <StoredAlertActions key={alert.id} record={alert.record} description={title} />;
+}
+
+export function HealthAlertCard({ alert }: { alert: HealthAlert }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const { icon, tone, title } = describeHealthAlert(t, alert);
+
+  return (
+    <Card>
+      <Row>
+        <IconCircle icon={icon} tone={tone} />
+        <Column flex={1}>
+          <AppText variant="subheading">{title}</AppText>
+          {'record' in alert && (
+            <AppText variant="caption" color="muted">
+              {joinDetails(
+                t(`health.kinds.${alert.kind}`),
+                formatDay(alert.record.createdAt),
+                alert.openJob?.businessName,
+              )}
+            </AppText>
+          )}
+          <PendingSyncLabel recordId={alert.id} />
+        </Column>
+      </Row>
+      <AlertActions alert={alert} title={title} />
+    </Card>
+  );
+}

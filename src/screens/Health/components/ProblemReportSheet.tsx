@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { storedAlertSchema } from '../../../../domain/health/storedAlert';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { useAccount } from '../../../hooks/useAccount';
+import { useNewId } from '../../../hooks/useNewId';
+import { usePlatform } from '../../../hooks/useServices';
+import { useZodForm } from '../../../hooks/useZodForm';
+import { RecordFormSheet } from '../../Vehicles/components/RecordFormSheet';
+import type { VehicleSheetProps } from '../../Vehicles/components/VehicleTabAction';
+
+const formSchema = storedAlertSchema.pick({ description: true });
+
+export function ProblemReportSheet({ overview, onClose }: VehicleSheetProps) {
+  const { t } = useTranslation();
+  const { outbox } = useAccount();
+  const { getCurrentTime } = usePlatform();
+  const id = useNewId();
+  const form = useZodForm(formSchema, { description: '' });
+
+  return (
+    <RecordFormSheet
+      title={t('health.reportProblem')}
+      form={form}
+      submitLabel={t('common.save')}
+      successMessage={t('health.problemSaved')}
+      onSubmit={({ description }) =>
+        outbox.saveRecord('healthAlerts', {
+          id,
+          vehicleId: overview.id,
+          kind: 'problem',
+          code: null,
+          description,
+          jobId: null,
+          resolved: false,
+          createdAt: getCurrentTime(),
+        })
+      }
+      onClose={onClose}
+    >
+      <FormTextField
+        form={form}
+        name="description"
+        kind="note"
+        label={t('finder.problem')}
+        placeholder={t('finder.problemPlaceholder')}
+        hint={t('health.problemHint')}
+      />
+    </RecordFormSheet>
+  );
+}
