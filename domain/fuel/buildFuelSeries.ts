@@ -10,7 +10,7 @@ import {
 export const FUEL_PERIODS = ['day', 'week', 'month', 'year'] as const;
 export type FuelPeriod = (typeof FUEL_PERIODS)[number];
 
-const BUCKETS_PER_PAGE: Record<FuelPeriod, number> = { day: 14, week: 8, month: 6, year: 5 };
+const BUCKETS_PER_PAGE: Record<FuelPeriod, number> = { day: 15, week: 7, month: 6, year: 5 };
 
 export interface FuelBucket {
   startDate: string;

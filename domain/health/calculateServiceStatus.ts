@@ -1,13 +1,15 @@
 import type { ExpiryStatus } from '../documents/documentStatus';
 import { getJobDate } from '../history/getJobDate';
 import { addToDate, countDaysBetween } from '../time/calendarDates';
+import { getKigaliDate } from '../time/kigaliTime';
 import type { VehicleRecords } from '../vehicles/buildVehicleOverview';
 import {
   estimateOdometerKm,
   getCurrentOdometerKm,
-  getInitialReading,
+  type DatedReading,
   type OdometerReading,
 } from '../vehicles/odometerReadings';
+import type { Vehicle } from '../vehicles/vehicle';
 
 export const SERVICE_NOTICE_DAYS = 14;
 /** A service is due soon within this fraction of the distance interval. */
@@ -45,6 +47,12 @@ function findLastService({ jobs, serviceRecords }: VehicleRecords, readings: Odo
   return { date, odometerKm: Math.max(...odometerValues) };
 }
 
+function getInitialBaseline(vehicle: Vehicle, readings: OdometerReading[]): DatedReading {
+  const date = getKigaliDate(vehicle.createdAt);
+  const initialReading = readings.find(reading => reading.source === 'initial');
+  return initialReading ?? { date, odometerKm: estimateOdometerKm(readings, date) };
+}
+
 export function calculateServiceStatus(
   records: VehicleRecords,
   readings: OdometerReading[],
@@ -52,7 +60,7 @@ export function calculateServiceStatus(
 ): ServiceStatus {
   const { serviceIntervalKm, serviceIntervalMonths } = records.vehicle;
   const lastService = findLastService(records, readings);
-  const baseline = lastService ?? getInitialReading(records.vehicle);
+  const baseline = lastService ?? getInitialBaseline(records.vehicle, readings);
 
   const dueDate = addToDate(baseline.date, serviceIntervalMonths, 'months');
   const dueKm = baseline.odometerKm + serviceIntervalKm;

@@ -35,7 +35,7 @@ export function collectOdometerReadings({
   serviceRecords,
   jobs,
 }: VehicleRecords): OdometerReading[] {
-  const readings = [getInitialReading(vehicle)];
+  const readings: OdometerReading[] = [];
 
   function addReading(
     source: OdometerReading['source'],
@@ -56,6 +56,13 @@ export function collectOdometerReadings({
     addReading('service', record.id, record.date, record.odometerKm),
   );
   jobs.forEach(job => addReading('garage', job.id, getJobDate(job), job.odometerKm));
+
+  // A vehicle claimed from a garage that recorded no reading starts at 0, which means unknown.
+  const isInitialUnknown =
+    vehicle.odometerKm === 0 && jobs.some(job => job.createdAt < vehicle.createdAt);
+  if (!isInitialUnknown || readings.length === 0) {
+    readings.push(getInitialReading(vehicle));
+  }
   return readings.sort(compareReadings);
 }
 

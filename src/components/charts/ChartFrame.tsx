@@ -21,6 +21,9 @@ const CHART_HEIGHT = 150;
 /** Returns the chart-kit props that the line and bar charts share. */
 export function useChartProps({ points, accessibilityLabel, formatValue }: ChartProps) {
   const { colors } = useTheme();
+  const pointDescriptions = points.flatMap(({ label, value }) =>
+    value ? [`${label}: ${formatValue(value)}`] : [],
+  );
   return {
     // Labels such as weekday initials repeat, so the x value is the point's index.
     data: points.map((point, index) => ({ key: String(index), value: point.value })),
@@ -28,7 +31,7 @@ export function useChartProps({ points, accessibilityLabel, formatValue }: Chart
     yKey: 'value' as const,
     height: CHART_HEIGHT,
     legend: false,
-    accessibilityLabel,
+    accessibilityLabel: [accessibilityLabel, ...pointDescriptions].join('. '),
     formatXLabel: (key: unknown) => points[Number(key)]?.label ?? '',
     formatYLabel: formatValue,
     theme: {

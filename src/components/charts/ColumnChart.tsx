@@ -38,6 +38,9 @@ export function ColumnChart(props: ColumnChartProps) {
           barWidthRatio={0.8}
           showYAxisLabels={false}
           showHorizontalGridLines={false}
+          yDomain={{ includeZero: true, nice: false }}
+          // chart-kit reserves the width of the y labels even when they are hidden.
+          formatYLabel={() => ''}
           renderBar={renderBar}
         />
       )}

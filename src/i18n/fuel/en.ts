@@ -59,4 +59,5 @@ export const en = {
   estimateHint: 'This is an estimate: two full tanks give an exact figure.',
   spent: 'Spent',
   costPerKm: 'Cost per km',
+  chartStart: 'From {{date, date}}',
 };

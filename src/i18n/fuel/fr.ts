@@ -44,9 +44,9 @@ export const fr: Translation<typeof en> = {
   deleteMessage: 'Supprimer cette saisie ? Vos moyennes et le kilométrage seront recalculés.',
   periods: {
     day: 'Jour',
-    week: 'Semaine',
+    week: 'Sem.',
     month: 'Mois',
-    year: 'Année',
+    year: 'An',
   },
   weekOf: 'Semaine du {{date, date}}',
   earlier: 'Plus tôt',
@@ -62,4 +62,5 @@ export const fr: Translation<typeof en> = {
   estimateHint: 'C’est une estimation : deux pleins complets donnent un chiffre exact.',
   spent: 'Dépenses',
   costPerKm: 'Coût au km',
+  chartStart: 'Dès le {{date, date}}',
 };

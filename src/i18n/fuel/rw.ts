@@ -63,4 +63,5 @@ export const rw: Translation<typeof en> = {
   estimateHint: 'Iki ni ikigereranyo: kuzuza kabiri bitanga igipimo nyacyo.',
   spent: 'Yakoreshejwe',
   costPerKm: 'Ikiguzi cya km',
+  chartStart: 'Guhera {{date, date}}',
 };

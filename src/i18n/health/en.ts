@@ -25,7 +25,6 @@ export const en = {
   lastService: 'Last service: {{date, date}}',
   noServiceYet: 'Counted from {{date, date}}, when you added the vehicle.',
   interval: 'Service interval',
-  intervalUsed: 'Service interval used',
   intervalValue_one: 'Every {{distanceKm, number}} km or {{count}} month',
   intervalValue_other: 'Every {{distanceKm, number}} km or {{count}} months',
   intervalHint: 'A service is due after this distance or this time, whichever comes first.',
@@ -47,4 +46,5 @@ export const en = {
   emptyTitle: 'Nothing needs attention',
   emptyMessage: 'No service, document or fault is waiting for you.',
   notificationsDenied: 'Notifications are off, so reminders only appear in the app.',
+  intervalRemaining: 'Service interval remaining',
 };

@@ -28,7 +28,6 @@ export const fr: Translation<typeof en> = {
   lastService: 'Dernier entretien : {{date, date}}',
   noServiceYet: 'Calculé depuis le {{date, date}}, date d’ajout du véhicule.',
   interval: 'Intervalle d’entretien',
-  intervalUsed: 'Part de l’intervalle écoulée',
   intervalValue_one: 'Tous les {{distanceKm, number}} km ou {{count}} mois',
   intervalValue_other: 'Tous les {{distanceKm, number}} km ou {{count}} mois',
   intervalValue_many: 'Tous les {{distanceKm, number}} km ou {{count}} mois',
@@ -52,4 +51,5 @@ export const fr: Translation<typeof en> = {
   emptyMessage: 'Aucun entretien, document ou défaut en attente.',
   notificationsDenied:
     'Les notifications sont désactivées : les rappels ne s’affichent que dans l’application.',
+  intervalRemaining: 'Part de l’intervalle restante',
 };

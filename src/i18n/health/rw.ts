@@ -28,7 +28,6 @@ export const rw: Translation<typeof en> = {
   lastService: 'Serivisi iheruka: {{date, date}}',
   noServiceYet: 'Bibarwa guhera {{date, date}}, igihe wongereyemo ikinyabiziga.',
   interval: 'Intera ya serivisi',
-  intervalUsed: 'Intera ya serivisi yakoreshejwe',
   intervalValue_one: 'Buri km {{distanceKm, number}} cyangwa ukwezi {{count}}',
   intervalValue_other: 'Buri km {{distanceKm, number}} cyangwa amezi {{count}}',
   intervalHint: "Serivisi ikorwa nyuma y'iyi ntera cyangwa iki gihe, ikizabanza.",
@@ -50,4 +49,5 @@ export const rw: Translation<typeof en> = {
   emptyTitle: 'Nta kibazo gihari',
   emptyMessage: 'Nta serivisi, urupapuro cyangwa ikibazo bigutegereje.',
   notificationsDenied: 'Imenyesha rirafunze, ibyibutso bigaragara muri porogaramu gusa.',
+  intervalRemaining: 'Intera ya serivisi isigaye',
 };

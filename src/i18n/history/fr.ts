@@ -19,8 +19,8 @@ export const fr: Translation<typeof en> = {
   inspection: 'Inspection',
   inspectionResult:
     'Bon : {{okCount}} · À surveiller : {{attentionCount}} · Défaut : {{failCount}}',
-  warrantyActive: 'Garantie jusqu’au {{date, date}}',
-  warrantyEnded: 'Garantie terminée le {{date, date}}',
+  warrantyActive: 'Garantie jusqu’au {{date}}',
+  warrantyEnded: 'Garantie terminée le {{date}}',
   enteredByOwner: 'Saisi par le propriétaire',
   addService: 'Noter un entretien',
   editService: 'Modifier l’entretien',

@@ -18,8 +18,8 @@ export const rw: Translation<typeof en> = {
   inspection: 'Isuzuma',
   inspectionResult:
     'Ibizima: {{okCount}} · Ibyo kwitaho: {{attentionCount}} · Ibyapfuye: {{failCount}}',
-  warrantyActive: 'Garanti kugeza {{date, date}}',
-  warrantyEnded: 'Garanti yarangiye {{date, date}}',
+  warrantyActive: 'Garanti kugeza {{date}}',
+  warrantyEnded: 'Garanti yarangiye {{date}}',
   enteredByOwner: 'Byanditswe na nyiracyo',
   addService: 'Andika serivisi',
   editService: 'Hindura serivisi',

@@ -65,9 +65,9 @@ export const fr: Translation<typeof en> = {
     'Le premier relevé date du {{date, date}}. Le relevé actuel, {{odometerKm, number}} km, suit vos pleins et entretiens ; vous pouvez aussi le mettre à jour dans État.',
   lastReading: 'Dernier relevé : {{odometerKm, number}} km',
   odometerConflicts: {
-    too_low: 'Doit dépasser {{odometerKm, number}} km, {{source}}.',
-    too_high: 'Doit être inférieur à {{odometerKm, number}} km, {{source}}.',
-    duplicate: '{{odometerKm, number}} km est déjà {{source}}.',
+    too_low: 'Doit dépasser {{odometerKm, number}} km ({{source}}).',
+    too_high: 'Doit être inférieur à {{odometerKm, number}} km ({{source}}).',
+    duplicate: '{{odometerKm, number}} km existe déjà ({{source}}).',
   },
   readingSources: {
     fuel: 'votre saisie du {{date, date}}',

@@ -64,9 +64,9 @@ export const rw: Translation<typeof en> = {
     "Kilometero za mbere ni izo ku wa {{date, date}}. Iz'ubu, km {{odometerKm, number}}, zikurikira lisansi na serivisi wanditse; ushobora no kuzihindura muri Imiterere.",
   lastReading: 'Iziheruka: km {{odometerKm, number}}',
   odometerConflicts: {
-    too_low: 'Zigomba kurenga km {{odometerKm, number}}, {{source}}.',
-    too_high: 'Zigomba kuba munsi ya km {{odometerKm, number}}, {{source}}.',
-    duplicate: 'Km {{odometerKm, number}} zisanzwe ari {{source}}.',
+    too_low: 'Zigomba kurenga km {{odometerKm, number}} ({{source}}).',
+    too_high: 'Zigomba kuba munsi ya km {{odometerKm, number}} ({{source}}).',
+    duplicate: 'Km {{odometerKm, number}} zisanzwe zanditse ({{source}}).',
   },
   readingSources: {
     fuel: 'izo wanditse ku wa {{date, date}}',

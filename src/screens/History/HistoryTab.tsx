@@ -11,6 +11,7 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { SearchField } from '../../components/forms/SearchField';
 import { Column } from '../../components/layout/Column';
 import { VirtualList } from '../../components/layout/VirtualList';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { VehicleTabProps } from '../Vehicles/VehicleDetailScreen';
 import { HistoryRow } from './components/HistoryRow';
 import { HistorySummaryCard } from './components/HistorySummaryCard';
@@ -36,6 +37,7 @@ function HistoryList({ overview, history }: VehicleTabProps & { history: Vehicle
   const { today } = overview;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const formatters = useFormatters();
   const [searchText, setSearchText] = useState('');
   const [editedRecord, setEditedRecord] = useState<ServiceRecord | null>(null);
   const items = useMemo(
@@ -43,9 +45,9 @@ function HistoryList({ overview, history }: VehicleTabProps & { history: Vehicle
       history.entries.map(entry => ({
         id: entry.id,
         entry,
-        description: describeHistoryEntry(t, entry, today),
+        description: describeHistoryEntry(t, formatters, entry, today),
       })),
-    [history, t, today],
+    [history, t, formatters, today],
   );
 
   function getOpenAction(entry: HistoryEntry): () => void {

@@ -17,7 +17,7 @@ export function buildHistoryReport(
   const { vehicle, odometerKm, today } = overview;
 
   const rows = history.entries.map(entry => {
-    const { title, detail, providerName } = describeHistoryEntry(t, entry, today);
+    const { title, detail, providerName } = describeHistoryEntry(t, formatters, entry, today);
     return [
       formatPattern(entry.date, 'D MMM YYYY'),
       { text: title, detail },

@@ -3,6 +3,7 @@ import type { HistoryEntry } from '../../../domain/history/buildVehicleHistory';
 import { isOpenJobStatus } from '../../../domain/jobs/jobStatus';
 import type { IconName } from '../../components/content/Icon';
 import type { Tone } from '../../constants/theme';
+import type { Formatters } from '../../utils/createFormatters';
 
 /** What the History tab and the PDF report show for an entry. */
 export interface HistoryDescription {
@@ -15,6 +16,7 @@ export interface HistoryDescription {
 
 export function describeHistoryEntry(
   t: TFunction,
+  { formatFullDate }: Formatters,
   entry: HistoryEntry,
   today: string,
 ): HistoryDescription {
@@ -45,7 +47,7 @@ export function describeHistoryEntry(
         icon: 'ribbon-outline',
         tone: isActive ? 'success' : 'neutral',
         title: t(isActive ? 'history.warrantyActive' : 'history.warrantyEnded', {
-          date: entry.endsOn,
+          date: formatFullDate(entry.endsOn),
         }),
         providerName: entry.job.businessName,
         detail: entry.job.description,

@@ -9,10 +9,11 @@ import { StoredPhoto } from '../../Common/photos/StoredPhoto';
 export function DocumentPreview({ fileId, height }: { fileId: string; height: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isPdf = fileId.endsWith('.pdf');
 
   return (
     <View style={[styles.frame, { height }]}>
-      {fileId.endsWith('.pdf') ? (
+      {isPdf ? (
         <View style={styles.pdf}>
           <IconCircle icon="document-text" tone="gradient" size="large" />
           <AppText variant="bodyStrong">{t('documents.pdfFile')}</AppText>

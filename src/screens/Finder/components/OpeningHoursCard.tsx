@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { OpeningHours } from '../../../../domain/business/business';
-import {
-  getKigaliDate,
-  MS_PER_DAY,
-  MS_PER_MINUTE,
-  toKigaliMoment,
-} from '../../../../domain/time/kigaliTime';
+import { MS_PER_DAY, MS_PER_MINUTE, toKigaliMoment } from '../../../../domain/time/kigaliTime';
 import { AppText } from '../../../components/content/AppText';
 import { Card } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Row';
@@ -17,14 +12,15 @@ export function OpeningHoursCard({ openingHours }: { openingHours: OpeningHours 
   const { formatPattern, formatTime } = useFormatters();
   const currentTime = useCurrentTime();
   const weekStart = toKigaliMoment(currentTime).startOf('isoWeek').valueOf();
+  const todayIndex = toKigaliMoment(currentTime).isoWeekday() - 1;
+  const getVariant = (dayIndex: number) => (dayIndex === todayIndex ? 'subheading' : 'body');
 
   return (
     <Card>
       {openingHours.map((hours, dayIndex) => {
         const dayStart = weekStart + dayIndex * MS_PER_DAY;
         const formatMinute = (minute: number) => formatTime(dayStart + minute * MS_PER_MINUTE);
-        const variant =
-          getKigaliDate(dayStart) === getKigaliDate(currentTime) ? 'subheading' : 'body';
+        const variant = getVariant(dayIndex);
         return (
           <Row key={dayIndex} justify="space-between">
             <AppText variant={variant}>{formatPattern(dayStart, 'dddd')}</AppText>

@@ -7,11 +7,10 @@ import {
   type FuelLog,
   type FuelPeriod,
 } from '../../../../domain/fuel/buildFuelSeries';
-import { Button } from '../../../components/controls/Button';
 import { ChipRow } from '../../../components/controls/ChipRow';
 import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Column';
-import { Row } from '../../../components/layout/Row';
+import { ChartPager } from './ChartPager';
 import { FuelRateChart } from './FuelRateChart';
 import { FuelSpendCard } from './FuelSpendCard';
 
@@ -25,10 +24,7 @@ export function FuelCharts({ log }: { log: FuelLog }) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<FuelPeriod>('month');
   const [pageIndex, setPageIndex] = useState(0);
-  const { buckets, hasEarlierPage } = useMemo(
-    () => buildFuelSeries(log, period, pageIndex),
-    [log, period, pageIndex],
-  );
+  const series = useMemo(() => buildFuelSeries(log, period, pageIndex), [log, period, pageIndex]);
 
   function selectPeriod(selectedPeriod: FuelPeriod) {
     setPeriod(selectedPeriod);
@@ -38,33 +34,18 @@ export function FuelCharts({ log }: { log: FuelLog }) {
   return (
     <Column gap="md">
       <Card>
-        <FuelRateChart log={log} buckets={buckets} period={period} />
-        <Column>
+        <FuelRateChart log={log} buckets={series.buckets} period={period} />
+        <Column gap="xs">
           <ChipRow
             parentPadding="lg"
             options={FUEL_PERIODS.map(value => ({ value, label: t(`fuel.periods.${value}`) }))}
             value={period}
             onChange={selectPeriod}
           />
-          {(hasEarlierPage || pageIndex > 0) && (
-            <Row justify="space-between">
-              <Button
-                variant="link"
-                label={t('fuel.earlier')}
-                isDisabled={!hasEarlierPage}
-                onPress={() => setPageIndex(pageIndex + 1)}
-              />
-              <Button
-                variant="link"
-                label={t('fuel.later')}
-                isDisabled={pageIndex === 0}
-                onPress={() => setPageIndex(pageIndex - 1)}
-              />
-            </Row>
-          )}
+          <ChartPager series={series} pageIndex={pageIndex} onChange={setPageIndex} />
         </Column>
       </Card>
-      <FuelSpendCard buckets={buckets} period={period} />
+      <FuelSpendCard buckets={series.buckets} period={period} />
     </Column>
   );
 }

@@ -75,7 +75,9 @@ export function FuelRateChart({ log, buckets, period }: FuelChartProps) {
   }
   const estimateLabel = average.isEstimate && t('fuel.estimate');
   const averageText = t('fuel.averageValue', { value: `${formatRate(average.value)} ${unit}` });
-  const measuredCaption = trend ? averageText : t('fuel.noRateInRange');
+  const captions = [trend && averageText, average.isEstimate && t('fuel.estimateHint')].filter(
+    Boolean,
+  );
 
   return (
     <>
@@ -104,7 +106,7 @@ export function FuelRateChart({ log, buckets, period }: FuelChartProps) {
         />
       )}
       <AppText variant="caption" color="muted">
-        {average.isEstimate ? `${averageText} ${t('fuel.estimateHint')}` : measuredCaption}
+        {captions.join(' ') || t('fuel.noRateInRange')}
       </AppText>
     </>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ColumnChart } from '../../../components/charts/ColumnChart';
 import { Stat } from '../../../components/content/Stat';
 import { Card } from '../../../components/layout/Card';
+import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -23,7 +24,9 @@ export function FuelSpendCard({ buckets, period }: Omit<FuelChartProps, 'log'>) 
   return (
     <Card>
       <Row justify="space-between" align="flex-end">
-        <Stat label={label} value={spentText} />
+        <Column flex={1}>
+          <Stat label={label} value={spentText} />
+        </Column>
         {latestBucket.costPerKm !== null && (
           <Stat
             align="right"

@@ -50,6 +50,7 @@ export function useFuelEntryForm({ overview, entryId, entry, isCharge }: FuelEnt
   const { t } = useTranslation();
   const { formatNumber, formatQuantity } = useFormatters();
   const [template] = useState(() => entry ?? [...fuelEntries].sort(compareReadings).at(-1));
+  const isNeverFilled = fuelEntries.length > 0 && fuelEntries.every(({ fullTank }) => !fullTank);
   const checkOdometer = createOdometerCheck(t, readings, {
     recordId: entryId,
     source: 'fuel',
@@ -62,7 +63,7 @@ export function useFuelEntryForm({ overview, entryId, entry, isCharge }: FuelEnt
     pricePerLitre: template?.litres ? formatNumber(template.cost / template.litres) : '',
     cost: entry ? formatNumber(entry.cost) : '',
     date: entry?.date ?? today,
-    fullTank: entry?.fullTank ?? true,
+    fullTank: entry?.fullTank ?? !isNeverFilled,
     hasMissedFillUp: entry?.hasMissedFillUp ?? false,
   });
 }

@@ -23,8 +23,8 @@ export function ServiceStatusCard({ overview: { service, vehicle } }: VehicleTab
       </Row>
       {service.status !== 'overdue' && (
         <ProgressBar
-          fraction={service.usedFraction}
-          accessibilityLabel={t('health.intervalUsed')}
+          fraction={1 - service.usedFraction}
+          accessibilityLabel={t('health.intervalRemaining')}
         />
       )}
       <Column gap="xs">

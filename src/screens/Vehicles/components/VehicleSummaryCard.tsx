@@ -34,9 +34,12 @@ export function VehicleSummaryCard({ overview }: { overview: VehicleOverview }) 
           <IconCircle icon={VEHICLE_ICONS[vehicle.type]} tone="gradient" size="large" />
         )}
         <Column flex={1} gap="xs">
-          <AppText variant="heading" numberOfLines={2}>
-            {getVehicleName(vehicle)}
-          </AppText>
+          <Row gap="xs" justify="space-between">
+            <AppText variant="heading" numberOfLines={2}>
+              {getVehicleName(vehicle)}
+            </AppText>
+            <Icon name="chevron-forward" color="muted" />
+          </Row>
           <Row gap="xs" canWrap>
             <PlateBadge plate={vehicle.plate} />
             <AppText variant="caption" color="muted">
@@ -45,7 +48,6 @@ export function VehicleSummaryCard({ overview }: { overview: VehicleOverview }) 
           </Row>
           <PendingSyncLabel recordId={vehicle.id} />
         </Column>
-        <Icon name="chevron-forward" color="muted" />
       </Row>
       <Divider />
       <VehicleStats overview={overview} />

@@ -1,0 +1,34 @@
+import { addVehicle } from '../../dev/client/factories';
+import { createId } from '../../src/utils/createId';
+import { renderApp } from '../support/renderApp';
+import { fetchServerRecords } from '../support/serverRecords';
+import { createTestAccount, createTestGarage } from '../support/testClients';
+
+it('turns a reported problem into a request, to a garage found by an old town name', async () => {
+  const customer = await createTestAccount();
+  const vehicleId = await addVehicle(customer);
+  const garageName = `Garage ${createId()}`;
+  const { businessId } = await createTestGarage({ name: garageName, lat: -2.6, lng: 29.74 });
+  customer.device.permissions.deniedNames.add('location');
+  const app = renderApp(customer);
+  await app.press('Health');
+  await app.press('Report a problem');
+  await app.fill('What needs attention?', 'The engine overheats');
+  await app.press('Save');
+
+  await app.press('Request service');
+  await app.fill('Town or district', 'Butare');
+  await app.press(/Huye/);
+  await app.press('Search garages');
+  await app.fill('Garage name or area', garageName);
+  await app.findByText(garageName);
+  await app.press('Request service');
+  await app.press('Send request');
+  await app.press('Back');
+
+  expect(await app.findByText('View job')).toBeOnTheScreen();
+  await customer.waitForOutbox();
+  expect(await fetchServerRecords('jobs', { businessId })).toMatchObject([
+    { vehicleId, description: 'The engine overheats' },
+  ]);
+});
