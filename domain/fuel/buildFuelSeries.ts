@@ -41,6 +41,15 @@ function selectRateBasis({ consumption, isElectric }: FuelLog) {
     : { intervals: consumption.segments, minimumDistanceKm: MIN_ESTIMATE_DISTANCE_KM };
 }
 
+/** endDate is exclusive. */
+function filterByDate<Item extends { date: string }>(
+  items: readonly Item[],
+  startDate: string,
+  endDate: string,
+): Item[] {
+  return items.filter(({ date }) => date >= startDate && date < endDate);
+}
+
 /** Page 0 ends at the period of the latest entry; a higher pageIndex is earlier. */
 export function buildFuelSeries(log: FuelLog, period: FuelPeriod, pageIndex = 0): FuelSeries {
   if (log.entries.length === 0) {
@@ -55,19 +64,22 @@ export function buildFuelSeries(log: FuelLog, period: FuelPeriod, pageIndex = 0)
   const getStartDate = (bucketIndex: number) =>
     getKigaliDate(pageStart.clone().add(bucketIndex, period).valueOf());
 
+  const [firstDate, nextPageDate] = [getStartDate(0), getStartDate(bucketCount)];
+  const pageEntries = filterByDate(log.entries, firstDate, nextPageDate);
+  const pageIntervals = filterByDate(intervals, firstDate, nextPageDate);
+
   function buildBucket(startDate: string, nextStartDate: string): FuelBucket {
-    const isInBucket = ({ date }: { date: string }) => date >= startDate && date < nextStartDate;
-    const totals = sumFuelIntervals(intervals.filter(isInBucket));
+    const entries = filterByDate(pageEntries, startDate, nextStartDate);
+    const totals = sumFuelIntervals(filterByDate(pageIntervals, startDate, nextStartDate));
     const hasRates = totals.distanceKm >= minimumDistanceKm;
     return {
       startDate,
-      spentAmount: log.entries.filter(isInBucket).reduce((sum, entry) => sum + entry.cost, 0),
+      spentAmount: entries.reduce((sum, entry) => sum + entry.cost, 0),
       litresPer100Km: hasRates && totals.litres > 0 ? calculateLitresPer100Km(totals) : null,
       costPerKm: hasRates ? totals.cost / totals.distanceKm : null,
     };
   }
 
-  const firstDate = getStartDate(0);
   return {
     buckets: Array.from({ length: bucketCount }, (_, index) =>
       buildBucket(getStartDate(index), getStartDate(index + 1)),
