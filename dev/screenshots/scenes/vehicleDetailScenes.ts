@@ -1,3 +1,4 @@
+import { createSamplePhoto } from '../../seed/createSamplePhoto';
 import type { Scene } from '../Scene';
 
 export const vehicleDetailScenes: Scene[] = [
@@ -43,6 +44,27 @@ export const vehicleDetailScenes: Scene[] = [
       await phone.press(t('vehicles.edit'));
       await phone.press(t('changes.deleteVehicle'));
       await captureScreen('delete-rejected');
+    },
+  },
+  {
+    name: 'vehicle-renewal',
+    login: 'customer',
+    async run({ phone, t, captureScreen }) {
+      await phone.setFault('offline');
+      await phone.press(t('vehicles.tabs.health'));
+      await phone.press(t('documents.renew'));
+      await phone.press(t('vehicles.photo'));
+      await phone.pickFile(t('common.chooseFromGallery'), createSamplePhoto());
+      await phone.press(t('documents.save'));
+      await captureScreen('form-error');
+      await phone.press(t('documents.expiryDate'));
+      await phone.press(t('common.increase', { name: 'year' }));
+      await phone.press(t('common.done'));
+      await phone.press(t('documents.save'));
+      await phone.press(t('vehicles.tabs.documents'), 'radio');
+      await captureScreen('list');
+      await phone.press(new RegExp(`^${t('documents.types.insurance')}`));
+      await captureScreen('photo');
     },
   },
   {
