@@ -1,4 +1,8 @@
+import { formatAccessCode } from '../../../domain/business/accessCode';
+import { HeadlessClient } from '../../client/HeadlessClient';
 import { createSamplePhoto } from '../../seed/createSamplePhoto';
+import { TEST_LOGINS } from '../../seed/testLogins';
+import { OPEN_WALK_IN } from '../../seed/walkInSamples';
 import type { Scene, SceneContext } from '../Scene';
 import { scrollToText } from './scrollToText';
 
@@ -20,6 +24,19 @@ async function approveExtraWork({ phone, t, captureScreen }: SceneContext): Prom
   await phone.press(t('billing.recordApproval'));
   await captureScreen('approval');
   await phone.press(t('billing.channels.phone'), 'radio');
+}
+
+async function issueClaimCode(): Promise<string> {
+  const owner = new HeadlessClient();
+  await owner.signIn(TEST_LOGINS.owner);
+  const [vehicle] = await owner.account.database.queryRecords('garageVehicles', {
+    where: { plate: OPEN_WALK_IN.party.vehicle.plate },
+  });
+  const { code } = await owner.account.callFunction('createClaimCode', {
+    garageVehicleId: vehicle?.id ?? '',
+  });
+  await owner.close();
+  return code;
 }
 
 export const walkInScenes: Scene[] = [
@@ -133,6 +150,19 @@ export const walkInScenes: Scene[] = [
       await phone.press(t('common.close'));
       await phone.press(t('common.edit'));
       await captureScreen('editor');
+    },
+  },
+  {
+    name: 'claim',
+    login: 'customer',
+    async run({ phone, t, captureScreen }) {
+      await phone.press(t('common.tabs.Vehicles'), 'tab');
+      await phone.press(t('vehicles.claim'));
+      await phone.fill(t('business.codes.label'), formatAccessCode(await issueClaimCode()));
+      await captureScreen('code');
+      await phone.press(t('common.continue'));
+      await phone.findText(t('customers.claimDetailsHint'));
+      await captureScreen('details');
     },
   },
 ];

@@ -9,8 +9,7 @@ import type { Tone } from '../../../constants/theme';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 
-/** Pills for the promised time, the wait for parts, rework and the warranty. */
-export function JobFlags({ job }: { job: Job }) {
+function FlagPills({ job }: { job: Job }) {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormatters();
   const currentTime = useCurrentTime();
@@ -44,4 +43,15 @@ export function JobFlags({ job }: { job: Job }) {
       </Row>
     )
   );
+}
+
+/** Pills for the promised time, the wait for parts, rework and the warranty. */
+export function JobFlags({ job }: { job: Job }) {
+  // Most cards in a list have no flag, and then need no timer or formatters.
+  const hasFlag =
+    job.promisedAt !== null ||
+    job.isWaitingForParts ||
+    job.reworkOfJobId !== null ||
+    job.warrantyEndsOn !== null;
+  return hasFlag && <FlagPills job={job} />;
 }
