@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { JOB_STATUSES } from '../../../../domain/jobs/jobStatus';
@@ -41,7 +41,12 @@ function getMechanicOptions(t: TFunction, jobs: Job[]): Option<MechanicFilter>[]
   return [...labelsByValue].map(([value, label]) => ({ value, label }));
 }
 
-export function JobFilterRow({ jobs, statusFilter, mechanicFilter, onChange }: JobFilterRowProps) {
+export const JobFilterRow = memo(function JobFilterRowContent({
+  jobs,
+  statusFilter,
+  mechanicFilter,
+  onChange,
+}: JobFilterRowProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const mechanicOptions = useMemo(() => getMechanicOptions(t, jobs), [t, jobs]);
@@ -83,4 +88,4 @@ export function JobFilterRow({ jobs, statusFilter, mechanicFilter, onChange }: J
       )}
     </>
   );
-}
+});
