@@ -77,6 +77,10 @@ service cloud.firestore {
       allow get: if isSignedIn() && request.auth.uid == uid;
     }
 
+    match /listings/{id} {
+      allow read: if isSignedIn();
+    }
+
     match /directoryEntries/{id} {
       allow read: if isSignedIn();
     }
@@ -108,6 +112,16 @@ service cloud.firestore {
         return parent.isDeleted == false && canReadRecord(parent);
       }
 
+      function isListingPhoto(file) {
+        return isSignedIn()
+          && file.parentCollection == 'parts'
+          && getRecord('listings', file.parentId).photoId == fileId;
+      }
+
+      function canReadFile(file) {
+        return canReadParent(file) || isListingPhoto(file);
+      }
+
       // Other readers of the parent learn fileId before the upload, so the id must name the
       // uploader. A file picked as a guest has no uid in its id, and a parent that the caller owns.
       function isUploader(file) {
@@ -126,7 +140,7 @@ service cloud.firestore {
         return resource == null || request.resource.data == resource.data;
       }
 
-      allow get: if canReadParent(resource.data);
+      allow get: if canReadFile(resource.data);
       allow create, update: if isActiveUser()
         && isCreateOrReplay()
         && isValidFile(request.resource.data)
@@ -134,7 +148,7 @@ service cloud.firestore {
         && canReadParent(request.resource.data);
 
       match /chunks/{chunkIndex} {
-        allow get: if canReadParent(getRecord('files', fileId));
+        allow get: if canReadFile(getRecord('files', fileId));
         allow create, update: if isActiveUser()
           && isCreateOrReplay()
           && getRecord('files', fileId).ownerId == request.auth.uid

@@ -11,6 +11,21 @@ interface NotificationContent extends Pick<
   subjectCollection: CollectionName;
 }
 
+export function createNotification(
+  context: ServerContext,
+  recipientScope: string,
+  content: NotificationContent,
+): RecordWrite {
+  return createRecord('notifications', {
+    ...content,
+    id: randomUUID(),
+    readScopes: [recipientScope],
+    actorId: context.actor.id,
+    createdAt: Date.now(),
+    readAt: null,
+  });
+}
+
 /**
  * Creates one notification per recipient, except for the actor. Each recipient scope must be held by
  * one account: a user scope or an owner scope.
@@ -22,14 +37,5 @@ export function createNotifications(
 ): RecordWrite[] {
   return recipientScopes
     .filter(scope => !context.actor.grantedScopes.includes(scope))
-    .map(scope =>
-      createRecord('notifications', {
-        ...content,
-        id: randomUUID(),
-        readScopes: [scope],
-        actorId: context.actor.id,
-        createdAt: Date.now(),
-        readAt: null,
-      }),
-    );
+    .map(scope => createNotification(context, scope, content));
 }

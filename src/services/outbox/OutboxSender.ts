@@ -8,7 +8,7 @@ import { getRetryDelayMs, MAX_ATTEMPT_COUNT } from '../sync/retryPolicy';
 import type { MutationTransport } from '../sync/transports';
 import { findHeldEntries } from './findHeldEntries';
 import { Outbox } from './Outbox';
-import type { OutboxEntry } from './outboxEntry';
+import { getEntryWrites, type OutboxEntry } from './outboxEntry';
 
 interface OutboxSenderOptions {
   outbox: Outbox;
@@ -17,12 +17,26 @@ interface OutboxSenderOptions {
   isOnline: ReadonlyObservable<boolean>;
 }
 
+/** Keeps a batch of large commands, such as a stock import, within the request timeout. */
+const MAX_BATCH_WRITE_COUNT = 600;
+
+/** Always keeps the first entry. */
+function limitWriteCount(entries: OutboxEntry[]): OutboxEntry[] {
+  let writeCount = 0;
+  return entries.filter((entry, index) => {
+    writeCount += getEntryWrites(entry).length;
+    return index === 0 || writeCount <= MAX_BATCH_WRITE_COUNT;
+  });
+}
+
 /** Returns the next record write alone, or the next run of consecutive commands. */
 function selectBatch(entries: OutboxEntry[]): OutboxEntry[] {
   const heldEntries = findHeldEntries(entries);
-  const candidates = entries
-    .filter(entry => !entry.rejection && !heldEntries.has(entry))
-    .slice(0, LIMITS.commandBatchSize);
+  const candidates = limitWriteCount(
+    entries
+      .filter(entry => !entry.rejection && !heldEntries.has(entry))
+      .slice(0, LIMITS.commandBatchSize),
+  );
   const recordIndex = candidates.findIndex(entry => entry.type === 'record');
   return recordIndex === -1 ? candidates : candidates.slice(0, Math.max(recordIndex, 1));
 }

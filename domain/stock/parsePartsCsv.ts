@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import { amountSchema, nameSchema } from '../records/fieldSchemas';
+import type { CsvError } from './csv/csvError';
+import type { PartColumn } from './csv/csvLabels';
+import { parsePartCell } from './csv/parsePartCell';
+import { readPartsTable, type PartsTableHeader, type PartsTableRow } from './csv/readPartsTable';
+import { normalizeSku, partDescriptionSchema, skuSchema, stockQtySchema } from './part';
+
+const csvPartSchema = partDescriptionSchema.partial().extend({
+  sku: skuSchema,
+  name: nameSchema,
+  qty: stockQtySchema,
+  reorderLevel: stockQtySchema.default(0),
+  price: amountSchema,
+  cost: amountSchema.optional(),
+});
+
+export interface CsvPart extends z.infer<typeof csvPartSchema> {
+  /** Set when reorderLevel is 0 by default, so that an existing part can keep its own. */
+  isReorderLevelBlank?: true;
+}
+
+export interface ParsedPartsCsv {
+  parts: CsvPart[];
+  errors: CsvError[];
+}
+
+function parseRow(
+  header: PartsTableHeader,
+  { rowNumber, cells }: PartsTableRow,
+): CsvPart | CsvError[] {
+  // An unquoted delimiter, as in 5,000, shifts every later cell into the wrong column.
+  if (cells.slice(header.cells.length).some(cell => cell.trim() !== '')) {
+    return [{ rowNumber, code: 'too_many_cells' }];
+  }
+
+  const values: Partial<Record<PartColumn, string | number>> = {};
+  const errors: CsvError[] = [];
+  header.cellIndexes.forEach((cellIndex, column) => {
+    const cellText = (cells[cellIndex] ?? '').normalize('NFC').replace(/\s+/g, ' ').trim();
+    const cell = parsePartCell(column, cellText);
+    if ('error' in cell) {
+      errors.push({ rowNumber, column, cellText, code: cell.error });
+    } else if (cell.value !== undefined) {
+      values[column] = cell.value;
+    }
+  });
+  if (errors.length > 0) {
+    return errors;
+  }
+
+  // Every value has the right type by now, so an issue is an exceeded limit.
+  const result = csvPartSchema.safeParse(values);
+  if (!result.success) {
+    const columns = new Set(result.error.issues.map(issue => issue.path[0] as PartColumn));
+    return [...columns].map(column => ({
+      rowNumber,
+      column,
+      cellText: String(values[column]),
+      code: typeof values[column] === 'string' ? 'too_long' : 'too_large',
+    }));
+  }
+  return values.reorderLevel === undefined
+    ? { ...result.data, isReorderLevelBlank: true }
+    : result.data;
+}
+
+/** Reads a stock list. Each data row becomes a part or at least one error. */
+export function parsePartsCsv(text: string): ParsedPartsCsv {
+  const table = readPartsTable(text);
+  if ('errors' in table) {
+    return { parts: [], errors: table.errors };
+  }
+
+  const partsBySku = new Map<string, CsvPart>();
+  const errors: CsvError[] = [];
+  for (const row of table.rows) {
+    const result = parseRow(table.header, row);
+    if (Array.isArray(result)) {
+      errors.push(...result);
+    } else if (partsBySku.has(normalizeSku(result.sku))) {
+      errors.push({
+        rowNumber: row.rowNumber,
+        column: 'sku',
+        cellText: result.sku,
+        code: 'sku_duplicated',
+      });
+    } else {
+      partsBySku.set(normalizeSku(result.sku), result);
+    }
+  }
+  return { parts: [...partsBySku.values()], errors };
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import type { NearbyRetailer } from '../../../domain/marketplace/partOffer';
+import { toKigaliMoment } from '../../../domain/time/kigaliTime';
+import { IconButton } from '../../components/controls/IconButton';
+import { ListCard } from '../../components/layout/ListCard';
+import { ListRow } from '../../components/layout/ListRow';
+import { Screen } from '../../components/screen/Screen';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDialer } from '../../hooks/useDialer';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { RouteProps } from '../../navigation/routes';
+import { joinDetails } from '../../utils/joinDetails';
+import { CartButton } from './components/CartButton';
+import { ListingFilterBar } from './components/ListingFilterBar';
+import { PartOfferList } from './components/PartOfferList';
+import { useListingFilter } from './hooks/useListingFilter';
+
+function formatMinuteOfDay(minuteOfDay: number): string {
+  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
+    .map(value => String(value).padStart(2, '0'))
+    .join(':');
+}
+
+function RetailerDetails({ retailer }: { retailer: NearbyRetailer }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const weekdayIndex = toKigaliMoment(useCurrentTime()).isoWeekday() - 1;
+  const hours = retailer.openingHours?.[weekdayIndex];
+  const hoursText = hours
+    ? t('marketplace.hoursToday', {
+        opensAt: formatMinuteOfDay(hours.opensAtMinute),
+        closesAt: formatMinuteOfDay(hours.closesAtMinute),
+      })
+    : t('marketplace.closedToday');
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="location-outline"
+        tone="neutral"
+        title={retailer.landmark}
+        subtitle={joinDetails(
+          formatDistance(retailer.distanceKm),
+          retailer.openingHours && hoursText,
+        )}
+      />
+    </ListCard>
+  );
+}
+
+export function RetailerCatalogueScreen({ route }: RouteProps<'RetailerCatalogue'>) {
+  const { retailer, jobId } = route.params;
+  const { t } = useTranslation();
+  const dialPhone = useDialer();
+  const filter = useListingFilter();
+
+  return (
+    <Screen
+      title={retailer.name}
+      isScrollable={false}
+      actions={
+        <IconButton
+          icon="call-outline"
+          tone="onBrand"
+          accessibilityLabel={t('common.callName', { name: retailer.name })}
+          onPress={() => dialPhone(retailer.phone)}
+        />
+      }
+    >
+      <ListingFilterBar filter={filter} />
+      <PartOfferList
+        retailers={[retailer]}
+        tokens={filter.tokens}
+        isRetailerShown={false}
+        jobId={jobId}
+        header={<RetailerDetails retailer={retailer} />}
+      />
+      <CartButton retailerId={retailer.id} />
+    </Screen>
+  );
+}

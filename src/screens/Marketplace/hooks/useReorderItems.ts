@@ -1,0 +1,53 @@
+import { LIMITS } from '../../../../domain/limits';
+import { loadJobPartNeeds } from '../../../../domain/stock/jobPartNeeds';
+import { calculateReorderQty, getPartId, type Part } from '../../../../domain/stock/part';
+import { useLocalQuery } from '../../../hooks/useRecords';
+import { LocalDatabase } from '../../../services/cache/LocalDatabase';
+import { loadLowParts } from '../../../services/stock/loadParts';
+import { sortDescending } from '../../../utils/sortDescending';
+
+export interface ReorderItem {
+  /** The part's id. */
+  id: string;
+  part: Part;
+  /** What is still needed after open orders arrive; 0 when they cover the need. */
+  qty: number;
+}
+
+async function loadNeeds(database: LocalDatabase, garageId: string, jobId?: string) {
+  if (!jobId) {
+    const parts = await loadLowParts(database, garageId);
+    return parts.map(part => ({ part, qty: calculateReorderQty(part) }));
+  }
+  const job = await database.findRecord('jobs', jobId);
+  const needs = job ? await loadJobPartNeeds(database, job) : [];
+  return needs
+    .filter(need => need.shortfallQty > 0)
+    .map(({ part, shortfallQty }) => ({ part, qty: shortfallQty }));
+}
+
+/** The parts that a job is short of, or without jobId the low parts. At most one cart's worth. */
+export function useReorderItems(garageId: string, jobId?: string) {
+  return useLocalQuery(
+    ['reorderItems', garageId, jobId],
+    ['parts', 'jobs', 'orders'],
+    async (database): Promise<ReorderItem[]> => {
+      const orders = await database.queryRecords('orders', { view: 'open', where: { garageId } });
+      const orderedQtyByPartId = new Map<string, number>();
+      // Parts that were ordered for another job will not stay in stock.
+      for (const line of orders
+        .filter(order => !order.jobId || order.jobId === jobId)
+        .flatMap(order => order.lines)) {
+        const partId = getPartId(garageId, line.sku);
+        orderedQtyByPartId.set(partId, (orderedQtyByPartId.get(partId) ?? 0) + line.qty);
+      }
+
+      const items = (await loadNeeds(database, garageId, jobId)).map(({ part, qty }) => ({
+        id: part.id,
+        part,
+        qty: Math.max(0, qty - (orderedQtyByPartId.get(part.id) ?? 0)),
+      }));
+      return sortDescending(items, item => Math.sign(item.qty)).slice(0, LIMITS.lineCount);
+    },
+  );
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { canPayOrder, getNextOrderAction } from '../../../domain/orders/getNextOrderAction';
+import { Button } from '../../components/controls/Button';
+import { Banner } from '../../components/feedback/Banner';
+import { QueryScreen } from '../../components/screen/QueryScreen';
+import { Screen } from '../../components/screen/Screen';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { RouteProps } from '../../navigation/routes';
+import { PaymentsSection } from '../Payments/components/PaymentsSection';
+import { CartEditor } from './components/CartEditor';
+import { OrderActionBar } from './components/OrderActionBar';
+import { OrderConflictBanner } from './components/OrderConflictBanner';
+import { OrderLinesSection } from './components/OrderLinesSection';
+import { OrderPartyCard } from './components/OrderPartyCard';
+import { OrderSecondaryActions } from './components/OrderSecondaryActions';
+import { OrderStatusCard } from './components/OrderStatusCard';
+import { useOrderDetails, type OrderDetails } from './hooks/useOrderDetails';
+import { useOrderPaymentAction } from './hooks/useOrderPaymentAction';
+import { useOrderViewer } from './hooks/useOrderViewer';
+
+function SentOrder({ details }: { details: OrderDetails }) {
+  const { order, payments, balance } = details;
+  const { t } = useTranslation();
+  const { formatReference } = useFormatters();
+  const { runAction, errorMessage } = useAction();
+  const { viewer, otherParty } = useOrderViewer(order);
+  const paymentAction = useOrderPaymentAction(order, balance);
+  const nextAction = getNextOrderAction(viewer, order, balance);
+  const isVoid = order.status === 'cancelled' || order.status === 'rejected';
+  const refundAmount = isVoid ? balance.paidAmount : balance.overpaidAmount;
+
+  return (
+    <Screen
+      title={otherParty.name}
+      subtitle={formatReference('ORD', order)}
+      errorMessage={errorMessage}
+      footer={
+        nextAction && <OrderActionBar action={nextAction} details={details} runAction={runAction} />
+      }
+    >
+      <OrderConflictBanner orderId={order.id} />
+      {refundAmount > 0 && (
+        <Banner
+          tone="warning"
+          icon="cash-outline"
+          message={t('orders.refundDue', { amount: refundAmount, name: order.buyer.name })}
+        />
+      )}
+      <OrderStatusCard order={order} />
+      <OrderLinesSection details={details} />
+      {nextAction !== 'recordPayment' && canPayOrder(order, balance) && (
+        <Button variant="secondary" {...paymentAction} />
+      )}
+      <OrderPartyCard order={order} />
+      <PaymentsSection payments={payments} isPayee={viewer === 'retailer'} />
+      <OrderSecondaryActions order={order} runAction={runAction} />
+    </Screen>
+  );
+}
+
+/** Shows a draft as a cart, so an order that the server returns becomes editable again. */
+export function OrderScreen({ route }: RouteProps<'Order'>) {
+  const { t } = useTranslation();
+  const query = useOrderDetails(route.params.orderId);
+
+  return (
+    <QueryScreen title={t('orders.order')} query={query}>
+      {details =>
+        details.order.status === 'draft' ? (
+          <CartEditor cart={details.order} />
+        ) : (
+          <SentOrder details={details} />
+        )
+      }
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isLowStock } from '../../../domain/stock/part';
+import type { PartWithCost } from '../../../domain/stock/planPartImport';
+import { Pill } from '../../components/content/Pill';
+import { Stat } from '../../components/content/Stat';
+import { Button } from '../../components/controls/Button';
+import { ButtonPair } from '../../components/controls/ButtonPair';
+import { IconButton } from '../../components/controls/IconButton';
+import { Card } from '../../components/layout/Card';
+import { Divider } from '../../components/layout/Divider';
+import { Row } from '../../components/layout/Row';
+import { useConfirmation } from '../../components/overlays/ConfirmProvider';
+import { QueryScreen } from '../../components/screen/QueryScreen';
+import { Screen } from '../../components/screen/Screen';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIdentity } from '../../hooks/useIdentity';
+import type { RouteProps } from '../../navigation/routes';
+import { PendingSyncLabel } from '../Common/PendingSyncLabel';
+import { ListingSwitch } from './components/ListingSwitch';
+import { PartDescriptionRows } from './components/PartDescriptionRows';
+import { PartHistory } from './components/PartHistory';
+import { PartPhoto } from './components/PartPhoto';
+import { StockAdjustmentSheet, type AdjustmentKind } from './components/StockAdjustmentSheet';
+import { usePartWithCost } from './hooks/useParts';
+
+function PartLevelCard({ part }: { part: PartWithCost }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatNumber } = useFormatters();
+
+  return (
+    <Card>
+      <Row justify="space-between" canWrap>
+        <Stat size="display" label={t('stock.inStock')} value={formatNumber(part.qty)} />
+        {isLowStock(part) && (
+          <Pill
+            tone={part.qty === 0 ? 'danger' : 'warning'}
+            label={t(part.qty === 0 ? 'stock.outOfStock' : 'stock.lowStock')}
+          />
+        )}
+      </Row>
+      <PendingSyncLabel recordId={part.id} />
+      <Divider />
+      <Row justify="space-between" canWrap>
+        <Stat label={t('stock.fields.price')} value={formatMoney(part.price)} />
+        {part.cost !== null && (
+          <Stat label={t('stock.fields.cost')} value={formatMoney(part.cost)} />
+        )}
+        <Stat label={t('stock.fields.reorderLevel')} value={formatNumber(part.reorderLevel)} />
+      </Row>
+    </Card>
+  );
+}
+
+function PartDetail({ part }: { part: PartWithCost }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { outbox } = useAccount();
+  const { role } = useIdentity();
+  const requestConfirmation = useConfirmation();
+  const { runAction, errorMessage } = useAction();
+  const [adjustmentKind, setAdjustmentKind] = useState<AdjustmentKind | null>(null);
+  const partId = part.id;
+
+  async function confirmArchive() {
+    const isConfirmed = await requestConfirmation({
+      title: t('stock.removeTitle', { partName: part.name }),
+      message: t('stock.removeMessage'),
+      confirmLabel: t('changes.archivePart'),
+    });
+    if (isConfirmed) {
+      await outbox.submitCommand('archivePart', { partId });
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen
+      title={part.name}
+      subtitle={part.sku}
+      errorMessage={errorMessage}
+      actions={
+        <IconButton
+          icon="create-outline"
+          tone="onBrand"
+          accessibilityLabel={t('changes.updatePart')}
+          onPress={() => navigation.navigate('PartForm', { partId })}
+        />
+      }
+      footer={
+        <ButtonPair
+          secondary={{ label: t('stock.adjust'), onPress: () => setAdjustmentKind('counted') }}
+          primary={{ label: t('stock.receiveStock'), onPress: () => setAdjustmentKind('received') }}
+        />
+      }
+    >
+      {part.photoId && <PartPhoto photoId={part.photoId} />}
+      <PartLevelCard part={part} />
+      <Card>
+        <PartDescriptionRows part={part} />
+      </Card>
+      {role === 'retailer' ? (
+        <ListingSwitch
+          isOn={part.isListed}
+          onChange={isListed =>
+            runAction(() => outbox.submitCommand('updatePart', { partId, isListed }))
+          }
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="storefront-outline"
+          label={t('marketplace.findAtRetailers')}
+          onPress={() => navigation.navigate('Marketplace', { searchText: part.name })}
+        />
+      )}
+      <PartHistory partId={partId} />
+      <Button
+        variant="link"
+        label={t('changes.archivePart')}
+        onPress={() => runAction(confirmArchive)}
+      />
+      {adjustmentKind && (
+        <StockAdjustmentSheet
+          part={part}
+          initialKind={adjustmentKind}
+          onClose={() => setAdjustmentKind(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function PartDetailScreen({ route }: RouteProps<'PartDetail'>) {
+  const { t } = useTranslation();
+  const query = usePartWithCost(route.params.partId);
+
+  return (
+    <QueryScreen title={t('stock.part')} query={query}>
+      {part => <PartDetail part={part} />}
+    </QueryScreen>
+  );
+}
