@@ -4,7 +4,7 @@ import { isSoldOrderStatus } from './orderStatus';
 
 export type OrderViewer = 'buyer' | 'retailer';
 export type OrderAction =
-  'answerOrder' | 'packOrder' | 'shipOrder' | 'completeOrder' | 'reviewPayment' | 'recordPayment';
+  'acceptOrder' | 'packOrder' | 'shipOrder' | 'completeOrder' | 'reviewPayment' | 'recordPayment';
 
 export function canPayOrder(order: Order, balance: Balance): boolean {
   return isSoldOrderStatus(order.status) && balance.payableAmount > 0;
@@ -23,7 +23,7 @@ function getFulfilmentAction(viewer: OrderViewer, order: Order): OrderAction | n
   }
   switch (status) {
     case 'sent':
-      return 'answerOrder';
+      return 'acceptOrder';
     case 'accepted':
       return 'packOrder';
     case 'packed':

@@ -26,6 +26,8 @@ it.each([
   ['blank rows', `${HEADER}\n\n,,,,\n00123,Fan belt,1500,2,5000\n \n`],
   ['extra columns', `Shelf,${HEADER},Description\nB2,00123,Fan belt,1500,2,5000,Ribbed`],
   ['text markers', `${HEADER}\n="00123",'Fan belt,1500,2,5000`],
+  ['a unit and an exponent', `${HEADER}\n00123,Fan belt,1500 pcs,2,5.00E+03`],
+  ['a total row', `${HEADER}\n00123,Fan belt,1500,2,5000\nTotal,,1500,,`],
   ['a repeated header', `${HEADER}\n00123,Fan belt,1500,2,5000\n${HEADER}`],
 ])('reads a file with %s', (_description, text) => {
   expect(parsePartsCsv(text)).toEqual({ parts: [EXPECTED_PART], errors: [] });

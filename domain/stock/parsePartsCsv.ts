@@ -25,6 +25,15 @@ export interface ParsedPartsCsv {
   errors: CsvError[];
 }
 
+const TOTAL_LABEL_PATTERN = /^(grand|sub|sous)?[ -]?total( général|s)? ?:?$|^igiteranyo:?$/i;
+
+/** True when the row's sku and name together hold nothing but a word for "total". */
+function isTotalRow({ cellIndexes }: PartsTableHeader, { cells }: PartsTableRow): boolean {
+  const labelIndexes = [cellIndexes.get('sku'), cellIndexes.get('name')];
+  const label = cells.filter((_, index) => labelIndexes.includes(index)).join('');
+  return TOTAL_LABEL_PATTERN.test(label.trim());
+}
+
 function parseRow(
   header: PartsTableHeader,
   { rowNumber, cells }: PartsTableRow,
@@ -74,7 +83,7 @@ export function parsePartsCsv(text: string): ParsedPartsCsv {
 
   const partsBySku = new Map<string, CsvPart>();
   const errors: CsvError[] = [];
-  for (const row of table.rows) {
+  for (const row of table.rows.filter(candidate => !isTotalRow(table.header, candidate))) {
     const result = parseRow(table.header, row);
     if (Array.isArray(result)) {
       errors.push(...result);

@@ -35,7 +35,7 @@ export const fr: Translation<typeof en> = {
   searchPlaceholder: 'Nom, pièce ou numéro',
   emptyTitle: 'Aucune commande',
   retailerEmptyMessage:
-    'Garages et automobilistes peuvent commander les pièces que vous affichez sur le marché.',
+    'Garages et clients peuvent commander les pièces que vous affichez sur le marché.',
   buyerEmptyMessage: 'Vos paniers et vos commandes de pièces apparaissent ici.',
   keepBrowsing: 'Continuer mes achats',
   openStock: 'Ouvrir le stock',
@@ -64,7 +64,6 @@ export const fr: Translation<typeof en> = {
   emptyCart: 'Vider le panier',
   emptyCartTitle: 'Vider ce panier ?',
   emptyCartMessage: 'Toutes ses pièces seront retirées.',
-  acceptedToast: 'Commande acceptée',
   reject: 'Refuser',
   rejectTitle: 'Pourquoi la refuser ?',
   reason: 'Motif',

@@ -61,7 +61,6 @@ export const rw: Translation<typeof en> = {
   emptyCart: 'Siba igitebo',
   emptyCartTitle: 'Gusiba iki gitebo?',
   emptyCartMessage: 'Piyese zose zirimo zirakurwamo.',
-  acceptedToast: 'Komande yemewe',
   reject: 'Anga',
   rejectTitle: 'Kuki uyanze?',
   reason: 'Impamvu',

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../../domain/limits';
 import { limitToAvailableQty } from '../../../domain/marketplace/listing';
 import { rankPartOffers } from '../../../domain/marketplace/partOffer';
 import { Button } from '../../components/controls/Button';
@@ -14,10 +15,14 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useIdentity } from '../../hooks/useIdentity';
 import type { RouteProps } from '../../navigation/routes';
+import { sortDescending } from '../../utils/sortDescending';
 import { ReorderItemCard } from './components/ReorderItemCard';
 import { useAddToCart } from './hooks/useAddToCart';
 import { useReorderItems, type ReorderItem } from './hooks/useReorderItems';
 import { useSkuOffers } from './hooks/useSkuOffers';
+
+/** Bounds the listing queries that one visit makes. */
+const MAX_COMPARED_PART_COUNT = 600;
 
 interface ReorderFormProps {
   garageId: string;
@@ -32,17 +37,23 @@ function ReorderForm({ garageId, items, jobId }: ReorderFormProps) {
   const { business } = useIdentity();
   const { runAction, errorMessage } = useAction();
   const addToCart = useAddToCart();
+  const comparedItems = items.slice(0, MAX_COMPARED_PART_COUNT);
   const query = useSkuOffers(
     business ?? KIGALI_CENTER,
-    items.map(item => item.part.sku),
+    comparedItems.map(item => item.part.sku),
   );
   const [offerIdsByPartId, setOfferIdsByPartId] = useState<Record<string, string>>({});
 
-  const rows = items.map(item => {
+  const allRows = comparedItems.map(item => {
     const offers = item.qty > 0 ? rankPartOffers(query.data ?? [], item.part.sku, item.qty) : [];
     const offerId = offerIdsByPartId[item.id] ?? offers[0]?.id;
     return { id: item.id, item, offers, selectedOffer: offers.find(offer => offer.id === offerId) };
   });
+  // One cart's worth at a time, starting with the parts that can be ordered.
+  const rows = sortDescending(allRows, row => Math.sign(row.offers.length)).slice(
+    0,
+    LIMITS.lineCount,
+  );
   const cartItems = rows.flatMap(({ item, selectedOffer: offer }) =>
     offer ? [{ offer, qty: limitToAvailableQty(offer, item.qty) }] : [],
   );
@@ -64,6 +75,11 @@ function ReorderForm({ garageId, items, jobId }: ReorderFormProps) {
   return (
     <Screen
       title={t('marketplace.reorderTitle')}
+      subtitle={
+        rows.length < items.length
+          ? t('common.countOfTotal', { value: rows.length, total: items.length })
+          : undefined
+      }
       isScrollable={false}
       errorMessage={errorMessage}
       footer={

@@ -1,4 +1,3 @@
-import { LIMITS } from '../../../../domain/limits';
 import { loadJobPartNeeds } from '../../../../domain/stock/jobPartNeeds';
 import { calculateReorderQty, getPartId, type Part } from '../../../../domain/stock/part';
 import { useLocalQuery } from '../../../hooks/useRecords';
@@ -26,7 +25,7 @@ async function loadNeeds(database: LocalDatabase, garageId: string, jobId?: stri
     .map(({ part, shortfallQty }) => ({ part, qty: shortfallQty }));
 }
 
-/** The parts that a job is short of, or without jobId the low parts. At most one cart's worth. */
+/** The parts that a job is short of, or without jobId the low parts. Those on order come last. */
 export function useReorderItems(garageId: string, jobId?: string) {
   return useLocalQuery(
     ['reorderItems', garageId, jobId],
@@ -47,7 +46,7 @@ export function useReorderItems(garageId: string, jobId?: string) {
         part,
         qty: Math.max(0, qty - (orderedQtyByPartId.get(part.id) ?? 0)),
       }));
-      return sortDescending(items, item => Math.sign(item.qty)).slice(0, LIMITS.lineCount);
+      return sortDescending(items, item => Math.sign(item.qty));
     },
   );
 }

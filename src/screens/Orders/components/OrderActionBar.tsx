@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { OrderAction } from '../../../../domain/orders/getNextOrderAction';
 import type { Payment } from '../../../../domain/payments/payment';
 import { Button, type LabelledAction } from '../../../components/controls/Button';
+import { Column } from '../../../components/layout/Column';
+import { Row } from '../../../components/layout/Row';
 import { useAccount } from '../../../hooks/useAccount';
 import type { RunAction } from '../../../hooks/useAction';
 import { PaymentReviewSheet } from '../../Payments/components/PaymentReviewSheet';
 import type { OrderDetails } from '../hooks/useOrderDetails';
 import { useOrderPaymentAction } from '../hooks/useOrderPaymentAction';
 import { useOrderViewer } from '../hooks/useOrderViewer';
-import { OrderAnswerButtons } from './OrderAnswerButtons';
+import { OrderRejectButton } from './OrderRejectButton';
 
 interface OrderActionBarProps {
   action: OrderAction;
@@ -29,8 +31,8 @@ export function OrderActionBar({
   const paymentAction = useOrderPaymentAction(order, balance);
   const [reviewedPayment, setReviewedPayment] = useState<Payment>();
 
-  function getButtonProps(singleAction: Exclude<OrderAction, 'answerOrder'>): LabelledAction {
-    switch (singleAction) {
+  function getButtonProps(): LabelledAction {
+    switch (action) {
       case 'recordPayment':
         return paymentAction;
       case 'reviewPayment':
@@ -40,23 +42,21 @@ export function OrderActionBar({
         };
       default:
         return {
-          label: t(
-            singleAction === 'completeOrder'
-              ? `orders.handover.${viewer}`
-              : `changes.${singleAction}`,
-          ),
-          onPress: () => runAction(() => outbox.submitCommand(singleAction, { orderId: order.id })),
+          label: t(action === 'completeOrder' ? `orders.handover.${viewer}` : `changes.${action}`),
+          onPress: () => runAction(() => outbox.submitCommand(action, { orderId: order.id })),
         };
     }
   }
 
-  if (action === 'answerOrder') {
-    return <OrderAnswerButtons order={order} runAction={runAction} />;
-  }
   // One Button serves every action, so the second tap of a double tap cannot take the next step.
   return (
     <>
-      <Button {...getButtonProps(action)} />
+      <Row>
+        {action === 'acceptOrder' && <OrderRejectButton order={order} />}
+        <Column flex={1}>
+          <Button {...getButtonProps()} />
+        </Column>
+      </Row>
       {reviewedPayment && (
         <PaymentReviewSheet
           payment={reviewedPayment}

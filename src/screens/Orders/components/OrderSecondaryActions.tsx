@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../../domain/orders/order';
 import { canTransitionOrder } from '../../../../domain/orders/orderStatus';
@@ -7,7 +6,7 @@ import { useConfirmation } from '../../../components/overlays/ConfirmProvider';
 import { useAccount } from '../../../hooks/useAccount';
 import type { RunAction } from '../../../hooks/useAction';
 import { useOrderViewer } from '../hooks/useOrderViewer';
-import { OrderRejectionSheet } from './OrderRejectionSheet';
+import { OrderRejectButton } from './OrderRejectButton';
 
 export function OrderSecondaryActions({
   order,
@@ -20,7 +19,6 @@ export function OrderSecondaryActions({
   const { outbox } = useAccount();
   const { viewer } = useOrderViewer(order);
   const requestConfirmation = useConfirmation();
-  const [isRejecting, setIsRejecting] = useState(false);
 
   async function confirmCancellation() {
     const isConfirmed = await requestConfirmation({
@@ -53,14 +51,5 @@ export function OrderSecondaryActions({
   ) {
     return null;
   }
-  return (
-    <>
-      <Button
-        variant="link"
-        label={t('changes.rejectOrder')}
-        onPress={() => setIsRejecting(true)}
-      />
-      {isRejecting && <OrderRejectionSheet order={order} onClose={() => setIsRejecting(false)} />}
-    </>
-  );
+  return <OrderRejectButton order={order} />;
 }

@@ -2,17 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getLastOrderEventTime, type Order } from '../../../../domain/orders/order';
+import { Button } from '../../../components/controls/Button';
 import { ErrorBanner } from '../../../components/feedback/ErrorBanner';
 import { Card } from '../../../components/layout/Card';
+import { Column } from '../../../components/layout/Column';
 import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
+import { Row } from '../../../components/layout/Row';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { spacing } from '../../../constants/theme';
+import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
-import { OrderAnswerButtons } from '../../Orders/components/OrderAnswerButtons';
 import { OrderConflictBanner } from '../../Orders/components/OrderConflictBanner';
+import { OrderRejectButton } from '../../Orders/components/OrderRejectButton';
 
 const MAX_ORDER_COUNT = 3;
 
@@ -21,6 +25,14 @@ function NewOrderCard({ order }: { order: Order }) {
   const navigation = useNavigation();
   const { formatElapsedTime, formatNumber } = useFormatters();
   const { runAction, errorMessage } = useAction();
+  const { outbox } = useAccount();
+  const openOrder = () => navigation.navigate('Order', { orderId: order.id });
+
+  // Opening the order shows what to pack, and keeps a double tap from accepting the next card.
+  async function submitAcceptance() {
+    await outbox.submitCommand('acceptOrder', { orderId: order.id });
+    openOrder();
+  }
 
   return (
     <Card>
@@ -33,12 +45,17 @@ function NewOrderCard({ order }: { order: Order }) {
             formatElapsedTime(getLastOrderEventTime(order)),
           )}
           value={formatNumber(order.total)}
-          onPress={() => navigation.navigate('Order', { orderId: order.id })}
+          onPress={openOrder}
         />
       </View>
       <OrderConflictBanner orderId={order.id} />
       <ErrorBanner message={errorMessage} />
-      <OrderAnswerButtons order={order} runAction={runAction} />
+      <Row>
+        <OrderRejectButton order={order} />
+        <Column flex={1}>
+          <Button label={t('changes.acceptOrder')} onPress={() => runAction(submitAcceptance)} />
+        </Column>
+      </Row>
     </Card>
   );
 }

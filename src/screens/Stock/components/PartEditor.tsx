@@ -14,6 +14,7 @@ import { Row } from '../../../components/layout/Row';
 import { useToast } from '../../../components/overlays/ToastProvider';
 import { Screen } from '../../../components/screen/Screen';
 import { useAction } from '../../../hooks/useAction';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useIdentity } from '../../../hooks/useIdentity';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { PhotoField } from '../../Common/photos/PhotoField';
@@ -25,6 +26,7 @@ export function PartEditor({ businessId, part }: { businessId: string; part?: Pa
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useIdentity();
+  const { formatNumber } = useFormatters();
   const showToast = useToast();
   const { runAction, errorMessage } = useAction();
   const { form, savePart } = usePartForm(businessId, part);
@@ -99,6 +101,7 @@ export function PartEditor({ businessId, part }: { businessId: string; part?: Pa
           <FormTextField
             form={form}
             name="qty"
+            placeholder={formatNumber(0)}
             nextName="reorderLevel"
             kind="integer"
             label={t('stock.fields.qty')}
@@ -107,6 +110,7 @@ export function PartEditor({ businessId, part }: { businessId: string; part?: Pa
         <FormTextField
           form={form}
           name="reorderLevel"
+          placeholder={formatNumber(0)}
           nextName="brand"
           kind="integer"
           label={t('stock.fields.reorderLevel')}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -15,7 +16,7 @@ const COMMON_REASONS = ['outOfStock', 'cannotDeliver', 'closed', 'notCollected']
 
 const formSchema = z.object({ reason: rejectionReasonSchema });
 
-export function OrderRejectionSheet({ order, onClose }: { order: Order; onClose(): void }) {
+function OrderRejectionSheet({ order, onClose }: { order: Order; onClose(): void }) {
   const { t } = useTranslation();
   const { outbox } = useAccount();
   const { runAction, errorMessage } = useAction();
@@ -52,5 +53,23 @@ export function OrderRejectionSheet({ order, onClose }: { order: Order; onClose(
         hint={t('orders.reasonHint', { name: order.buyer.name })}
       />
     </Sheet>
+  );
+}
+
+/** A short button beside Accept on a new order, and a link on a later one. */
+export function OrderRejectButton({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const [isRejecting, setIsRejecting] = useState(false);
+  const isNew = order.status === 'sent';
+
+  return (
+    <>
+      <Button
+        variant={isNew ? 'secondary' : 'link'}
+        label={t(isNew ? 'orders.reject' : 'changes.rejectOrder')}
+        onPress={() => setIsRejecting(true)}
+      />
+      {isRejecting && <OrderRejectionSheet order={order} onClose={() => setIsRejecting(false)} />}
+    </>
   );
 }
