@@ -49,14 +49,15 @@ function parseSnapshot(
 export class RecordTransaction implements RecordSource {
   private readonly committedRecords = new Map<string, StoredRecord | null>();
   private readonly stagedWrites = new Map<string, RecordWrite>();
+  private readonly queuedPaths = new Set<string>();
+  private queuedRead: Promise<void> | null = null;
 
   constructor(readonly firestoreTransaction: Transaction) {}
 
   async loadRecord<Name extends CollectionName>(collection: Name, id: string) {
     const path = getRecordPath(collection, id);
     if (!this.stagedWrites.has(path) && !this.committedRecords.has(path)) {
-      const snapshot = await this.firestoreTransaction.get(getDatabase().doc(path));
-      this.committedRecords.set(path, parseSnapshot(collection, snapshot));
+      await this.enqueueRead(path);
     }
     const record = this.stagedWrites.get(path)?.record ?? this.committedRecords.get(path);
     return record as StoredRecord<Name> | null;
@@ -127,6 +128,23 @@ export class RecordTransaction implements RecordSource {
       } else {
         this.firestoreTransaction.set(reference, data);
       }
+    }
+  }
+
+  /** Concurrent reads share one request, so a command with 100 rows does not make 100. */
+  private enqueueRead(path: string): Promise<void> {
+    this.queuedPaths.add(path);
+    this.queuedRead ??= Promise.resolve().then(() => this.readQueuedRecords());
+    return this.queuedRead;
+  }
+
+  private async readQueuedRecords(): Promise<void> {
+    const references = [...this.queuedPaths].map(path => getDatabase().doc(path));
+    this.queuedPaths.clear();
+    this.queuedRead = null;
+    for (const snapshot of await this.firestoreTransaction.getAll(...references)) {
+      const collection = snapshot.ref.parent.id as CollectionName;
+      this.committedRecords.set(snapshot.ref.path, parseSnapshot(collection, snapshot));
     }
   }
 }

@@ -23,7 +23,9 @@ export class RecordLoader {
 
   async loadRecords(collection: CollectionName, ids: string[]): Promise<(StoredRecord | null)[]> {
     const recordsById = this.getRecordMap(collection);
-    const missingIds = ids.filter(id => !recordsById.has(id));
+    const missingIds = this.loadedCollections.has(collection)
+      ? []
+      : ids.filter(id => !recordsById.has(id));
 
     for (const batch of splitIntoBatches(missingIds, READ_BATCH_SIZE)) {
       const textByKey = await this.storage.getMany(batch.map(id => getRecordKey(collection, id)));

@@ -18,6 +18,16 @@ export class RecordOverlay implements RecordSource {
     }
   }
 
+  /** Reads the stored copies of the written records into memory, with one read per collection. */
+  async preloadRecords(writes: RecordWrite[]): Promise<void> {
+    for (const collection of new Set(writes.map(write => write.collection))) {
+      const ids = writes
+        .filter(write => write.collection === collection)
+        .map(write => write.record.id);
+      await this.cache.loadRecords(collection, ids);
+    }
+  }
+
   async loadRecord<Name extends CollectionName>(
     collection: Name,
     id: string,

@@ -18,14 +18,17 @@ interface OutboxSenderOptions {
 }
 
 /** Keeps a batch of large commands, such as a stock import, within the request timeout. */
-const MAX_BATCH_WRITE_COUNT = 600;
+const MAX_BATCH_WRITE_COUNT = 3000;
+/** After a failed attempt, the connection may be too slow for a large response. */
+const MAX_RETRY_WRITE_COUNT = 300;
 
 /** Always keeps the first entry. */
 function limitWriteCount(entries: OutboxEntry[]): OutboxEntry[] {
+  const maxWriteCount = entries[0]?.attemptCount ? MAX_RETRY_WRITE_COUNT : MAX_BATCH_WRITE_COUNT;
   let writeCount = 0;
   return entries.filter((entry, index) => {
     writeCount += getEntryWrites(entry).length;
-    return index === 0 || writeCount <= MAX_BATCH_WRITE_COUNT;
+    return index === 0 || writeCount <= maxWriteCount;
   });
 }
 

@@ -31,6 +31,7 @@ export async function predictCommand(
 }
 
 async function assertNewIds(overlay: RecordOverlay, writes: RecordWrite[]): Promise<void> {
+  await overlay.preloadRecords(writes);
   for (const { collection, record } of writes) {
     if (record.version === 1 && (await overlay.loadRecord(collection, record.id))) {
       throw new CommandError('record_exists', { collection, id: record.id });

@@ -3,17 +3,13 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLowStock, type Part } from '../../../../domain/stock/part';
 import { ChipRow } from '../../../components/controls/ChipRow';
-import { NoResultsState } from '../../../components/feedback/NoResultsState';
 import { SearchField } from '../../../components/forms/SearchField';
 import { Column } from '../../../components/layout/Column';
-import { VirtualList } from '../../../components/layout/VirtualList';
-import { useAccount } from '../../../hooks/useAccount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { TabParams } from '../../../navigation/routes';
 import type { TabRoute } from '../../../navigation/tabs';
-import { searchParts } from '../../../services/stock/loadParts';
 import { joinDetails } from '../../../utils/joinDetails';
-import { PartRow } from './PartRow';
+import { PartSearchResults } from './PartSearchResults';
 
 const PREDICATES_BY_FILTER = {
   all: () => true,
@@ -30,7 +26,6 @@ export function PartList({ parts }: { parts: Part[] }) {
   const tabNavigation = useNavigation<NavigationProp<TabParams, 'Stock'>>();
   const filter = useRoute<TabRoute<'Stock'>>().params?.filter ?? 'all';
   const { formatNumber } = useFormatters();
-  const { sync } = useAccount();
   const [searchText, setSearchText] = useState('');
 
   const filteredParts = useMemo(() => parts.filter(PREDICATES_BY_FILTER[filter]), [parts, filter]);
@@ -65,13 +60,7 @@ export function PartList({ parts }: { parts: Part[] }) {
         />
         {filterChips}
       </Column>
-      <VirtualList
-        layout="rows"
-        items={searchParts(filteredParts, searchText)}
-        renderItem={part => <PartRow part={part} onSelect={openPart} />}
-        emptyState={<NoResultsState />}
-        onRefresh={() => sync.restartTransfers()}
-      />
+      <PartSearchResults parts={filteredParts} searchText={searchText} onSelect={openPart} />
     </>
   );
 }

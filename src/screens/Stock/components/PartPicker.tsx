@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Part } from '../../../../domain/stock/part';
-import { NoResultsState } from '../../../components/feedback/NoResultsState';
 import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { SearchField } from '../../../components/forms/SearchField';
-import { VirtualList } from '../../../components/layout/VirtualList';
-import { searchParts } from '../../../services/stock/loadParts';
 import { useParts } from '../hooks/useParts';
 import { AddPartPrompt } from './AddPartPrompt';
-import { PartRow } from './PartRow';
+import { PartSearchResults } from './PartSearchResults';
 
 interface PartPickerProps {
   businessId: string;
@@ -29,16 +26,13 @@ export function PartPicker({ businessId, onSelect }: PartPickerProps) {
         onChangeText={setSearchText}
       />
       <QueryBoundary query={query} skeleton={<Skeleton shape="rows" />}>
-        {parts => (
-          <VirtualList
-            layout="rows"
-            items={searchParts(parts, searchText)}
-            renderItem={part => <PartRow part={part} onSelect={onSelect} />}
-            emptyState={
-              parts.length > 0 ? <NoResultsState /> : <AddPartPrompt businessId={businessId} />
-            }
-          />
-        )}
+        {parts =>
+          parts.length > 0 ? (
+            <PartSearchResults parts={parts} searchText={searchText} onSelect={onSelect} />
+          ) : (
+            <AddPartPrompt businessId={businessId} />
+          )
+        }
       </QueryBoundary>
     </>
   );
