@@ -123,3 +123,20 @@ it('asks the buyer again when a price has changed', async () => {
     total: 12_000,
   });
 });
+
+it("sends a customer's delivery address with the order", async () => {
+  const [shop, buyer] = [await createTestShop(), await createTestAccount()];
+  const orderId = await runOrder({ buyer, shop, qtyBySku: { 'BP-0465': 2 } }, 'draft');
+  const app = renderApp(buyer);
+  await app.press(/Nyabugogo Spares/);
+  await app.press('Delivery', 'radio');
+  await app.fill('Deliver to', 'Kacyiru, by the library');
+  await app.press('Use my current position');
+
+  await app.press('Send order · RWF 10,000');
+
+  expect((await shop.owner.waitForRecord('orders', orderId)).buyer).toMatchObject({
+    landmark: 'Kacyiru, by the library',
+    position: { lat: expect.any(Number) },
+  });
+});

@@ -17,7 +17,7 @@ export const fr: Translation<typeof en> = {
   searchPlaceholder: 'Pièce, réf., véhicule',
   search: 'Chercher',
   findAtRetailers: 'Chercher en magasin',
-  withinRadius: 'À {{radiusKm}} km',
+  withinRadius: 'Rayon {{radiusKm}} km',
   nationwide: 'Tout le Rwanda',
   nearby: 'À proximité',
   noRetailersTitle: 'Aucun magasin de pièces ici',

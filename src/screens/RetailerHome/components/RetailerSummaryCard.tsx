@@ -24,11 +24,7 @@ export function RetailerSummaryCard({ overview }: { overview: RetailerOverview }
           value={formatMoney(overview.soldThisWeekAmount)}
         />
         {overview.unpaidAmount > 0 && (
-          <Stat
-            align="right"
-            label={t('payments.unpaid')}
-            value={formatMoney(overview.unpaidAmount)}
-          />
+          <Stat label={t('payments.unpaid')} value={formatMoney(overview.unpaidAmount)} />
         )}
       </Row>
       <ScrollRow parentPadding="lg">

@@ -11,6 +11,7 @@ export function PartDescriptionRows({ part }: { part: Part | Listing }) {
 
   return (
     <>
+      <AppText variant="subheading">{part.name}</AppText>
       <AmountRow label={t('stock.fields.sku')} value={part.sku} />
       {part.brand !== '' && <AmountRow label={t('stock.fields.brand')} value={part.brand} />}
       <AmountRow
