@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Part } from '../../../../domain/stock/part';
+import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
+import { Skeleton } from '../../../components/feedback/Skeleton';
+import { SearchField } from '../../../components/forms/SearchField';
+import { useParts } from '../hooks/useParts';
+import { AddPartPrompt } from './AddPartPrompt';
+import { PartSearchResults } from './PartSearchResults';
+
+interface PartPickerProps {
+  businessId: string;
+  onSelect(part: Part): void;
+}
+
+export function PartPicker({ businessId, onSelect }: PartPickerProps) {
+  const { t } = useTranslation();
+  const query = useParts(businessId);
+  const [searchText, setSearchText] = useState('');
+
+  return (
+    <>
+      <SearchField
+        placeholder={t('stock.searchPlaceholder')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <QueryBoundary query={query} skeleton={<Skeleton shape="rows" />}>
+        {parts =>
+          parts.length > 0 ? (
+            <PartSearchResults parts={parts} searchText={searchText} onSelect={onSelect} />
+          ) : (
+            <AddPartPrompt businessId={businessId} />
+          )
+        }
+      </QueryBoundary>
+    </>
+  );
+}
