@@ -4,9 +4,12 @@ import { PRIVACY_NOTICE_VERSION } from '../../domain/account/profile';
 import type { Role } from '../../domain/account/roles';
 import { CommandError } from '../../domain/commands/CommandError';
 import { matchesFilter, type RecordFilter } from '../../domain/records/RecordReader';
-import type { CollectionName, RecordOf } from '../../domain/registry/collections';
+import type {
+  CollectionName,
+  PersonalCollectionName,
+  RecordOf,
+} from '../../domain/registry/collections';
 import type { CommandInput, CommandName } from '../../domain/registry/commands';
-import type { PersonalCollectionName } from '../../domain/registry/vehicles';
 import { Account } from '../../src/services/account/Account';
 import type { Credentials } from '../../src/services/auth/credentials';
 import { SessionManager } from '../../src/services/auth/SessionManager';

@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '../../src/platform/storage';
 import { Observable } from '../../src/utils/Observable';
 import { createFakeFileSystem } from './createFakeFileSystem';
 import { FakeBiometrics } from './FakeBiometrics';
+import { FakeBluetooth } from './FakeBluetooth';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNotifier } from './FakeNotifier';
@@ -29,6 +30,7 @@ export function createFakeDevice<Storage extends KeyValueStorage>(
     reportError: (error: unknown) => {
       reportedErrors.push(error);
     },
+    bluetooth: new FakeBluetooth(),
     permissions,
     fileSystem: createFakeFileSystem(openStorage('files')),
     filePicker: new FakeFilePicker(),

@@ -5,6 +5,7 @@ import { loadDeviceFaults, type DeviceFault, type PreviewControls } from './prev
 const FAULT_LABELS: Record<DeviceFault, string> = {
   offline: 'Go offline',
   biometrics: 'Fail biometric prompts',
+  bluetooth: 'Deny Bluetooth',
   camera: 'Deny the camera',
   location: 'Deny location',
   notifications: 'Deny notifications',

@@ -1,7 +1,10 @@
 import { HeadlessClient, type NewAccount } from '../client/HeadlessClient';
 import type { SeedContext } from './SeedContext';
+import { seedDelivery } from './seedDelivery';
+import { seedDiagnostics } from './seedDiagnostics';
 import { seedDirectory } from './seedDirectory';
 import { seedGarages } from './seedGarages';
+import { seedMessaging } from './seedMessaging';
 import { seedStock } from './seedStock';
 import { seedVehicles } from './seedVehicles';
 import { TEST_LOGINS, type TestLoginName } from './testLogins';
@@ -36,6 +39,9 @@ export async function seedDatabase(): Promise<void> {
     const garageIds = await seedGarages(context, vehicleIds);
     await seedDirectory(context);
     await seedStock(context, garageIds);
+    await seedDelivery(context);
+    await seedMessaging(context);
+    await seedDiagnostics(context);
     await Promise.all(openClients.map(client => client.waitForUploads()));
   } finally {
     await Promise.all(openClients.map(client => client.close()));

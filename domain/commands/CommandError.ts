@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import type { AccountErrorCode } from '../registry/account';
+import type { DeliveryErrorCode } from '../registry/delivery';
+import type { DiagnosticsErrorCode } from '../registry/diagnostics';
 import type { GarageErrorCode } from '../registry/garage';
+import type { MessagingErrorCode } from '../registry/messaging';
 import type { StockErrorCode } from '../registry/stock';
 import type { VehicleErrorCode } from '../registry/vehicles';
 
@@ -15,7 +18,14 @@ type CommonErrorCode =
   | 'file_type_unsupported';
 
 export type CommandErrorCode =
-  CommonErrorCode | AccountErrorCode | GarageErrorCode | VehicleErrorCode | StockErrorCode;
+  | CommonErrorCode
+  | AccountErrorCode
+  | GarageErrorCode
+  | VehicleErrorCode
+  | StockErrorCode
+  | DeliveryErrorCode
+  | MessagingErrorCode
+  | DiagnosticsErrorCode;
 
 export type ErrorParameters = Record<string, string | number>;
 

@@ -2,15 +2,21 @@ import { z } from 'zod';
 import type { Role } from '../account/roles';
 import type { CollectionDefinition } from '../records/defineCollection';
 import { accountCollections } from './account';
+import { deliveryCollections, type DeliveryPersonalCollectionName } from './delivery';
+import { diagnosticsCollections, type DiagnosticsPersonalCollectionName } from './diagnostics';
 import { garageCollections } from './garage';
+import { messagingCollections, type MessagingPersonalCollectionName } from './messaging';
 import { stockCollections } from './stock';
-import { vehicleCollections } from './vehicles';
+import { vehicleCollections, type VehiclePersonalCollectionName } from './vehicles';
 
 const collections = {
   ...accountCollections,
   ...garageCollections,
   ...vehicleCollections,
   ...stockCollections,
+  ...deliveryCollections,
+  ...messagingCollections,
+  ...diagnosticsCollections,
 };
 
 type Collections = typeof collections;
@@ -20,6 +26,13 @@ export type CollectionName = keyof Collections;
 export type RecordOf<Name extends CollectionName> = RecordsByCollection[Name];
 export type ViewOf<Name extends CollectionName> = keyof NonNullable<Collections[Name]['views']> &
   string;
+
+/** Collections that their owner writes through the Outbox. Each has a block in firestore.rules. */
+export type PersonalCollectionName =
+  | VehiclePersonalCollectionName
+  | DeliveryPersonalCollectionName
+  | MessagingPersonalCollectionName
+  | DiagnosticsPersonalCollectionName;
 
 export const COLLECTION_NAMES = Object.keys(collections) as CollectionName[];
 

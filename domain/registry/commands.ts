@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { accountCommands } from './account';
+import { deliveryCommands } from './delivery';
+import { diagnosticsCommands } from './diagnostics';
 import { garageCommands } from './garage';
+import { messagingCommands } from './messaging';
 import { stockCommands } from './stock';
 import { vehicleCommands } from './vehicles';
 
@@ -10,6 +13,9 @@ export const commands = {
   ...garageCommands,
   ...vehicleCommands,
   ...stockCommands,
+  ...deliveryCommands,
+  ...messagingCommands,
+  ...diagnosticsCommands,
 };
 
 export type CommandName = keyof typeof commands;

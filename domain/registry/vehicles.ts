@@ -18,8 +18,7 @@ export const vehicleCollections = {
   publicReviews: publicReviewsCollection,
 };
 
-/** Collections that their owner writes directly. Each has a match block in firestore.rules. */
-export type PersonalCollectionName =
+export type VehiclePersonalCollectionName =
   'vehicles' | 'fuelEntries' | 'documents' | 'serviceRecords' | 'healthAlerts';
 
 export const vehicleCommands = { requestService, deleteVehicle, reviewJob };

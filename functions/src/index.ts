@@ -2,3 +2,5 @@ export * from './garage/callables';
 export { executeCommands } from './commands/executeCommands';
 export { getServerTime } from './commands/getServerTime';
 export * from './account/callables';
+export * from './delivery/callables';
+export * from './messaging/callables';

@@ -1,13 +1,15 @@
 import type { Language } from '../../domain/account/profile';
 import type { CommandErrorCode } from '../../domain/commands/CommandError';
+import type { PersonalCollectionName } from '../../domain/registry/collections';
 import type { CommandName } from '../../domain/registry/commands';
-import type { PersonalCollectionName } from '../../domain/registry/vehicles';
 import { accountTranslations } from './account';
 import { billingTranslations } from './billing';
 import { businessTranslations } from './business';
 import { commonTranslations } from './common';
 import { customersTranslations } from './customers';
+import { deliveryTranslations } from './delivery';
 import { documentsTranslations } from './documents';
+import { earningsTranslations } from './earnings';
 import { finderTranslations } from './finder';
 import { fuelTranslations } from './fuel';
 import { healthTranslations } from './health';
@@ -15,6 +17,9 @@ import { historyTranslations } from './history';
 import { inspectionsTranslations } from './inspections';
 import { jobsTranslations } from './jobs';
 import { marketplaceTranslations } from './marketplace';
+import { messagesTranslations } from './messages';
+import { notificationsTranslations } from './notifications';
+import { obdTranslations } from './obd';
 import { ordersTranslations } from './orders';
 import { paymentsTranslations } from './payments';
 import { reportsTranslations } from './reports';
@@ -47,6 +52,11 @@ function getTranslation(language: Language) {
     stock: stockTranslations[language],
     marketplace: marketplaceTranslations[language],
     orders: ordersTranslations[language],
+    delivery: deliveryTranslations[language],
+    earnings: earningsTranslations[language],
+    messages: messagesTranslations[language],
+    notifications: notificationsTranslations[language],
+    obd: obdTranslations[language],
   };
 
   // The annotations make the type check fail for an error code or a command without its text.
@@ -71,6 +81,11 @@ function getTranslation(language: Language) {
     ...areas.stock.errors,
     ...areas.marketplace.errors,
     ...areas.orders.errors,
+    ...areas.delivery.errors,
+    ...areas.earnings.errors,
+    ...areas.messages.errors,
+    ...areas.notifications.errors,
+    ...areas.obd.errors,
   };
   const changes: Record<CommandName | PersonalCollectionName, string> = {
     ...areas.account.changes,
@@ -92,6 +107,11 @@ function getTranslation(language: Language) {
     ...areas.stock.changes,
     ...areas.marketplace.changes,
     ...areas.orders.changes,
+    ...areas.delivery.changes,
+    ...areas.earnings.changes,
+    ...areas.messages.changes,
+    ...areas.notifications.changes,
+    ...areas.obd.changes,
   };
   return { ...areas, errors, changes };
 }

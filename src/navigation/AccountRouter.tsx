@@ -8,7 +8,10 @@ import { ProfileSetupScreen } from '../screens/Auth/ProfileSetupScreen';
 import { LaunchView } from '../screens/Common/LaunchView';
 import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
 import { accountRoutes, authRoutes } from './accountRoutes';
+import { deliveryRoutes } from './deliveryRoutes';
+import { diagnosticsRoutes } from './diagnosticsRoutes';
 import { garageRoutes } from './garageRoutes';
+import { messagingRoutes } from './messagingRoutes';
 import { RoleTabs } from './RoleTabs';
 import { RootStack, Stack } from './RootStack';
 import { stockRoutes } from './stockRoutes';
@@ -49,6 +52,9 @@ export function AccountRouter() {
         {garageRoutes}
         {vehicleRoutes}
         {stockRoutes}
+        {deliveryRoutes}
+        {messagingRoutes}
+        {diagnosticsRoutes}
       </RootStack>
     </IdentityContext>
   );

@@ -3,7 +3,9 @@ import type { Role } from '../../domain/account/roles';
 import { useIdentity } from '../hooks/useIdentity';
 import { useReminders } from '../hooks/useReminders';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { driverTabs } from './deliveryRoutes';
 import { garageHomeTab, jobsTab, mechanicTabs } from './garageRoutes';
+import { messagingTabs } from './messagingRoutes';
 import { useNotificationRouting } from './notificationRouting';
 import type { TabParams } from './routes';
 import { garageStockTabs, retailerTabs } from './stockRoutes';
@@ -14,6 +16,7 @@ import { customerHomeTab, findTab, vehiclesTab } from './vehicleRoutes';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const COMMON_TABS: TabDefinition[] = [
+  ...messagingTabs,
   { name: 'Settings', component: SettingsScreen, icon: 'settings' },
 ];
 
@@ -21,7 +24,7 @@ const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
   customer: [customerHomeTab, vehiclesTab, findTab, ...COMMON_TABS],
   owner: [garageHomeTab, jobsTab, ...garageStockTabs, ...COMMON_TABS],
   mechanic: [...mechanicTabs, ...COMMON_TABS],
-  driver: [customerHomeTab, vehiclesTab, findTab, ...COMMON_TABS],
+  driver: [...driverTabs, ...COMMON_TABS],
   retailer: [...retailerTabs, ...COMMON_TABS],
 };
 

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { ReadonlyObservable } from '../utils/Observable';
 import type { BiometricSensor } from './biometrics';
+import type { BluetoothCentral } from './bluetooth';
 import type { FilePicker, PrivateFileSystem, SharingGateway } from './files';
 import type { LocationProvider } from './location';
 import type { LocalNotifier } from './notifications';
@@ -20,6 +21,7 @@ export interface DeviceServices {
   getDeviceLocale(): string;
   /** For unexpected errors. Messages must hold no personal data. */
   reportError(error: unknown): void;
+  bluetooth: BluetoothCentral;
   permissions: PermissionGateway;
   fileSystem: PrivateFileSystem;
   filePicker: FilePicker;

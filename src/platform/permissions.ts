@@ -1,4 +1,4 @@
-export type PermissionName = 'camera' | 'location' | 'notifications';
+export type PermissionName = 'bluetooth' | 'camera' | 'location' | 'notifications';
 
 export interface PermissionGateway {
   /** Prompts when the user has not decided yet. Resolves to whether the permission is granted. */

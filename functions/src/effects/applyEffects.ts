@@ -1,12 +1,23 @@
 import { accountEffects } from '../account/effects';
 import type { ServerContext } from '../commands/ServerContext';
 import { RecordTransaction } from '../database/RecordTransaction';
+import { deliveryEffects } from '../delivery/effects';
+import { diagnosticsEffects } from '../diagnostics/effects';
 import { garageEffects } from '../garage/effects';
+import { messagingEffects } from '../messaging/effects';
 import { stockEffects } from '../stock/effects';
 import { vehicleEffects } from '../vehicles/effects';
 import type { Effect } from './defineEffect';
 
-const EFFECTS: Effect[] = [...accountEffects, ...garageEffects, ...vehicleEffects, ...stockEffects];
+const EFFECTS: Effect[] = [
+  ...accountEffects,
+  ...garageEffects,
+  ...vehicleEffects,
+  ...stockEffects,
+  ...deliveryEffects,
+  ...messagingEffects,
+  ...diagnosticsEffects,
+];
 
 /** Runs each effect once per staged record, including the records that effects stage. */
 export async function applyEffects(

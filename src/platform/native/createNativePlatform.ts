@@ -2,6 +2,7 @@ import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { PlatformServices } from '../PlatformServices';
 import { buildSettings } from './buildSettings';
+import { createNativeBluetooth } from './createNativeBluetooth';
 import { createNativeLocationProvider } from './createNativeLocationProvider';
 import { createNativeNotifier } from './createNativeNotifier';
 import { nativeBiometrics } from './nativeBiometrics';
@@ -26,6 +27,7 @@ export function createNativePlatform(): PlatformServices {
     getCurrentTime: Date.now,
     getDeviceLocale: () => Intl.DateTimeFormat().resolvedOptions().locale,
     reportError: reportNativeError,
+    bluetooth: createNativeBluetooth(),
     permissions: nativePermissions,
     fileSystem: nativeFileSystem,
     filePicker: nativeFilePicker,

@@ -16,7 +16,11 @@ const PERMISSIONS_BY_NAME: Record<
   Exclude<PermissionName, 'notifications'>,
   Permission[]
 > = Platform.OS === 'ios'
-  ? { camera: [PERMISSIONS.IOS.CAMERA], location: [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE] }
+  ? {
+      bluetooth: [PERMISSIONS.IOS.BLUETOOTH],
+      camera: [PERMISSIONS.IOS.CAMERA],
+      location: [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE],
+    }
   : {
       // Android takes photos through the camera app, which needs no permission.
       camera: [],

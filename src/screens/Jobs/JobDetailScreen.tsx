@@ -11,6 +11,7 @@ import { listJobDocuments } from '../../services/jobs/documents/shareJobDocument
 import type { JobRecords } from '../../services/jobs/loadJobRecords';
 import { joinDetails } from '../../utils/joinDetails';
 import { JobBillsSection } from '../Billing/components/JobBillsSection';
+import { MessageButton } from '../Messages/components/MessageButton';
 import { PaymentsSection } from '../Payments/components/PaymentsSection';
 import { JobReviewSection } from '../Reviews/components/JobReviewSection';
 import { JobPartsSection } from '../Stock/components/JobPartsSection';
@@ -43,7 +44,12 @@ function JobDetail({ details }: { details: JobRecords }) {
         formatReference('JOB', job),
         viewer === 'customer' ? job.businessName : job.customerName,
       )}
-      actions={<ShareDocumentButton records={details} documents={listJobDocuments(details)} />}
+      actions={
+        <>
+          <MessageButton subject={{ jobId: job.id }} />
+          <ShareDocumentButton records={details} documents={listJobDocuments(details)} />
+        </>
+      }
       errorMessage={errorMessage}
       footer={
         nextAction && <JobActionBar action={nextAction} details={details} runAction={runAction} />

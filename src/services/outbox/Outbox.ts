@@ -7,9 +7,11 @@ import {
   type RecordWrite,
 } from '../../../domain/records/recordWrites';
 import { getUserScope } from '../../../domain/records/scopes';
-import { getCollectionDefinition } from '../../../domain/registry/collections';
+import {
+  getCollectionDefinition,
+  type PersonalCollectionName,
+} from '../../../domain/registry/collections';
 import type { CommandInput, CommandName } from '../../../domain/registry/commands';
-import type { PersonalCollectionName } from '../../../domain/registry/vehicles';
 import { LocalDatabase } from '../cache/LocalDatabase';
 import { PersistentQueue } from '../sync/PersistentQueue';
 import { findDependentEntries } from './findHeldEntries';

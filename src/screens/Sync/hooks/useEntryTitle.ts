@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { PersonalCollectionName } from '../../../../domain/registry/vehicles';
+import type { PersonalCollectionName } from '../../../../domain/registry/collections';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { OutboxEntry } from '../../../services/outbox/outboxEntry';
 

@@ -1,0 +1,3 @@
+import type { BluetoothCentral } from '../../src/platform/bluetooth';
+
+export class FakeBluetooth implements BluetoothCentral {}

@@ -1,0 +1,9 @@
+export const deliveryCollections = {};
+
+export type DeliveryPersonalCollectionName = never;
+
+export const deliveryCommands = {};
+
+export const deliveryCallables = {};
+
+export type DeliveryErrorCode = never;

@@ -1,0 +1,3 @@
+import type { Effect } from '../effects/defineEffect';
+
+export const diagnosticsEffects: Effect[] = [];

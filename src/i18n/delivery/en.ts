@@ -1,0 +1,4 @@
+export const en = {
+  errors: {},
+  changes: {},
+};

@@ -1,0 +1,5 @@
+export type DiagnosticsRouteParams = {
+  ObdScan: { vehicleId?: string; jobId?: string } | undefined;
+};
+
+export const diagnosticsRoutes = <></>;
