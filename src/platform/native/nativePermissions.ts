@@ -24,6 +24,11 @@ const PERMISSIONS_BY_NAME: Record<
   : {
       // Android takes photos through the camera app, which needs no permission.
       camera: [],
+      // Before Android 12, scanning needs the location permission.
+      bluetooth:
+        Number(Platform.Version) >= 31
+          ? [PERMISSIONS.ANDROID.BLUETOOTH_SCAN, PERMISSIONS.ANDROID.BLUETOOTH_CONNECT]
+          : [PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION],
       location: [
         PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
         PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
