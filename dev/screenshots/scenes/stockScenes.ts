@@ -110,6 +110,23 @@ export const stockScenes: Scene[] = [
     },
   },
   {
+    name: 'marketplace-customer',
+    login: 'customer',
+    async run({ phone, t, captureScreen }) {
+      await phone.press(t('common.tabs.Find'), 'tab');
+      await phone.press(t('finder.parts'), 'radio');
+      await phone.press(t('stock.categories.brakes'), 'checkbox');
+      await phone.press(/Brake disc, front/);
+      await phone.setFault('offline');
+      await phone.press(t('marketplace.addToCart'));
+      await captureScreen('category');
+      await phone.press(t('marketplace.viewCart', { count: 1, amount: 58_000 }));
+      await phone.press(t('orders.fulfilments.delivery'), 'radio');
+      await phone.press(t('orders.sendAmount', { amount: 58_000 }));
+      await captureScreen('address');
+    },
+  },
+  {
     name: 'retailer',
     login: 'retailer',
     async run({ phone, t, captureScreen }) {
