@@ -28,7 +28,6 @@ export const en = {
   overAvailableQty: "The shop doesn't have this many now, and may reject the order.",
   addToCart: 'Add to cart',
   addAmountToCart: 'Add to cart · {{amount, money}}',
-  cartUpdatedToast: 'Cart updated',
   viewCart_one: 'View cart · {{amount, money}}',
   viewCart_other: 'View {{count}} carts · {{amount, money}}',
   reorderTitle: 'Order parts',

@@ -32,7 +32,6 @@ export const fr: Translation<typeof en> = {
   overAvailableQty: 'Le magasin n’en a pas autant et peut refuser la commande.',
   addToCart: 'Ajouter au panier',
   addAmountToCart: 'Ajouter · {{amount, money}}',
-  cartUpdatedToast: 'Panier mis à jour',
   viewCart_one: 'Panier · {{amount, money}}',
   viewCart_other: '{{count}} paniers · {{amount, money}}',
   viewCart_many: '{{count}} paniers · {{amount, money}}',

@@ -31,7 +31,6 @@ export const rw: Translation<typeof en> = {
   overAvailableQty: 'Iduka ntirifite izingana zityo, rishobora kwanga komande.',
   addToCart: 'Shyira mu gitebo',
   addAmountToCart: 'Mu gitebo · {{amount, money}}',
-  cartUpdatedToast: 'Igitebo cyavuguruwe',
   viewCart_one: 'Igitebo · {{amount, money}}',
   viewCart_other: 'Ibitebo: {{count}} · {{amount, money}}',
   reorderTitle: 'Tumiza piyese',

@@ -9,7 +9,6 @@ import { Card } from '../../components/layout/Card';
 import { Divider } from '../../components/layout/Divider';
 import { ListCard } from '../../components/layout/ListCard';
 import { Row } from '../../components/layout/Row';
-import { useToast } from '../../components/overlays/ToastProvider';
 import { Screen } from '../../components/screen/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -25,7 +24,6 @@ export function ListingScreen({ route, navigation }: RouteProps<'Listing'>) {
   const { offer, jobId } = route.params;
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatters();
-  const showToast = useToast();
   const { runAction, errorMessage } = useAction();
   const addToCart = useAddToCart();
   const cartLine = useBuyerOrders('draft')
@@ -37,7 +35,6 @@ export function ListingScreen({ route, navigation }: RouteProps<'Listing'>) {
 
   async function saveLine() {
     await addToCart([{ offer, qty }], jobId);
-    showToast(t('marketplace.cartUpdatedToast'));
     navigation.goBack();
   }
 
