@@ -12,5 +12,6 @@ export const LIMITS = {
   fileSizeBytes: 10 * 1024 * 1024,
   /** Base64 characters per Firestore chunk document; a multiple of 4. */
   fileChunkLength: 256 * 1024,
+  prefetchKeyCount: 5,
   commandBatchSize: 25,
 } as const;

@@ -24,6 +24,8 @@ export const profileSchema = syncedRecordSchema.extend({
   authId: idSchema,
   /** Access comes from these scopes alone; a role only selects screens and listeners. */
   grantedScopes: z.array(z.string()),
+  /** Every staff record that the account has joined, so that deletion finds former employers. */
+  staffIds: z.array(idSchema).default([]),
   biometricOn: z.boolean(),
   publicKey: z.string().nullable(),
   createdAt: timestampSchema,

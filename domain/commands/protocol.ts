@@ -9,6 +9,13 @@ const commandRequestSchema = z.object({
   name: z.string().max(64),
   input: z.unknown(),
   occurredAt: timestampSchema,
+  /** Rises with each send of this command, so the server can recognise a copy that arrives late. */
+  sendCount: z.number().int().positive().default(1),
+  /** Records that the command is expected to update. The server reads them in one request. */
+  prefetchKeys: z
+    .array(z.object({ collection: z.string(), id: idSchema }))
+    .max(LIMITS.prefetchKeyCount)
+    .default([]),
 });
 export type CommandRequest = z.infer<typeof commandRequestSchema>;
 

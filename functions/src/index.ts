@@ -1,3 +1,5 @@
+export * from './deletion/deletionFunctions';
+export * from './files/fileTriggers';
 export * from './garage/callables';
 export { executeCommands } from './commands/executeCommands';
 export { getServerTime } from './commands/getServerTime';

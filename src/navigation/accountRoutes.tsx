@@ -1,5 +1,6 @@
 import { SignUpScreen } from '../screens/Auth/SignUpScreen';
 import { WelcomeScreen } from '../screens/Auth/WelcomeScreen';
+import { AccountDeletionScreen } from '../screens/Settings/AccountDeletionScreen';
 import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
 import { ProfileScreen } from '../screens/Settings/ProfileScreen';
 import { SyncStatusScreen } from '../screens/Sync/SyncStatusScreen';
@@ -12,6 +13,7 @@ export type AccountRouteParams = {
   SyncStatus: undefined;
   Profile: undefined;
   Privacy: undefined;
+  AccountDeletion: undefined;
 };
 
 export const authRoutes = (
@@ -26,5 +28,6 @@ export const accountRoutes = (
     <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />
   </>
 );

@@ -10,6 +10,8 @@ import { createTestAccount, createTestGarage } from '../support/testClients';
 
 async function completeJobInApp(app) {
   await app.press('Complete job');
+  await app.findByLabelText('Counts as a service');
+  await app.press('Complete job');
 }
 
 /** Opens a paid, ready job that uses 2 of a part whose stock is 1. */

@@ -24,6 +24,7 @@ export const createProfile = defineAuthenticatedCallable(
         roles: [...new Set(input.roles)],
         readScopes: [getUserScope(uid)],
         grantedScopes: [getUserScope(uid)],
+        staffIds: [],
         biometricOn: false,
         publicKey: null,
         createdAt: Date.now(),

@@ -12,14 +12,18 @@ import { createServerContext, type ServerContext } from './ServerContext';
 
 /** Rejects a signed-out caller, and sends a CommandError as the details of an HttpsError. */
 export function defineAuthenticatedCallable<Output>(
-  handleRequest: (data: unknown, uid: string) => Promise<Output>,
+  handleRequest: (data: unknown, uid: string, signedInAt: number) => Promise<Output>,
 ) {
   return onCall({ region: FUNCTIONS_REGION }, async request => {
     if (!request.auth) {
       throw new HttpsError('unauthenticated', 'request.auth is missing');
     }
     try {
-      return await handleRequest(request.data, request.auth.uid);
+      return await handleRequest(
+        request.data,
+        request.auth.uid,
+        request.auth.token.auth_time * 1000,
+      );
     } catch (error) {
       if (error instanceof CommandError) {
         throw new HttpsError('failed-precondition', error.message, error.toRejection());

@@ -1,8 +1,9 @@
+import { HttpsError } from 'firebase-functions/https';
 import { CommandError } from '../../../domain/commands/CommandError';
 import { executeCommand } from '../../../domain/commands/executeCommand';
 import type { CommandRequest, MutationResult } from '../../../domain/commands/protocol';
 import type { RecordWrite } from '../../../domain/records/recordWrites';
-import type { CollectionName } from '../../../domain/registry/collections';
+import { isCollectionName } from '../../../domain/registry/collections';
 import { getDatabase } from '../database/getDatabase';
 import { RecordTransaction } from '../database/RecordTransaction';
 import { runRecordTransaction } from '../database/runRecordTransaction';
@@ -10,18 +11,46 @@ import { applyEffects } from '../effects/applyEffects';
 import { filterReadableWrites, loadActor } from './loadActor';
 import { createScopedContext, createServerContext } from './ServerContext';
 
-/** The idempotency record of an executed command. It holds ids only, and no personal data. */
-interface CommandReceipt {
-  uid: string;
-  recordKeys: { collection: CollectionName; id: string }[];
+interface RecordKey {
+  collection: string;
+  id: string;
 }
 
-async function loadReceiptWrites(
+/** The idempotency record of a command. It holds ids only, and no personal data. */
+interface CommandReceipt {
+  uid: string;
+  /** Present once the command has been applied. */
+  recordKeys?: RecordKey[];
+  /** The sendCount of the last rejected send. */
+  rejectedSendCount?: number;
+}
+
+function getReceiptReference(uid: string, request: CommandRequest) {
+  return getDatabase().doc(`commandReceipts/${uid}_${request.id}`);
+}
+
+async function loadReceipt(transaction: RecordTransaction, uid: string, request: CommandRequest) {
+  const snapshot = await transaction.firestoreTransaction.get(getReceiptReference(uid, request));
+  return snapshot.data() as CommandReceipt | undefined;
+}
+
+function saveReceipt(
   transaction: RecordTransaction,
+  request: CommandRequest,
   receipt: CommandReceipt,
+): void {
+  transaction.firestoreTransaction.set(getReceiptReference(receipt.uid, request), receipt);
+}
+
+async function loadWrites(
+  transaction: RecordTransaction,
+  keys: RecordKey[],
 ): Promise<RecordWrite[]> {
   const writes = await Promise.all(
-    receipt.recordKeys.map(async ({ collection, id }) => {
+    keys.map(async ({ collection, id }) => {
+      if (!isCollectionName(collection)) {
+        return [];
+      }
       const record = await transaction.loadRecord(collection, id);
       return record ? [{ collection, record }] : [];
     }),
@@ -34,14 +63,20 @@ async function executeCommandOnce(
   uid: string,
   request: CommandRequest,
 ): Promise<RecordWrite[]> {
-  const receiptReference = getDatabase().doc(`commandReceipts/${uid}_${request.id}`);
-  const [actor, receiptSnapshot] = await Promise.all([
+  const [actor, receipt] = await Promise.all([
     loadActor(transaction, uid),
-    transaction.firestoreTransaction.get(receiptReference),
+    loadReceipt(transaction, uid, request),
+    loadWrites(transaction, request.prefetchKeys),
   ]);
-  if (receiptSnapshot.exists) {
-    const receipt = receiptSnapshot.data() as CommandReceipt;
-    return filterReadableWrites(actor, await loadReceiptWrites(transaction, receipt));
+  if (receipt?.recordKeys) {
+    return filterReadableWrites(actor, await loadWrites(transaction, receipt.recordKeys));
+  }
+  // The user may have seen the rejection and acted on it, so a delayed copy must not succeed.
+  if (request.sendCount <= (receipt?.rejectedSendCount ?? 0)) {
+    throw new HttpsError(
+      'aborted',
+      `sendCount ${request.sendCount} of command ${request.id} is stale`,
+    );
   }
 
   const invocation = {
@@ -54,15 +89,30 @@ async function executeCommandOnce(
   await applyEffects(transaction, createServerContext(transaction, invocation));
 
   const writes = filterReadableWrites(actor, transaction.iterateWrites());
-  const recordKeys = writes.map(({ collection, record }) => ({ collection, id: record.id }));
-  transaction.firestoreTransaction.set(receiptReference, {
+  saveReceipt(transaction, request, {
     uid,
-    recordKeys,
-  } satisfies CommandReceipt);
+    recordKeys: writes.map(({ collection, record }) => ({ collection, id: record.id })),
+  });
   return writes;
 }
 
-/** A replay of an executed command changes nothing, and returns the current records. */
+/** Throws when a concurrent copy of the request was applied, so that the phone sends it again. */
+async function recordRejection(
+  transaction: RecordTransaction,
+  uid: string,
+  request: CommandRequest,
+): Promise<void> {
+  const receipt = await loadReceipt(transaction, uid, request);
+  if (receipt?.recordKeys) {
+    throw new HttpsError('aborted', `Command ${request.id} was applied by a concurrent request`);
+  }
+  saveReceipt(transaction, request, {
+    uid,
+    rejectedSendCount: Math.max(request.sendCount, receipt?.rejectedSendCount ?? 0),
+  });
+}
+
+/** A replay of an applied command changes nothing, and returns the current records. */
 export async function handleCommandRequest(
   uid: string,
   request: CommandRequest,
@@ -73,9 +123,10 @@ export async function handleCommandRequest(
     );
     return { id: request.id, rejection: null, writes };
   } catch (error) {
-    if (error instanceof CommandError) {
-      return { id: request.id, rejection: error.toRejection(), writes: [] };
+    if (!(error instanceof CommandError)) {
+      throw error;
     }
-    throw error;
+    await runRecordTransaction(transaction => recordRejection(transaction, uid, request));
+    return { id: request.id, rejection: error.toRejection(), writes: [] };
   }
 }

@@ -34,6 +34,7 @@ export const joinGarage = defineCallable(callables.joinGarage, async (input, con
     updateRecord('accessCodes', accessCode, { redeemedBy: actor.id }),
     updateRecord('profiles', actor, {
       grantedScopes: [...actor.grantedScopes, ...getEmploymentScopes(member)],
+      staffIds: [...new Set([...actor.staffIds, member.id])],
     }),
     ...(await refreshAssignedJobs(context, memberWrite.record)),
   ]);

@@ -121,4 +121,25 @@ export const en = {
       text: 'In Settings you can correct, export or delete your data. Deletion finishes within 30 days. Businesses keep their invoices, without your name, as their accounts require.',
     },
   },
+  deletion: {
+    title: 'Delete my data',
+    removedTitle: 'What is removed',
+    removedText:
+      'Your account, vehicles, fuel log, documents, photos, messages and positions. A garage or shop that you own closes, with its stock and staff list.',
+    keptTitle: 'What is kept',
+    keptText:
+      "Jobs, orders, invoices and payments stay in the other party's books, without your name, phone or plate.",
+    stillOpen: 'Still open',
+    openJobs: 'Jobs: {{jobCount}}',
+    openOrders: 'Orders: {{orderCount}}',
+    openTrips: 'Trips: {{tripCount}}',
+    unpaidAmount: 'Unpaid balances: {{unpaidAmount, money}}',
+    openWorkOutcome:
+      'Open work is cancelled where possible, and the other party is told. Debts are not cancelled.',
+    passwordHint: 'Enter your password to confirm that it is you.',
+    confirmTitle: 'Delete your account?',
+    confirmMessage: "It closes now, on every phone. This can't be undone.",
+    confirm: 'Delete for good',
+    accepted: 'Your account is closed',
+  },
 };

@@ -127,4 +127,25 @@ export const fr: Translation<typeof en> = {
       text: 'Dans les réglages, vous pouvez corriger, exporter ou supprimer vos données. La suppression prend au plus 30 jours. Les entreprises gardent leurs factures, sans votre nom, pour leur comptabilité.',
     },
   },
+  deletion: {
+    title: 'Supprimer mes données',
+    removedTitle: 'Ce qui est supprimé',
+    removedText:
+      'Votre compte, vos véhicules, pleins, documents, photos, messages et positions. Votre garage ou magasin ferme, avec son stock et son personnel.',
+    keptTitle: 'Ce qui est conservé',
+    keptText:
+      'Interventions, commandes, factures et paiements restent chez l’autre partie, sans vos nom, téléphone ni plaque.',
+    stillOpen: 'Encore en cours',
+    openJobs: 'Interventions : {{jobCount}}',
+    openOrders: 'Commandes : {{orderCount}}',
+    openTrips: 'Courses : {{tripCount}}',
+    unpaidAmount: 'Soldes impayés : {{unpaidAmount, money}}',
+    openWorkOutcome:
+      'Ce qui peut l’être est annulé, et l’autre partie est prévenue. Les dettes restent dues.',
+    passwordHint: 'Saisissez votre mot de passe pour confirmer.',
+    confirmTitle: 'Supprimer votre compte ?',
+    confirmMessage: 'Il ferme maintenant, sur tous vos téléphones. C’est définitif.',
+    confirm: 'Supprimer définitivement',
+    accepted: 'Votre compte est fermé',
+  },
 };

@@ -124,4 +124,24 @@ export const rw: Translation<typeof en> = {
       text: 'Mu igenamiterere ushobora gukosora, gukuramo cyangwa gusiba amakuru yawe. Gusiba birangira mu minsi 30. Abacuruzi bagumana fagitire zabo zitariho izina ryawe.',
     },
   },
+  deletion: {
+    title: 'Siba amakuru yanjye',
+    removedTitle: 'Ibisibwa',
+    removedText:
+      "Konti yawe, ibinyabiziga, lisansi, ibyangombwa, amafoto, ubutumwa n'aho wanyuze. Igaraje cyangwa iduka ryawe rirafungwa, hamwe n'ububiko n'urutonde rw'abakozi.",
+    keptTitle: 'Ibigumaho',
+    keptText:
+      "Akazi, komande, fagitire n'ubwishyu biguma mu bitabo by'abo mwakoranye, nta zina, telefoni cyangwa pulake byawe.",
+    stillOpen: 'Ibitararangira',
+    openJobs: 'Akazi: {{jobCount}}',
+    openOrders: 'Komande: {{orderCount}}',
+    openTrips: 'Ingendo: {{tripCount}}',
+    unpaidAmount: 'Amadeni: {{unpaidAmount, money}}',
+    openWorkOutcome: 'Ibishoboka birahagarikwa, urundi ruhande rukamenyeshwa. Amadeni ntavaho.',
+    passwordHint: "Andika ijambo ry'ibanga wemeze ko ari wowe.",
+    confirmTitle: 'Usibe konti yawe?',
+    confirmMessage: 'Irafungwa ubu kuri telefoni zose. Ntibisubizwa inyuma.',
+    confirm: 'Siba burundu',
+    accepted: 'Konti yawe yafunzwe',
+  },
 };

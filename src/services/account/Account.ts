@@ -111,6 +111,16 @@ export class Account {
     await this.sync.state.waitForWrites();
   }
 
+  /** Removes everything, including unsent changes. */
+  async clearAllData(): Promise<void> {
+    await Promise.all([
+      this.outbox.queue.removeAllEntries(),
+      this.files.uploads.removeAllEntries(),
+      this.drafts.clear(),
+    ]);
+    await this.clearCachedData();
+  }
+
   /** Removes what the server can supply again. The Outbox, uploads and drafts stay. */
   async clearCachedData(): Promise<void> {
     await Promise.all([

@@ -1,8 +1,6 @@
 import type { DeviceServices } from '../../platform/PlatformServices';
-import { createChangeFeed } from '../firebase/createChangeFeed';
-import { createFileTransport } from '../firebase/createFileTransport';
 import type { FirebaseClient } from '../firebase/createFirebaseClient';
-import { createMutationTransport } from '../firebase/createMutationTransport';
+import { createTransports } from '../firebase/createTransports';
 import { ServerConnection } from '../firebase/ServerConnection';
 import { watchStaffAccess } from '../jobs/watchStaffAccess';
 import { Account, GUEST_ACCOUNT_ID } from './Account';
@@ -15,11 +13,7 @@ async function loadAccount(
   accountId: string,
 ): Promise<Account> {
   const connection = new ServerConnection(firebase, accountId);
-  const account = new Account(device, connection, {
-    mutations: createMutationTransport(connection),
-    changes: createChangeFeed(connection),
-    files: createFileTransport(connection),
-  });
+  const account = new Account(device, connection, createTransports(connection));
   await account.loadLocalState();
   return account;
 }

@@ -89,6 +89,18 @@ export class SessionManager {
     });
   }
 
+  /** Signs out of an account that the server has deleted, and removes its data from the device. */
+  eraseAccount(account: Account): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.getAccount() === account) {
+        await this.deactivateAccount({ hasExpired: false });
+        await signOut(this.firebase.auth);
+      }
+      await this.device.notifier.cancelAllNotifications();
+      await account.clearAllData();
+    });
+  }
+
   /** Returns to the sign-in screen, and keeps the account's local data. */
   requirePassword(): Promise<void> {
     return this.mutex.runExclusive(async () => {
@@ -127,6 +139,11 @@ export class SessionManager {
   private async activateAccount(accountId: string): Promise<Account> {
     await this.getAccount()?.close();
     const account = await openAccount(this.device, this.firebase, accountId);
+    account.sync.downloadStatus.subscribe(({ phase }) => {
+      if (phase === 'accountDeleted') {
+        this.eraseAccount(account).catch(this.device.reportError);
+      }
+    });
     this.state.setValue({ status: 'active', account });
     return account;
   }

@@ -6,6 +6,7 @@ import { PersistentQueue } from '../sync/PersistentQueue';
 import type { StepResult } from '../sync/QueueWorker';
 import { getRetryDelayMs, MAX_ATTEMPT_COUNT } from '../sync/retryPolicy';
 import type { MutationTransport } from '../sync/transports';
+import { buildCommandRequest } from './buildCommandRequest';
 import { findHeldEntries } from './findHeldEntries';
 import { Outbox } from './Outbox';
 import { getEntryWrites, type OutboxEntry } from './outboxEntry';
@@ -69,7 +70,11 @@ export class OutboxSender {
     if (batch.some(entry => entry.attemptCount >= MAX_ATTEMPT_COUNT)) {
       return [];
     }
-    const claimedEntries = batch.map(entry => ({ ...entry, isOutcomeUnknown: true }));
+    const claimedEntries = batch.map(entry => ({
+      ...entry,
+      isOutcomeUnknown: true,
+      sendCount: entry.sendCount + 1,
+    }));
     await this.queue.saveEntries(claimedEntries);
     return claimedEntries;
   }
@@ -81,9 +86,7 @@ export class OutboxSender {
       return [await transport.sendRecord(firstEntry.id, firstEntry.write)];
     }
     const commandEntries = batch.filter(entry => entry.type === 'command');
-    return transport.sendCommands(
-      commandEntries.map(({ id, name, input, occurredAt }) => ({ id, name, input, occurredAt })),
-    );
+    return transport.sendCommands(commandEntries.map(buildCommandRequest));
   }
 
   private async recordFailedAttempt(batch: OutboxEntry[]): Promise<StepResult> {

@@ -28,7 +28,10 @@ const entryFieldsSchema = z.object({
   id: z.string(),
   sequence: z.number(),
   occurredAt: z.number(),
+  /** Failed sends since the last reconnect or retry. */
   attemptCount: z.number(),
+  /** Every send so far. It is never reset. */
+  sendCount: z.number(),
   /** True from the first send until a response arrives. The entry may have committed meanwhile. */
   isOutcomeUnknown: z.boolean(),
   rejection: rejectionSchema.nullable(),
@@ -69,6 +72,7 @@ export function createEntryFields(
     sequence,
     occurredAt,
     attemptCount: 0,
+    sendCount: 0,
     isOutcomeUnknown: false,
     rejection: null,
     createdIds: [],

@@ -17,7 +17,14 @@ import { SyncState } from './SyncState';
 import type { ChangeFeed } from './transports';
 
 export interface DownloadStatus {
-  phase: 'connecting' | 'profileMissing' | 'downloading' | 'upToDate' | 'failed' | 'stopped';
+  phase:
+    | 'connecting'
+    | 'profileMissing'
+    | 'accountDeleted'
+    | 'downloading'
+    | 'upToDate'
+    | 'failed'
+    | 'stopped';
   /** Records stored by paged downloads on this connection. */
   downloadedCount: number;
 }
@@ -84,7 +91,7 @@ export class DeltaSync {
       return;
     }
     if (!isLiveRecord(profile)) {
-      this.setPhase('profileMissing');
+      this.setPhase(profile ? 'accountDeleted' : 'profileMissing');
       return;
     }
 

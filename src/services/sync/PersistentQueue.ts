@@ -73,6 +73,11 @@ export class PersistentQueue<Entry extends QueueEntry> {
     }
   }
 
+  async removeAllEntries(): Promise<void> {
+    await this.storage.clear();
+    this.publishEntries([]);
+  }
+
   async removeCorruptEntries(): Promise<void> {
     await this.removeEntries(this.corruptKeys.getValue());
     this.corruptKeys.setValue([]);

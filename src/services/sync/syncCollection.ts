@@ -7,7 +7,7 @@ import { SyncState, type SyncCursor } from './SyncState';
 import type { ChangeFeed } from './transports';
 
 /** updatedAt is the request time, so a write can commit after a later one. */
-const CURSOR_OVERLAP_MS = 5 * MS_PER_MINUTE;
+export const CURSOR_OVERLAP_MS = 5 * MS_PER_MINUTE;
 
 interface CollectionSyncOptions {
   collection: CollectionName;

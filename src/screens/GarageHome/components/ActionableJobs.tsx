@@ -12,9 +12,9 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { Row } from '../../../components/layout/Row';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import type { GarageOverview } from '../../../services/jobs/loadGarageOverview';
 import { JobCard } from '../../Jobs/components/JobCard';
 import { ANY_MECHANIC } from '../../Jobs/filterJobs';
-import type { GarageOverview } from '../hooks/useGarageOverview';
 import { PendingPaymentCard } from './PendingPaymentCard';
 
 const MAX_JOB_COUNT = 5;

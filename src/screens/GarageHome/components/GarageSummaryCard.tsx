@@ -8,7 +8,7 @@ import { Card } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Row';
 import { sizes } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import type { GarageOverview } from '../hooks/useGarageOverview';
+import type { GarageOverview } from '../../../services/jobs/loadGarageOverview';
 import { JobStatusTiles } from './JobStatusTiles';
 
 export function GarageSummaryCard({ overview }: { overview: GarageOverview }) {

@@ -1,18 +1,7 @@
-import { deleteApp, initializeApp } from 'firebase/app';
-import {
-  connectFirestoreEmulator,
-  doc,
-  getFirestore,
-  serverTimestamp,
-  writeBatch,
-} from 'firebase/firestore/lite';
-import { EMULATOR_PROJECT_ID, getPorts, LOOPBACK_HOST } from '../../dev/emulators/ports';
-import { pickRandomItem } from '../../dev/generators/createRandom';
 import type { Job } from '../../domain/jobs/job';
 import { createId } from '../../src/utils/createId';
-import { splitIntoBatches } from '../../src/utils/splitIntoBatches';
+import { pickRandomItem } from './createRandom';
 
-const WRITE_BATCH_SIZE = 250;
 const FIRST_NAMES = [
   'Aline',
   'Émile',
@@ -50,22 +39,4 @@ export function generateJobs(template: Job, jobCount: number, getRandom: () => n
     plate: `RA${pickItem(PLATE_LETTERS)} ${createDigits(3)} ${pickItem(PLATE_LETTERS)}`,
     description: pickItem(DESCRIPTIONS),
   }));
-}
-
-/** Writes the jobs straight to the Firestore emulator, whose "owner" token bypasses the rules. */
-export async function seedBenchmarkJobs(jobs: Job[]): Promise<void> {
-  const app = initializeApp({ projectId: EMULATOR_PROJECT_ID }, createId());
-  const firestore = getFirestore(app);
-  connectFirestoreEmulator(firestore, LOOPBACK_HOST, getPorts().firestore, {
-    mockUserToken: 'owner',
-  });
-
-  for (const batchJobs of splitIntoBatches(jobs, WRITE_BATCH_SIZE)) {
-    const batch = writeBatch(firestore);
-    batchJobs.forEach(job =>
-      batch.set(doc(firestore, 'jobs', job.id), { ...job, updatedAt: serverTimestamp() }),
-    );
-    await batch.commit();
-  }
-  await deleteApp(app);
 }

@@ -1,0 +1,146 @@
+import { FieldPath, type Filter } from 'firebase-admin/firestore';
+import { ANONYMIZED_TEXT } from '../../../domain/account/anonymization';
+import { PRIVACY_NOTICE_VERSION, type Profile } from '../../../domain/account/profile';
+import { createRecord } from '../../../domain/records/recordWrites';
+import { getOwnerScope, getUserScope } from '../../../domain/records/scopes';
+import type { CollectionName } from '../../../domain/registry/collections';
+import { createServerContext } from '../commands/ServerContext';
+import { getDatabase } from '../database/getDatabase';
+import { runRecordTransaction } from '../database/runRecordTransaction';
+import { applyEffects } from '../effects/applyEffects';
+import { deleteStoredFile } from '../files/deleteStoredFile';
+import { deleteAuthUser } from './deleteAuthUser';
+import { DELETION_POLICIES } from './deletionPolicies';
+import type { DeletedAccount, DeletionStep } from './DeletionStep';
+import { getDeletionReference, type AccountDeletion } from './startAccountDeletion';
+
+const PAGE_SIZE = 50;
+
+interface DeletionQuery {
+  name: string;
+  collection: CollectionName;
+  filter: Filter;
+  step: DeletionStep;
+}
+
+function listDeletionQueries(account: DeletedAccount): DeletionQuery[] {
+  const policies = Object.entries(DELETION_POLICIES) as [CollectionName, DeletionStep[]][];
+  const queries = policies.flatMap(([collection, steps]) =>
+    steps.flatMap((step, stepIndex) =>
+      step.getFilters(account).map((filter, filterIndex) => ({
+        name: `${collection}/${stepIndex}/${filterIndex}`,
+        collection,
+        filter,
+        step,
+      })),
+    ),
+  );
+  return [
+    ...queries.filter(({ step }) => step.closesOpenWork),
+    ...queries.filter(({ step }) => !step.closesOpenWork),
+  ];
+}
+
+/** Holds the account's former scopes, so that effects notify the other parties only. */
+function createAnonymousActor({ uid, ownedBusinessIds, staffIds }: DeletedAccount): Profile {
+  return createRecord('profiles', {
+    id: uid,
+    authId: uid,
+    name: ANONYMIZED_TEXT,
+    phone: '',
+    roles: [],
+    language: 'en',
+    acceptedPrivacyVersion: PRIVACY_NOTICE_VERSION,
+    readScopes: [],
+    grantedScopes: [getUserScope(uid), ...ownedBusinessIds.map(getOwnerScope)],
+    staffIds,
+    biometricOn: false,
+    publicKey: null,
+    createdAt: 0,
+  }).record;
+}
+
+/** Handles the page after lastRecordId, and returns the page's record ids. */
+async function processPage(
+  account: DeletedAccount,
+  { name, collection, filter, step }: DeletionQuery,
+  lastRecordId: string | undefined,
+): Promise<string[]> {
+  const firstPage = getDatabase()
+    .collection(collection)
+    .where(filter)
+    .orderBy(FieldPath.documentId())
+    .select()
+    .limit(PAGE_SIZE);
+  const ids = (
+    await (lastRecordId ? firstPage.startAfter(lastRecordId) : firstPage).get()
+  ).docs.map(({ id }) => id);
+  if (ids.length === 0) {
+    return ids;
+  }
+
+  await runRecordTransaction(async transaction => {
+    const context = createServerContext(transaction, {
+      actor: createAnonymousActor(account),
+      commandId: `deletion_${account.uid}`,
+      occurredAt: Date.now(),
+    });
+    await Promise.all(ids.map(id => transaction.loadRecord(collection, id)));
+    for (const id of ids) {
+      const record = await context.findRecord(collection, id);
+      transaction.stageWrites(record ? await step.handleRecord(record, context) : []);
+    }
+    if (step.closesOpenWork) {
+      await applyEffects(transaction, context);
+    }
+    transaction.firestoreTransaction.update(getDeletionReference(account.uid), {
+      progress: { queryName: name, lastRecordId: ids.at(-1) },
+    });
+  });
+  return ids;
+}
+
+/** These documents are never synced, so they need no tombstone. */
+async function deleteUnsyncedDocuments(uid: string): Promise<void> {
+  const database = getDatabase();
+  for (const file of (await database.collection('files').where('ownerId', '==', uid).get()).docs) {
+    await deleteStoredFile(file);
+  }
+  const receipts = await database
+    .collection('commandReceipts')
+    .where('uid', '==', uid)
+    .select()
+    .get();
+  const writer = database.bulkWriter();
+  await Promise.all([...receipts.docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
+}
+
+/** Resumes the account's deletion where it stopped. shouldStop is asked before each page. */
+export async function continueAccountDeletion(
+  uid: string,
+  shouldStop: () => boolean,
+): Promise<void> {
+  const deletion = (await getDeletionReference(uid).get()).data() as AccountDeletion | undefined;
+  if (!deletion) {
+    return;
+  }
+  await deleteAuthUser(uid);
+
+  const { progress } = deletion;
+  const queries = listDeletionQueries(deletion);
+  const firstQueryIndex = Math.max(
+    0,
+    queries.findIndex(({ name }) => name === progress?.queryName),
+  );
+  for (const query of queries.slice(firstQueryIndex)) {
+    let pageIds = query.name === progress?.queryName ? [progress.lastRecordId] : [];
+    do {
+      if (shouldStop()) {
+        return;
+      }
+      pageIds = await processPage(deletion, query, pageIds.at(-1));
+    } while (pageIds.length === PAGE_SIZE);
+  }
+  await deleteUnsyncedDocuments(uid);
+  await getDeletionReference(uid).delete();
+}
