@@ -10,6 +10,7 @@ import type { KeyValueStorage } from '../../platform/storage';
 import { Emitter } from '../../utils/Emitter';
 import { Mutex } from '../../utils/Mutex';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { encodeCachedRecord } from './cachedRecordText';
 import { findQueryIndexKey, getIndexSignature, getRecordKey, INDEX_KEY_PREFIX } from './cacheKeys';
 import { CorruptIndexError, RecordIndexes, type IndexedChange } from './RecordIndexes';
 import { RecordLoader } from './RecordLoader';
@@ -112,12 +113,13 @@ export class RecordCache {
         const before = storedRecords[index] ?? null;
         if (record.version > (before?.version ?? 0)) {
           const key = getRecordKey(collection, record.id);
-          recordEntries[key] = JSON.stringify(record);
+          const after = parseRecord(collection, record);
+          recordEntries[key] = encodeCachedRecord({ collection, record }, after);
           changesByKey.set(key, {
             collection,
             id: record.id,
             before,
-            after: parseRecord(collection, record),
+            after,
           });
         }
       });

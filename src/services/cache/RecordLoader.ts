@@ -1,9 +1,9 @@
-import { parseRecord } from '../../../domain/records/parseRecord';
 import type { StoredRecord } from '../../../domain/records/recordWrites';
 import type { CollectionName } from '../../../domain/registry/collections';
 import type { KeyValueStorage } from '../../platform/storage';
 import { Emitter } from '../../utils/Emitter';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { decodeCachedRecord } from './cachedRecordText';
 import { getRecordKey } from './cacheKeys';
 
 const READ_BATCH_SIZE = 500;
@@ -72,7 +72,7 @@ export class RecordLoader {
       return null;
     }
     try {
-      return parseRecord(collection, JSON.parse(text));
+      return decodeCachedRecord(collection, text);
     } catch {
       this.corruptions.emit(collection);
       return null;
