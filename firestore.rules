@@ -136,6 +136,30 @@ service cloud.firestore {
         && (isTombstone(request.resource.data) || isValidVehicle(request.resource.data));
     }
 
+    match /vehicleScans/{id} {
+      function isValidReadout(readout) {
+        return readout.keys().hasOnly(['isLampOn', 'vin', 'readiness', 'liveValues', 'freezeFrame'])
+          && readout.isLampOn is bool
+          && isOptionalText(readout.vin, 40)
+          && readout.readiness is map && readout.readiness.size() <= 20
+          && readout.liveValues is map && readout.liveValues.size() <= 20
+          && (readout.freezeFrame == null || readout.freezeFrame.keys().hasOnly(['code', 'values']));
+      }
+
+      // Rules cannot iterate over codes. Only the owner reads them, through the app's schema.
+      function isValidScan(scan) {
+        return hasOnlyFields(scan, ['vehicleId', 'codes', 'readout', 'odometerKm', 'at'])
+          && isOwnVehicle(scan.vehicleId)
+          && scan.codes is list && scan.codes.size() <= 200
+          && (scan.readout == null ? scan.codes.size() > 0 : isValidReadout(scan.readout))
+          && isOdometer(scan.odometerKm)
+          && scan.at is int;
+      }
+
+      allow create, update: if isOwnerWrite(id)
+        && (isTombstone(request.resource.data) || isValidScan(request.resource.data));
+    }
+
     match /fuelEntries/{id} {
       function isValidFuelEntry(entry) {
         return hasOnlyFields(entry, ['vehicleId', 'date', 'litres', 'cost', 'odometerKm',

@@ -8,13 +8,14 @@ import { isOpenJobStatus } from '../jobs/jobStatus';
 import type { VehicleRecords } from '../vehicles/buildVehicleOverview';
 import type { Vehicle } from '../vehicles/vehicle';
 import type { ServiceStatus } from './calculateServiceStatus';
-import type { StoredAlert } from './storedAlert';
+import { findFaultAlerts } from './findFaultAlerts';
+import type { AlertFields, StoredAlert } from './storedAlert';
 
 /** An open alert. Its id is deterministic, so every phone of the owner derives the same one. */
 export type HealthAlert = { id: string; vehicle: Vehicle; isOverdue: boolean } & (
   | { kind: 'service_due'; service: ServiceStatus }
   | { kind: 'document_expiry'; document: ExpiringDocument }
-  | { kind: StoredAlert['kind']; record: StoredAlert; openJob: Job | null }
+  | { kind: StoredAlert['kind']; record: AlertFields; openJob: Job | null }
 );
 
 export function sortHealthAlerts(alerts: HealthAlert[]): HealthAlert[] {
@@ -23,10 +24,11 @@ export function sortHealthAlerts(alerts: HealthAlert[]): HealthAlert[] {
 
 /** Returns the vehicle's open alerts, overdue ones first. */
 export function deriveHealthAlerts(
-  { vehicle, documents, storedAlerts, jobs }: VehicleRecords,
+  records: VehicleRecords,
   service: ServiceStatus,
   today: string,
 ): HealthAlert[] {
+  const { vehicle, documents, storedAlerts, jobs } = records;
   const alerts: HealthAlert[] = [];
 
   for (const document of findExpiringDocuments(documents)) {
@@ -52,7 +54,8 @@ export function deriveHealthAlerts(
     });
   }
 
-  for (const record of [...storedAlerts].sort(
+  const problems = storedAlerts.filter(record => record.kind === 'problem');
+  for (const record of [...findFaultAlerts(records), ...problems].sort(
     (first, second) => second.createdAt - first.createdAt,
   )) {
     const job = jobs.find(candidate => candidate.id === record.jobId);

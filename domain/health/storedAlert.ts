@@ -3,7 +3,7 @@ import { VEHICLE_OWNER_ROLES } from '../account/roles';
 import { LIMITS } from '../limits';
 import { defineCollection } from '../records/defineCollection';
 import { idSchema, noteSchema, timestampSchema } from '../records/fieldSchemas';
-import { personalRecordSchema } from '../records/recordSchemas';
+import { personalRecordSchema, type PersonalRecord } from '../records/recordSchemas';
 
 /** An alert that no other record implies. Service and document alerts are derived, never stored. */
 export const storedAlertSchema = personalRecordSchema.extend({
@@ -18,6 +18,9 @@ export const storedAlertSchema = personalRecordSchema.extend({
   createdAt: timestampSchema,
 });
 export type StoredAlert = z.infer<typeof storedAlertSchema>;
+
+/** An alert's content, whether or not it is stored yet. */
+export type AlertFields = Omit<StoredAlert, keyof PersonalRecord> & { id: string };
 
 export const healthAlertsCollection = defineCollection({
   schema: storedAlertSchema,

@@ -11,6 +11,7 @@ const inspectionSummary = {
 
 it("merges jobs, warranties, inspections and the owner's services, newest first", () => {
   const { entries } = buildVehicleHistory({
+    scans: [],
     jobs: [createCompletedJob('2027-01-05', { inspectionSummary, warrantyEndsOn: '2027-04-05' })],
     serviceRecords: [createServiceRecordFields({ date: '2027-01-04' })],
     invoices: [],
@@ -26,6 +27,7 @@ it("merges jobs, warranties, inspections and the owner's services, newest first"
 
 it("totals issued invoices and the owner's costs, without void invoices", () => {
   const { totalCost } = buildVehicleHistory({
+    scans: [],
     jobs: [createCompletedJob('2027-01-05')],
     serviceRecords: [createServiceRecordFields({ cost: 45_000 })],
     invoices: [
@@ -40,7 +42,7 @@ it("totals issued invoices and the owner's costs, without void invoices", () => 
 it('keeps only the inspection of a cancelled job', () => {
   const jobs = [createCompletedJob('2027-01-05', { status: 'cancelled', inspectionSummary })];
 
-  expect(buildVehicleHistory({ jobs, serviceRecords: [], invoices: [] }).entries).toMatchObject([
-    { kind: 'inspection' },
-  ]);
+  expect(
+    buildVehicleHistory({ scans: [], jobs, serviceRecords: [], invoices: [] }).entries,
+  ).toMatchObject([{ kind: 'inspection' }]);
 });

@@ -1,5 +1,6 @@
 import { findIssuedInvoice, type Invoice } from '../billing/invoice';
 import type { Job } from '../jobs/job';
+import type { DiagnosticScan } from '../obd/scan';
 import { compareDates } from '../time/calendarDates';
 import { getKigaliDate } from '../time/kigaliTime';
 import { getJobDate } from './getJobDate';
@@ -19,12 +20,14 @@ export type HistoryEntry = HistoryFields &
     | { kind: 'inspection'; job: Job; summary: NonNullable<Job['inspectionSummary']> }
     | { kind: 'warranty'; job: Job; endsOn: string }
     | { kind: 'service_record'; record: ServiceRecord }
+    | { kind: 'scan'; scan: DiagnosticScan }
   );
 
 interface HistorySources {
   jobs: Job[];
   invoices: Invoice[];
   serviceRecords: ServiceRecord[];
+  scans: DiagnosticScan[];
 }
 
 export interface VehicleHistory {
@@ -73,15 +76,22 @@ function buildServiceEntry(record: ServiceRecord): HistoryEntry {
   return { kind: 'service_record', id, date, odometerKm, cost, record };
 }
 
+function buildScanEntry(scan: DiagnosticScan): HistoryEntry {
+  const { id, at, odometerKm } = scan;
+  return { kind: 'scan', id, date: getKigaliDate(at), odometerKm, cost: null, scan };
+}
+
 export function buildVehicleHistory({
   jobs,
   invoices,
   serviceRecords,
+  scans,
 }: HistorySources): VehicleHistory {
   const newestJobsFirst = [...jobs].sort((first, second) => second.createdAt - first.createdAt);
   const entries = [
     ...newestJobsFirst.flatMap(job => buildJobEntries(job, invoices)),
     ...serviceRecords.map(buildServiceEntry),
+    ...scans.map(buildScanEntry),
   ].sort((first, second) => compareDates(second.date, first.date));
 
   return { entries, totalCost: entries.reduce((sum, entry) => sum + (entry.cost ?? 0), 0) };

@@ -57,6 +57,8 @@ export const jobSchema = syncedRecordSchema.extend({
   vehicleName: z.string(),
   vehicleType: z.enum(VEHICLE_TYPES),
   plate: z.string(),
+  /** From the customer's vehicle, so that a garage's scan can be checked against it. */
+  vin: z.string().nullable().default(null),
   /** A staff member's id, or the owner's uid when the owner does the work. */
   mechanicId: idSchema.nullable().default(null),
   mechanicName: z.string().nullable().default(null),

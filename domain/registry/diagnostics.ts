@@ -1,8 +1,14 @@
-export const diagnosticsCollections = {};
+import { attachScan } from '../obd/attachScan';
+import { garageScansCollection, vehicleScansCollection } from '../obd/scan';
 
-export type DiagnosticsPersonalCollectionName = never;
+export const diagnosticsCollections = {
+  vehicleScans: vehicleScansCollection,
+  garageScans: garageScansCollection,
+};
 
-export const diagnosticsCommands = {};
+export type DiagnosticsPersonalCollectionName = 'vehicleScans';
+
+export const diagnosticsCommands = { attachScan };
 
 export const diagnosticsCallables = {};
 

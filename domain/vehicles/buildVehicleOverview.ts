@@ -7,6 +7,7 @@ import { deriveHealthAlerts, type HealthAlert } from '../health/deriveHealthAler
 import type { StoredAlert } from '../health/storedAlert';
 import type { ServiceRecord } from '../history/serviceRecord';
 import type { Job } from '../jobs/job';
+import type { DiagnosticScan } from '../obd/scan';
 import {
   collectOdometerReadings,
   getCurrentOdometerKm,
@@ -21,6 +22,8 @@ export interface VehicleRecords {
   serviceRecords: ServiceRecord[];
   storedAlerts: StoredAlert[];
   jobs: Job[];
+  /** Newest first. */
+  scans: DiagnosticScan[];
 }
 
 /** A vehicle's records, and everything derived from them. No derived value is stored. */

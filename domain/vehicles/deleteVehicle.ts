@@ -11,6 +11,7 @@ export const VEHICLE_CHILD_COLLECTIONS = [
   'documents',
   'serviceRecords',
   'healthAlerts',
+  'vehicleScans',
 ] as const;
 
 export function assertNoOpenJob(vehicleJobs: Job[]): void {

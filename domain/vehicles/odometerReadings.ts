@@ -7,7 +7,7 @@ import type { Vehicle } from './vehicle';
 export interface OdometerReading {
   /** The id of the record that holds the reading. */
   recordId: string;
-  source: 'initial' | 'manual' | 'fuel' | 'service' | 'garage';
+  source: 'initial' | 'manual' | 'fuel' | 'service' | 'scan' | 'garage';
   date: string;
   odometerKm: number;
 }
@@ -34,6 +34,7 @@ export function collectOdometerReadings({
   fuelEntries,
   serviceRecords,
   jobs,
+  scans,
 }: VehicleRecords): OdometerReading[] {
   const readings: OdometerReading[] = [];
 
@@ -56,6 +57,14 @@ export function collectOdometerReadings({
     addReading('service', record.id, record.date, record.odometerKm),
   );
   jobs.forEach(job => addReading('garage', job.id, getJobDate(job), job.odometerKm));
+  scans.forEach(scan =>
+    addReading(
+      'jobId' in scan ? 'garage' : 'scan',
+      scan.id,
+      getKigaliDate(scan.at),
+      scan.odometerKm,
+    ),
+  );
 
   // A vehicle claimed from a garage that recorded no reading starts at 0, which means unknown.
   const isInitialUnknown =

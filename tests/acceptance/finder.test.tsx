@@ -11,7 +11,8 @@ it('turns a reported problem into a request, to a garage found by an old town na
   const { businessId } = await createTestGarage({ name: garageName, lat: -2.6, lng: 29.74 });
   customer.device.permissions.deniedNames.add('location');
   const app = renderApp(customer);
-  await app.press('Health');
+  await app.press('Documents');
+  await app.press('Health', 'radio');
   await app.press('Report a problem');
   await app.fill('What needs attention?', 'The engine overheats');
   await app.press('Save');

@@ -15,6 +15,7 @@ export function createVehicleRecords({ vehicle = {}, ...records } = {}) {
     serviceRecords: [],
     storedAlerts: [],
     jobs: [],
+    scans: [],
     ...records,
   };
 }

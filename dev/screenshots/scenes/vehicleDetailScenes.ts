@@ -51,7 +51,8 @@ export const vehicleDetailScenes: Scene[] = [
     login: 'customer',
     async run({ phone, t, captureScreen }) {
       await phone.setFault('offline');
-      await phone.press(t('vehicles.tabs.health'));
+      await phone.press(/^Toyota RAV4/);
+      await phone.press(t('vehicles.tabs.health'), 'radio');
       await phone.press(t('documents.renew'));
       await phone.press(t('vehicles.photo'));
       await phone.pickFile(t('common.chooseFromGallery'), createSamplePhoto());

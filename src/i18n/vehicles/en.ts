@@ -72,6 +72,7 @@ export const en = {
     manual: 'your {{date, date}} odometer update',
     service: 'your {{date, date}} service',
     garage: "the garage's reading on {{date, date}}",
+    scan: 'your {{date, date}} scan',
   },
   entryDeleted: 'Entry deleted',
   deleteTitle: 'Delete {{name}}?',

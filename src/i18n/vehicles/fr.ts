@@ -75,6 +75,7 @@ export const fr: Translation<typeof en> = {
     manual: 'votre relevé du {{date, date}}',
     service: 'votre entretien du {{date, date}}',
     garage: 'le relevé du garage, le {{date, date}}',
+    scan: 'votre diagnostic du {{date, date}}',
   },
   entryDeleted: 'Saisie supprimée',
   deleteTitle: 'Supprimer {{name}} ?',

@@ -74,6 +74,7 @@ export const rw: Translation<typeof en> = {
     manual: 'izo wavuguruye ku wa {{date, date}}',
     service: 'iza serivisi yo ku wa {{date, date}}',
     garage: 'izo igaraje ryanditse ku wa {{date, date}}',
+    scan: "iz'isuzuma ryo ku wa {{date, date}}",
   },
   entryDeleted: 'Byasibwe',
   deleteTitle: 'Gusiba {{name}}?',

@@ -6,6 +6,7 @@ import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/layout/ListRow';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { ServiceRecordSheet } from '../History/components/ServiceRecordSheet';
+import { VehicleScanRow } from '../Obd/components/VehicleScanRow';
 import type { VehicleTabProps } from '../Vehicles/VehicleDetailScreen';
 import { HealthAlertCard } from './components/HealthAlertCard';
 import { OdometerSheet } from './components/OdometerSheet';
@@ -23,6 +24,7 @@ export function HealthTab({ overview }: VehicleTabProps) {
     <Column gap="md">
       <ServiceStatusCard overview={overview} />
       <ListCard>
+        <VehicleScanRow overview={overview} />
         <ListRow
           icon="speedometer-outline"
           title={t('health.updateOdometer')}

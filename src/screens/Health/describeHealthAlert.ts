@@ -1,11 +1,12 @@
 import type { TFunction } from 'i18next';
+import type { Language } from '../../../domain/account/profile';
 import type { ServiceStatus } from '../../../domain/health/calculateServiceStatus';
 import type { HealthAlert } from '../../../domain/health/deriveHealthAlerts';
 import type { IconName } from '../../components/content/Icon';
 import type { Tone } from '../../constants/theme';
 import { describeDocumentExpiry } from '../../utils/describeDocument';
-import { joinDetails } from '../../utils/joinDetails';
 import { DOCUMENT_ICONS } from '../Documents/documentIcons';
+import { describeTroubleCode } from '../Obd/describeTroubleCode';
 
 function describeServiceAlert(
   t: TFunction,
@@ -21,6 +22,7 @@ function describeServiceAlert(
 
 export function describeHealthAlert(
   t: TFunction,
+  language: Language,
   alert: HealthAlert,
 ): { icon: IconName; tone: Tone; title: string } {
   const tone = alert.isOverdue ? 'danger' : 'warning';
@@ -34,12 +36,10 @@ export function describeHealthAlert(
         icon: DOCUMENT_ICONS[alert.document.type],
         title: describeDocumentExpiry(t, alert.document, alert.isOverdue),
       };
-    case 'fault_code':
-      return {
-        tone,
-        icon: 'pulse-outline',
-        title: joinDetails(alert.record.code, alert.record.description),
-      };
+    case 'fault_code': {
+      const { summary, advice } = describeTroubleCode(t, language, alert.record.code ?? '');
+      return { tone: advice === 'stop' ? 'danger' : tone, icon: 'pulse-outline', title: summary };
+    }
     case 'problem':
       return { tone, icon: 'warning-outline', title: alert.record.description };
   }

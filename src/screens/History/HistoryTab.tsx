@@ -57,6 +57,8 @@ function HistoryList({ overview, history }: VehicleTabProps & { history: Vehicle
         return () => navigation.navigate('JobDetail', { jobId: entry.job.id });
       case 'inspection':
         return () => navigation.navigate('InspectionReport', { jobId: entry.job.id });
+      case 'scan':
+        return () => navigation.navigate('ScanDetail', { scanId: entry.id });
       case 'service_record':
         return () => setEditedRecord(entry.record);
     }

@@ -1,9 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { HistoryEntry } from '../../../domain/history/buildVehicleHistory';
 import { isOpenJobStatus } from '../../../domain/jobs/jobStatus';
+import { joinScanCodes } from '../../../domain/obd/scan';
 import type { IconName } from '../../components/content/Icon';
 import type { Tone } from '../../constants/theme';
 import type { Formatters } from '../../utils/createFormatters';
+import { joinDetails } from '../../utils/joinDetails';
+import { describeScan } from '../Obd/describeScan';
 
 /** What the History tab and the PDF report show for an entry. */
 export interface HistoryDescription {
@@ -51,6 +54,17 @@ export function describeHistoryEntry(
         }),
         providerName: entry.job.businessName,
         detail: entry.job.description,
+      };
+    }
+    case 'scan': {
+      const { scan } = entry;
+      const { title, tone } = describeScan(t, scan);
+      return {
+        icon: 'pulse-outline',
+        tone,
+        title: joinDetails(t('obd.title'), title),
+        providerName: 'jobId' in scan ? scan.businessName : '',
+        detail: joinDetails(joinScanCodes(scan), !scan.readout && t('obd.statuses.manual')),
       };
     }
     case 'service_record':

@@ -12,6 +12,7 @@ import type { JobRecords } from '../../services/jobs/loadJobRecords';
 import { joinDetails } from '../../utils/joinDetails';
 import { JobBillsSection } from '../Billing/components/JobBillsSection';
 import { MessageButton } from '../Messages/components/MessageButton';
+import { JobScansSection } from '../Obd/components/JobScansSection';
 import { PaymentsSection } from '../Payments/components/PaymentsSection';
 import { JobReviewSection } from '../Reviews/components/JobReviewSection';
 import { JobPartsSection } from '../Stock/components/JobPartsSection';
@@ -64,6 +65,7 @@ function JobDetail({ details }: { details: JobRecords }) {
       {isAnswerDue && billsSection}
       <JobPartiesCard job={job} runAction={runAction} />
       <JobUpdatesSection job={job} />
+      <JobScansSection job={job} />
       {!isAnswerDue && billsSection}
       <PaymentsSection payments={payments} isPayee={viewer === 'owner'} />
       <JobTicketSection job={job} runAction={runAction} />

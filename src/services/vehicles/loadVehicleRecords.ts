@@ -4,11 +4,13 @@ import { VEHICLE_CHILD_COLLECTIONS } from '../../../domain/vehicles/deleteVehicl
 import type { Vehicle } from '../../../domain/vehicles/vehicle';
 import { sortDescending } from '../../utils/sortDescending';
 import { LocalDatabase } from '../cache/LocalDatabase';
+import { loadVehicleScans } from '../obd/loadVehicleScans';
 
 /** The collections that loadVehicleRecords reads. */
 export const VEHICLE_RECORD_COLLECTIONS: CollectionName[] = [
   'vehicles',
   'jobs',
+  'garageScans',
   ...VEHICLE_CHILD_COLLECTIONS,
 ];
 
@@ -17,14 +19,15 @@ export async function loadVehicleRecords(
   vehicle: Vehicle,
 ): Promise<VehicleRecords> {
   const query = { where: { vehicleId: vehicle.id } };
-  const [fuelEntries, documents, serviceRecords, storedAlerts, jobs] = await Promise.all([
+  const [fuelEntries, documents, serviceRecords, storedAlerts, jobs, scans] = await Promise.all([
     database.queryRecords('fuelEntries', query),
     database.queryRecords('documents', query),
     database.queryRecords('serviceRecords', query),
     database.queryRecords('healthAlerts', query),
     database.queryRecords('jobs', query),
+    loadVehicleScans(database, vehicle.id),
   ]);
-  return { vehicle, fuelEntries, documents, serviceRecords, storedAlerts, jobs };
+  return { vehicle, fuelEntries, documents, serviceRecords, storedAlerts, jobs, scans };
 }
 
 /** Newest vehicle first. */

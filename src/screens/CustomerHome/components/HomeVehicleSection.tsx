@@ -62,9 +62,9 @@ export function HomeVehicleSection({ overviews }: { overviews: VehicleOverview[]
             onPress: () => openTab('documents'),
           },
           {
-            icon: 'medkit-outline',
-            label: t('vehicles.tabs.health'),
-            onPress: () => openTab('health'),
+            icon: 'pulse-outline',
+            label: t('obd.title'),
+            onPress: () => navigation.navigate('ObdScan', { vehicleId }),
           },
         ]}
       />

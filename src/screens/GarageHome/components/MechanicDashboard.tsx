@@ -6,6 +6,7 @@ import type { JobStatus } from '../../../../domain/jobs/jobStatus';
 import type { StaffWorkload } from '../../../../domain/staff/getStaffWorkloads';
 import { Pill } from '../../../components/content/Pill';
 import { Stat } from '../../../components/content/Stat';
+import { ShortcutRow } from '../../../components/controls/ShortcutRow';
 import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { Card } from '../../../components/layout/Card';
 import { ListCard } from '../../../components/layout/ListCard';
@@ -62,14 +63,21 @@ function MechanicWork({
         </Row>
         <JobStatusTiles jobs={assignedJobs} statuses={TILE_STATUSES} mechanicFilter={member.id} />
       </Card>
-      <SectionTitle
-        title={t('staff.yourJobs')}
-        action={{
-          icon: 'add',
-          label: t('jobs.newJob'),
-          onPress: () => navigation.navigate('NewJob'),
-        }}
+      <ShortcutRow
+        shortcuts={[
+          {
+            icon: 'add-circle-outline',
+            label: t('jobs.newJob'),
+            onPress: () => navigation.navigate('NewJob'),
+          },
+          {
+            icon: 'pulse-outline',
+            label: t('obd.title'),
+            onPress: () => navigation.navigate('ObdScan'),
+          },
+        ]}
       />
+      <SectionTitle title={t('staff.yourJobs')} />
       {assignedJobs.map(renderJob)}
       {assignedJobs.length === 0 && (
         <ListCard>

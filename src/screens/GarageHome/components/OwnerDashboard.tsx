@@ -25,9 +25,9 @@ function OwnerShortcuts() {
           onPress: () => navigation.navigate('NewJob'),
         },
         {
-          icon: 'bar-chart-outline',
-          label: t('reports.title'),
-          onPress: () => navigation.navigate('Reports'),
+          icon: 'pulse-outline',
+          label: t('obd.title'),
+          onPress: () => navigation.navigate('ObdScan'),
         },
         {
           icon: 'calendar-outline',
@@ -51,6 +51,11 @@ function GarageLinks() {
     <>
       <SectionTitle title={t('business.yourGarage')} />
       <ListCard>
+        <ListRow
+          icon="bar-chart-outline"
+          title={t('reports.title')}
+          onPress={() => navigation.navigate('Reports')}
+        />
         <ListRow
           icon="people-outline"
           title={t('customers.title')}

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { Language } from '../../../../domain/account/profile';
 import type { HealthAlert } from '../../../../domain/health/deriveHealthAlerts';
-import type { StoredAlert } from '../../../../domain/health/storedAlert';
+import type { AlertFields } from '../../../../domain/health/storedAlert';
 import { AppText } from '../../../components/content/AppText';
 import { IconCircle } from '../../../components/content/IconCircle';
 import { Button } from '../../../components/controls/Button';
@@ -16,15 +17,17 @@ import { useAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
 import { PendingSyncLabel } from '../../Common/PendingSyncLabel';
+import { CodeAdviceRow } from '../../Obd/components/CodeAdviceRow';
+import { describeTroubleCode } from '../../Obd/describeTroubleCode';
 import { describeHealthAlert } from '../describeHealthAlert';
+import { useAlertServiceRequest } from '../hooks/useAlertServiceRequest';
 
-function StoredAlertActions({ record, description }: { record: StoredAlert; description: string }) {
+function StoredAlertActions({ record, description }: { record: AlertFields; description: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { outbox } = useAccount();
   const requestConfirmation = useConfirmation();
   const { runAction, errorMessage } = useAction();
-  const draft = { vehicleId: record.vehicleId, description, alertId: record.id };
+  const startServiceRequest = useAlertServiceRequest();
 
   async function resolveAlert() {
     const isConfirmed = await requestConfirmation({
@@ -44,7 +47,7 @@ function StoredAlertActions({ record, description }: { record: StoredAlert; desc
         secondary={{ label: t('health.resolve'), onPress: () => runAction(resolveAlert) }}
         primary={{
           label: t('changes.requestService'),
-          onPress: () => navigation.navigate('GarageFinder', { draft }),
+          onPress: () => runAction(() => startServiceRequest(record, description)),
         }}
       />
     </>
@@ -88,9 +91,11 @@ function AlertActions({ alert, title }: { alert: HealthAlert; title: string }) {
 }
 
 export function HealthAlertCard({ alert }: { alert: HealthAlert }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const language = i18n.language as Language;
   const { formatDay } = useFormatters();
-  const { icon, tone, title } = describeHealthAlert(t, alert);
+  const { icon, tone, title } = describeHealthAlert(t, language, alert);
+  const code = 'record' in alert ? alert.record.code : null;
 
   return (
     <Card>
@@ -110,6 +115,7 @@ export function HealthAlertCard({ alert }: { alert: HealthAlert }) {
           <PendingSyncLabel recordId={alert.id} />
         </Column>
       </Row>
+      {code !== null && <CodeAdviceRow advice={describeTroubleCode(t, language, code).advice} />}
       <AlertActions alert={alert} title={title} />
     </Card>
   );

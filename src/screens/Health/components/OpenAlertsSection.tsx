@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { Language } from '../../../../domain/account/profile';
 import type { HealthAlert } from '../../../../domain/health/deriveHealthAlerts';
 import { getVehicleName } from '../../../../domain/vehicles/vehicle';
 import { ListCard } from '../../../components/layout/ListCard';
@@ -11,7 +12,7 @@ import { describeHealthAlert } from '../describeHealthAlert';
 
 /** The open alerts of every vehicle, for a Home screen. Renders nothing without any. */
 export function OpenAlertsSection() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const alerts = useOpenAlerts();
 
@@ -33,7 +34,7 @@ export function OpenAlertsSection() {
         {alerts.map(alert => (
           <ListRow
             key={alert.id}
-            {...describeHealthAlert(t, alert)}
+            {...describeHealthAlert(t, i18n.language as Language, alert)}
             subtitle={joinDetails(getVehicleName(alert.vehicle), alert.vehicle.plate)}
             onPress={() => openAlert(alert)}
           />

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScannedCode, ScanResult } from '../../../../domain/obd/scan';
+import { AppText } from '../../../components/content/AppText';
+import { IconCircle } from '../../../components/content/IconCircle';
+import { StatTile } from '../../../components/content/StatTile';
+import { Card } from '../../../components/layout/Card';
+import { Column } from '../../../components/layout/Column';
+import { Row } from '../../../components/layout/Row';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { describeScan } from '../describeScan';
+import { formatSensorValues } from '../formatSensorValues';
+import { ReadoutDetails } from './ReadoutDetails';
+import { TroubleCodeCard } from './TroubleCodeCard';
+
+interface ScanReportProps {
+  result: ScanResult;
+  renderCodeAction(code: ScannedCode): ReactNode;
+  /** Shown after the codes. */
+  children?: ReactNode;
+}
+
+export function ScanReport({ result, renderCodeAction, children }: ScanReportProps) {
+  const { codes, readout } = result;
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { title, tone } = describeScan(t, result);
+  const liveValues = formatSensorValues(t, formatters, readout?.liveValues ?? {});
+
+  return (
+    <>
+      <Card>
+        <Row>
+          <IconCircle
+            size="large"
+            tone={tone}
+            icon={tone === 'success' ? 'checkmark-circle' : 'warning'}
+          />
+          <Column flex={1}>
+            <AppText variant="heading">{title}</AppText>
+            <AppText variant="caption" color="muted">
+              {readout ? t(readout.isLampOn ? 'obd.lampOn' : 'obd.lampOff') : t('obd.manualOnly')}
+            </AppText>
+          </Column>
+        </Row>
+        {liveValues.length > 0 && (
+          <Row gap="sm" align="stretch" canWrap>
+            {liveValues.map(({ label, value }) => (
+              <StatTile key={label} label={label} value={value} />
+            ))}
+          </Row>
+        )}
+      </Card>
+      {codes.map(code => (
+        <TroubleCodeCard key={code.code} scannedCode={code}>
+          {renderCodeAction(code)}
+        </TroubleCodeCard>
+      ))}
+      {children}
+      {readout && <ReadoutDetails readout={readout} />}
+    </>
+  );
+}

@@ -1,0 +1,353 @@
+import type { Language } from '../../../../domain/account/profile';
+
+export const COMPONENT_NAMES = {
+  camActuator: {
+    en: 'Camshaft timing actuator',
+    fr: 'Actionneur de calage d’arbre à cames',
+    rw: 'Akagenga arbre à cames',
+  },
+  camTiming: {
+    en: 'Camshaft timing',
+    fr: 'Calage de l’arbre à cames',
+    rw: 'Igihe cya arbre à cames',
+  },
+  crankAndCam: {
+    en: 'Crankshaft and camshaft positions',
+    fr: 'Positions du vilebrequin et de l’arbre à cames',
+    rw: 'Imyanya ya vilebrequin na arbre à cames',
+  },
+  oxygenHeater: {
+    en: 'Oxygen sensor heater',
+    fr: 'Chauffage de la sonde à oxygène',
+    rw: 'Agashyushya senseri ya ogisijeni',
+  },
+  oxygenSensor: { en: 'Oxygen sensor', fr: 'Sonde à oxygène', rw: 'Senseri ya ogisijeni' },
+  turboBypass: {
+    en: 'Turbo bypass valve',
+    fr: 'Vanne de dérivation du turbo',
+    rw: 'Valve iyobya umwuka wa turubo',
+  },
+  boostControl: {
+    en: 'Turbo boost control',
+    fr: 'Commande de suralimentation',
+    rw: 'Igenzura ry’umuvuduko wa turubo',
+  },
+  ambientSensor: {
+    en: 'Outside temperature sensor',
+    fr: 'Capteur de température extérieure',
+    rw: 'Senseri y’ubushyuhe bwo hanze',
+  },
+  fuelPressure: {
+    en: 'Fuel pressure',
+    fr: 'Pression de carburant',
+    rw: 'Pression ya lisansi cyangwa mazutu',
+  },
+  fuelRegulator: {
+    en: 'Fuel pressure regulator',
+    fr: 'Régulateur de pression de carburant',
+    rw: 'Akaringaniza pression ya lisansi cyangwa mazutu',
+  },
+  fuelSystem: {
+    en: 'Fuel system',
+    fr: 'Circuit de carburant',
+    rw: 'Inzira ya lisansi cyangwa mazutu',
+  },
+  intakeSensor: {
+    en: 'Intake air temperature sensor',
+    fr: 'Capteur de température d’air d’admission',
+    rw: 'Senseri y’ubushyuhe bw’umwuka winjira',
+  },
+  airFlowSensor: { en: 'Air flow sensor', fr: 'Débitmètre d’air', rw: 'Senseri y’ingano y’umwuka' },
+  manifoldSensor: {
+    en: 'Manifold or barometric pressure sensor',
+    fr: 'Capteur de pression d’admission ou atmosphérique',
+    rw: 'Senseri ya pression y’umwuka',
+  },
+  coolantSensor: {
+    en: 'Coolant temperature sensor',
+    fr: 'Capteur de température du liquide de refroidissement',
+    rw: 'Senseri y’ubushyuhe bw’amazi ya moteri',
+  },
+  throttleSensor: {
+    en: 'Throttle or pedal position sensor',
+    fr: 'Capteur de position du papillon ou de la pédale',
+    rw: 'Senseri ya papillon cyangwa pedali',
+  },
+  coolantTemperature: {
+    en: 'Coolant temperature',
+    fr: 'Température du liquide de refroidissement',
+    rw: 'Ubushyuhe bw’amazi ya moteri',
+  },
+  thermostat: { en: 'Thermostat', fr: 'Thermostat', rw: 'Terimosita' },
+  mixture: { en: 'Mixture', fr: 'Mélange', rw: 'Imvange y’umwuka na lisansi' },
+  fuelCompositionSensor: {
+    en: 'Fuel composition sensor',
+    fr: 'Capteur de composition du carburant',
+    rw: 'Senseri y’ibigize lisansi',
+  },
+  fuelTemperatureSensor: {
+    en: 'Fuel temperature sensor',
+    fr: 'Capteur de température du carburant',
+    rw: 'Senseri y’ubushyuhe bwa lisansi cyangwa mazutu',
+  },
+  railSensor: {
+    en: 'Fuel rail pressure sensor',
+    fr: 'Capteur de pression de rampe',
+    rw: 'Senseri ya pression ya rampe',
+  },
+  oilTemperatureSensor: {
+    en: 'Oil temperature sensor',
+    fr: 'Capteur de température d’huile',
+    rw: 'Senseri y’ubushyuhe bw’amavuta ya moteri',
+  },
+  injector: { en: 'Injector', fr: 'Injecteur', rw: 'Injegiteri' },
+  engine: { en: 'Engine', fr: 'Moteur', rw: 'Moteri' },
+  gearbox: { en: 'Gearbox', fr: 'Boîte de vitesses', rw: 'Buwate ya vitesi' },
+  fuelPumpControl: {
+    en: 'Fuel pump control',
+    fr: 'Commande de la pompe à carburant',
+    rw: 'Igenzura rya pompo ya lisansi',
+  },
+  fuelPumpSupply: {
+    en: 'Fuel pump power supply',
+    fr: 'Alimentation de la pompe à carburant',
+    rw: 'Umuriro wa pompo ya lisansi',
+  },
+  boostPressure: {
+    en: 'Turbo boost pressure',
+    fr: 'Pression de suralimentation',
+    rw: 'Pression ya turubo',
+  },
+  boostSensor: {
+    en: 'Turbo boost sensor',
+    fr: 'Capteur de suralimentation',
+    rw: 'Senseri ya turubo',
+  },
+  wastegate: {
+    en: 'Turbo wastegate solenoid',
+    fr: 'Électrovanne de décharge du turbo',
+    rw: 'Solenoyide irekura umwuka wa turubo',
+  },
+  injectionPump: {
+    en: 'Injection pump metering',
+    fr: 'Dosage de la pompe d’injection',
+    rw: 'Igipimo cya pompo ya injection',
+  },
+  cylinder: { en: 'Cylinder', fr: 'Cylindre', rw: 'Silendiri' },
+  engineOil: { en: 'Engine oil', fr: 'Huile moteur', rw: 'Amavuta ya moteri' },
+  engineSpeedInput: {
+    en: 'Engine speed input',
+    fr: 'Entrée du régime moteur',
+    rw: 'Ikimenyetso cy’umuvuduko wa moteri',
+  },
+  knockSensor: {
+    en: 'Knock sensor',
+    fr: 'Capteur de cliquetis',
+    rw: 'Senseri yo gukomanga kwa moteri',
+  },
+  crankSensor: {
+    en: 'Crankshaft position sensor',
+    fr: 'Capteur de position du vilebrequin',
+    rw: 'Senseri ya vilebrequin',
+  },
+  camSensor: {
+    en: 'Camshaft position sensor',
+    fr: 'Capteur de position d’arbre à cames',
+    rw: 'Senseri ya arbre à cames',
+  },
+  ignitionCoil: { en: 'Ignition coil', fr: 'Bobine d’allumage', rw: 'Bobine yo kwatsa' },
+  glowPlug: { en: 'Glow plug', fr: 'Bougie de préchauffage', rw: 'Buji ishyushya' },
+  glowLamp: {
+    en: 'Glow plug light',
+    fr: 'Voyant de préchauffage',
+    rw: 'Itara rya buji zishyushya',
+  },
+  egr: {
+    en: 'Exhaust recirculation (EGR)',
+    fr: 'Recirculation des gaz (EGR)',
+    rw: 'Igarura ry’imyotsi (EGR)',
+  },
+  egrSensor: { en: 'EGR sensor', fr: 'Capteur EGR', rw: 'Senseri ya EGR' },
+  secondaryAir: {
+    en: 'Secondary air system',
+    fr: 'Système d’air secondaire',
+    rw: 'Inzira y’umwuka w’inyongera',
+  },
+  secondaryAirValve: {
+    en: 'Secondary air valve',
+    fr: 'Vanne d’air secondaire',
+    rw: 'Valve y’umwuka w’inyongera',
+  },
+  catalyst: { en: 'Catalytic converter', fr: 'Catalyseur', rw: 'Katalizeri' },
+  warmUpCatalyst: {
+    en: 'Warm-up catalytic converter',
+    fr: 'Précatalyseur',
+    rw: 'Katalizeri ibanza',
+  },
+  vapourSystem: {
+    en: 'Fuel vapour system',
+    fr: 'Circuit des vapeurs de carburant',
+    rw: 'Inzira y’umwuka wa lisansi',
+  },
+  purgeValve: {
+    en: 'Fuel vapour purge valve',
+    fr: 'Vanne de purge des vapeurs',
+    rw: 'Valve isohora umwuka wa lisansi',
+  },
+  ventControl: {
+    en: 'Fuel vapour vent control',
+    fr: 'Commande de mise à l’air des vapeurs',
+    rw: 'Ubuhumekero bw’umwuka wa lisansi',
+  },
+  vapourSensor: {
+    en: 'Fuel vapour pressure sensor',
+    fr: 'Capteur de pression des vapeurs',
+    rw: 'Senseri ya pression y’umwuka wa lisansi',
+  },
+  fuelLevelSensor: {
+    en: 'Fuel level sensor',
+    fr: 'Jauge de carburant',
+    rw: 'Senseri y’urugero rwa lisansi cyangwa mazutu',
+  },
+  purgeSensor: {
+    en: 'Vapour purge flow sensor',
+    fr: 'Capteur de débit de purge',
+    rw: 'Senseri y’umwuka wa lisansi usohoka',
+  },
+  exhaustSensor: {
+    en: 'Exhaust pressure sensor',
+    fr: 'Capteur de pression d’échappement',
+    rw: 'Senseri ya pression y’imyotsi',
+  },
+  exhaustValve: {
+    en: 'Exhaust pressure valve',
+    fr: 'Vanne de pression d’échappement',
+    rw: 'Valve ya pression y’imyotsi',
+  },
+  coolingFan: {
+    en: 'Cooling fan control',
+    fr: 'Commande du ventilateur',
+    rw: 'Igenzura rya vantilateri',
+  },
+  speedSensor: {
+    en: 'Vehicle speed sensor',
+    fr: 'Capteur de vitesse du véhicule',
+    rw: 'Senseri y’umuvuduko w’ikinyabiziga',
+  },
+  idleControl: { en: 'Idle control', fr: 'Régulation du ralenti', rw: 'Igenzura rya ralenti' },
+  idleSpeed: { en: 'Idle speed', fr: 'Régime de ralenti', rw: 'Umuvuduko wa ralenti' },
+  oilPressureSensor: {
+    en: 'Oil pressure sensor',
+    fr: 'Capteur de pression d’huile',
+    rw: 'Senseri ya pression y’amavuta ya moteri',
+  },
+  oilPressure: {
+    en: 'Engine oil pressure',
+    fr: 'Pression d’huile moteur',
+    rw: 'Pression y’amavuta ya moteri',
+  },
+  refrigerantSensor: {
+    en: 'Air conditioning pressure sensor',
+    fr: 'Capteur de pression de climatisation',
+    rw: 'Senseri ya pression ya kirimatizeri',
+  },
+  steeringSensor: {
+    en: 'Power steering pressure sensor',
+    fr: 'Capteur de pression de direction assistée',
+    rw: 'Senseri ya pression ya direction',
+  },
+  systemVoltage: {
+    en: 'System voltage',
+    fr: 'Tension d’alimentation',
+    rw: 'Umuriro w’ikinyabiziga',
+  },
+  brakeSwitch: { en: 'Brake switch', fr: 'Contacteur de frein', rw: 'Kontakiteri ya feri' },
+  serialLink: {
+    en: 'Serial communication link',
+    fr: 'Liaison de communication série',
+    rw: 'Umuyoboro w’itumanaho',
+  },
+  controlModule: { en: 'Control computer', fr: 'Calculateur', rw: 'Mudasobwa y’ikinyabiziga' },
+  starterRelay: { en: 'Starter relay', fr: 'Relais du démarreur', rw: 'Relais ya demareri' },
+  alternator: {
+    en: 'Alternator control',
+    fr: 'Commande de l’alternateur',
+    rw: 'Igenzura rya aluterinateri',
+  },
+  referenceVoltage: {
+    en: 'Sensor reference voltage',
+    fr: 'Tension de référence des capteurs',
+    rw: 'Umuriro fatizo wa senseri',
+  },
+  compressorRelay: {
+    en: 'Air conditioning clutch relay',
+    fr: 'Relais d’embrayage de climatisation',
+    rw: 'Relais ya kirimatizeri',
+  },
+  warningLamp: { en: 'Check-engine light', fr: 'Voyant moteur', rw: 'Itara rya moteri' },
+  gearboxControl: {
+    en: 'Gearbox control system',
+    fr: 'Commande de la boîte de vitesses',
+    rw: 'Igenzura rya buwate ya vitesi',
+  },
+  selectorSensor: {
+    en: 'Gear selector sensor',
+    fr: 'Capteur du sélecteur de vitesses',
+    rw: 'Senseri ya levier ya vitesi',
+  },
+  gearboxFluidSensor: {
+    en: 'Gearbox fluid temperature sensor',
+    fr: 'Capteur de température d’huile de boîte',
+    rw: 'Senseri y’ubushyuhe bw’amavuta ya buwate',
+  },
+  inputSpeedSensor: {
+    en: 'Gearbox input speed sensor',
+    fr: 'Capteur de vitesse d’entrée de boîte',
+    rw: 'Senseri y’umuvuduko winjira muri buwate',
+  },
+  outputSpeedSensor: {
+    en: 'Gearbox output speed sensor',
+    fr: 'Capteur de vitesse de sortie de boîte',
+    rw: 'Senseri y’umuvuduko usohoka muri buwate',
+  },
+  converterClutch: {
+    en: 'Torque converter clutch',
+    fr: 'Embrayage du convertisseur',
+    rw: 'Amburiyaje ya convertisseur',
+  },
+  pressureSolenoid: {
+    en: 'Gearbox pressure solenoid',
+    fr: 'Électrovanne de pression de boîte',
+    rw: 'Solenoyide ya pression ya buwate',
+  },
+  shiftSolenoid: {
+    en: 'Gear shift solenoid',
+    fr: 'Électrovanne de passage des vitesses',
+    rw: 'Solenoyide ihindura vitesi',
+  },
+  hybridBattery: { en: 'Hybrid battery', fr: 'Batterie hybride', rw: 'Batiri ya hybride' },
+  particulateFilter: {
+    en: 'Particulate filter',
+    fr: 'Filtre à particules',
+    rw: 'Akayunguruzo k’imyotsi',
+  },
+  engineModule: { en: 'Engine computer', fr: 'Calculateur moteur', rw: 'Mudasobwa ya moteri' },
+  gearboxModule: { en: 'Gearbox computer', fr: 'Calculateur de boîte', rw: 'Mudasobwa ya buwate' },
+  absModule: {
+    en: 'Anti-lock brake (ABS) computer',
+    fr: 'Calculateur ABS',
+    rw: 'Mudasobwa ya feri za ABS',
+  },
+  steeringModule: {
+    en: 'Power steering computer',
+    fr: 'Calculateur de direction assistée',
+    rw: 'Mudasobwa ya direction',
+  },
+  bodyModule: { en: 'Body computer', fr: 'Calculateur d’habitacle', rw: 'Mudasobwa ya karisori' },
+  airbagModule: {
+    en: 'Airbag and seat belt computer',
+    fr: 'Calculateur des airbags et ceintures',
+    rw: 'Mudasobwa ya airbag n’imikandara',
+  },
+  instrumentPanel: { en: 'Instrument panel', fr: 'Combiné d’instruments', rw: 'Tableau de bord' },
+} satisfies Record<string, Record<Language, string>>;
