@@ -33,7 +33,7 @@ export const garageManagementScenes: Scene[] = [
       await captureScreen('staff-form');
       await phone.press(t('common.close'));
       await phone.press(t('common.back'));
-      await phone.press(t('reports.title'));
+      await phone.press(new RegExp(t('reports.linkHint')));
       await captureScreen('reports');
     },
   },
@@ -81,7 +81,7 @@ export const garageManagementScenes: Scene[] = [
     name: 'reports',
     login: 'owner',
     async run({ phone, t, captureScreen }) {
-      await phone.press(t('reports.title'));
+      await phone.press(new RegExp(t('reports.linkHint')));
       await captureScreen('day');
       await phone.press(t('reports.units.month'), 'radio');
       await scrollToText(phone, t('reports.byMethod'));

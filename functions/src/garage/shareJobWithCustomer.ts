@@ -13,20 +13,23 @@ export async function shareJobWithCustomer(
   vehicle: Vehicle,
 ): Promise<RecordWrite[]> {
   const filter = { jobId: job.id };
-  const [quotes, invoices, payments, inspections] = await Promise.all([
+  const [quotes, invoices, payments, inspections, scans] = await Promise.all([
     reader.findRecords('quotes', filter),
     reader.findRecords('invoices', filter),
     reader.findRecords('payments', filter),
     reader.findRecords('inspections', filter),
+    reader.findRecords('garageScans', filter),
   ]);
   const customerId = vehicle.ownerId;
   const jobScopes = getJobScopes({ ...job, customerId });
   const billingScopes = getBillingScopes({ ...job, customerId });
+  const jobChanges = { customerId, vehicleId: vehicle.id, readScopes: jobScopes };
   const billChanges = { customerId, readScopes: billingScopes };
   const isIssued = (bill: Quote | Invoice) => bill.status !== 'draft';
 
   return [
-    updateRecord('jobs', job, { customerId, vehicleId: vehicle.id, readScopes: jobScopes }),
+    updateRecord('jobs', job, jobChanges),
+    ...scans.map(scan => updateRecord('garageScans', scan, jobChanges)),
     ...quotes.filter(isIssued).map(quote => updateRecord('quotes', quote, billChanges)),
     ...invoices.filter(isIssued).map(invoice => updateRecord('invoices', invoice, billChanges)),
     ...payments.map(payment => updateRecord('payments', payment, { readScopes: billingScopes })),

@@ -36,4 +36,5 @@ export const en = {
   olderThan: 'Over {{days}} days',
   noDebtsTitle: 'Nobody owes you',
   noDebtsMessage: 'Unpaid invoices appear here, oldest first.',
+  linkHint: 'Revenue and unpaid invoices',
 };

@@ -41,4 +41,5 @@ export const fr: Translation<typeof en> = {
   olderThan: 'Plus de {{days}} jours',
   noDebtsTitle: 'Aucune créance',
   noDebtsMessage: 'Les factures impayées apparaissent ici, les plus anciennes d’abord.',
+  linkHint: 'Recettes et factures impayées',
 };

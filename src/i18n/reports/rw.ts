@@ -39,4 +39,5 @@ export const rw: Translation<typeof en> = {
   olderThan: "Hejuru y'iminsi {{days}}",
   noDebtsTitle: 'Nta deni rihari',
   noDebtsMessage: 'Fagitire zitishyuwe zigaragara hano, uhereye ku za kera.',
+  linkHint: 'Ayinjiye na fagitire zitishyuwe',
 };

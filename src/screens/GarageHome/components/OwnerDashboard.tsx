@@ -54,6 +54,7 @@ function GarageLinks() {
         <ListRow
           icon="bar-chart-outline"
           title={t('reports.title')}
+          subtitle={t('reports.linkHint')}
           onPress={() => navigation.navigate('Reports')}
         />
         <ListRow
