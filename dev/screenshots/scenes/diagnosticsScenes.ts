@@ -18,7 +18,7 @@ export const diagnosticsScenes: Scene[] = [
       await captureScreen('progress');
       await phone.findText(t('obd.lampOn'));
       await captureScreen('result');
-      await scrollToText(phone, 'P0301');
+      await scrollToText(phone, 'P0133');
       await captureScreen('codes');
       await scrollToText(phone, t('obd.freezeFrame'));
       await captureScreen('details');

@@ -196,4 +196,5 @@ export const en = {
         'The scan is saved. Stop the engine, leave the ignition on, then scan and clear again.',
     },
   },
+  savedBeforeClearing: 'Codes saved before clearing',
 };

@@ -204,4 +204,5 @@ export const fr: Translation<typeof en> = {
         'Le scan est enregistré. Arrêtez le moteur, laissez le contact, puis relancez le scan et l’effacement.',
     },
   },
+  savedBeforeClearing: 'Codes enregistrés avant l’effacement',
 };

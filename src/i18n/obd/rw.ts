@@ -198,4 +198,5 @@ export const rw: Translation<typeof en> = {
       message: 'Isuzuma ryabitswe. Zimya moteri, kontaki igume ifunguye, wongere usuzume usibe.',
     },
   },
+  savedBeforeClearing: 'Kode zabitswe mbere yo gusibwa',
 };

@@ -7,6 +7,7 @@ import {
   type Device,
 } from 'react-native-ble-plx';
 import { Emitter } from '../../utils/Emitter';
+import { Mutex } from '../../utils/Mutex';
 import { Observable } from '../../utils/Observable';
 import { withTimeout } from '../../utils/withTimeout';
 import type {
@@ -20,6 +21,7 @@ import { findSerialChannel, type SerialChannel } from './findSerialChannel';
 const STATE_TIMEOUT_MS = 5000;
 const DISCOVERY_DURATION_MS = 10_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DISCONNECTION_TIMEOUT_MS = 3000;
 
 /** Returns null for the transient states, Unknown and Resetting. */
 function convertState(state: State): BluetoothState | null {
@@ -129,15 +131,24 @@ function openStream(
 
 async function connectToSerialService(
   manager: BleManager,
+  disconnectionMutex: Mutex,
   deviceId: string,
   signal: AbortSignal,
 ): Promise<ByteStream | null> {
   function disconnectDevice() {
     signal.removeEventListener('abort', disconnectDevice);
     // The call rejects when the device is already disconnected.
-    manager.cancelDeviceConnection(deviceId).catch(() => undefined);
+    disconnectionMutex
+      .runExclusive(() =>
+        withTimeout(manager.cancelDeviceConnection(deviceId), DISCONNECTION_TIMEOUT_MS),
+      )
+      .catch(() => undefined);
   }
 
+  // A rescan reconnects at once, and an unfinished disconnection would cancel the new connection.
+  if (await disconnectionMutex.runExclusive(async () => signal.aborted)) {
+    return null;
+  }
   signal.addEventListener('abort', disconnectDevice);
   try {
     const device = await withTimeout(manager.connectToDevice(deviceId), CONNECTION_TIMEOUT_MS);
@@ -147,6 +158,7 @@ async function connectToSerialService(
       return null;
     }
     const stream = openStream(device, channel, disconnectDevice);
+    signal.removeEventListener('abort', disconnectDevice);
     signal.addEventListener('abort', stream.close);
     return stream;
   } catch (error) {
@@ -156,6 +168,7 @@ async function connectToSerialService(
 }
 
 export function createNativeBluetooth(): BluetoothCentral {
+  const disconnectionMutex = new Mutex();
   let manager: BleManager | undefined;
   // Constructing the manager shows the iOS permission prompt, so it waits for the first scan.
   const getManager = () => (manager ??= new BleManager());
@@ -163,6 +176,7 @@ export function createNativeBluetooth(): BluetoothCentral {
   return {
     getState: () => waitForState(getManager()),
     discoverDevices: (onDevice, signal) => scanForDevices(getManager(), onDevice, signal),
-    connectDevice: (deviceId, signal) => connectToSerialService(getManager(), deviceId, signal),
+    connectDevice: (deviceId, signal) =>
+      connectToSerialService(getManager(), disconnectionMutex, deviceId, signal),
   };
 }

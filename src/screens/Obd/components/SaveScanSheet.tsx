@@ -39,7 +39,7 @@ export function SaveScanSheet({ target, result, isClearing, onSave, onClose }: S
       title={t(isClearing ? 'obd.clearTitle' : 'obd.save')}
       form={form}
       submitLabel={t(isClearing ? 'obd.saveAndClear' : 'common.save')}
-      successMessage={t('obd.saved')}
+      successMessage={t(isClearing ? 'obd.savedBeforeClearing' : 'obd.saved')}
       onSubmit={({ odometerKm }) => onSave(scanId, odometerKm)}
       onClose={onClose}
     >
@@ -51,7 +51,7 @@ export function SaveScanSheet({ target, result, isClearing, onSave, onClose }: S
         form={form}
         name="odometerKm"
         kind="integer"
-        unit="km"
+        unit={t('common.kilometres')}
         label={t('vehicles.odometer')}
         hint={t('obd.odometerHint')}
       />

@@ -8,6 +8,8 @@ import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { findCodeMeaning } from '../../../services/obd/codes/findCodeMeaning';
+import { sortDescending } from '../../../utils/sortDescending';
 import { describeScan } from '../describeScan';
 import { formatSensorValues } from '../formatSensorValues';
 import { ReadoutDetails } from './ReadoutDetails';
@@ -25,6 +27,9 @@ export function ScanReport({ result, renderCodeAction, children }: ScanReportPro
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { title, tone } = describeScan(t, result);
+  const urgentFirstCodes = sortDescending(codes, ({ code }) =>
+    Number(findCodeMeaning(code, 'en')?.advice === 'stop'),
+  );
   const liveValues = formatSensorValues(t, formatters, readout?.liveValues ?? {});
 
   return (
@@ -51,7 +56,7 @@ export function ScanReport({ result, renderCodeAction, children }: ScanReportPro
           </Row>
         )}
       </Card>
-      {codes.map(code => (
+      {urgentFirstCodes.map(code => (
         <TroubleCodeCard key={code.code} scannedCode={code}>
           {renderCodeAction(code)}
         </TroubleCodeCard>
