@@ -54,6 +54,8 @@ export function HealthTab({ overview }: VehicleTabProps) {
   return (
     <>
       <VirtualList
+        // FlashList can measure a removed row when the list shrinks behind another screen.
+        key={overview.alerts.length}
         items={overview.alerts}
         renderItem={alert => <HealthAlertCard alert={alert} />}
         emptyState={
