@@ -77,6 +77,38 @@ service cloud.firestore {
       allow get: if isSignedIn() && request.auth.uid == uid;
     }
 
+    function hasValidCoordinates(position) {
+      return position.lat is number && position.lat >= -90 && position.lat <= 90
+        && position.lng is number && position.lng >= -180 && position.lng <= 180;
+    }
+
+    // An online driver's position. It has no readScopes, so only the server reads it.
+    match /driverPositions/{uid} {
+      allow create, update: if isActiveUser() && request.auth.uid == uid
+        && 'driver' in getRecord('profiles', uid).roles
+        && request.resource.data.keys().hasOnly(['lat', 'lng', 'vehicleId', 'updatedAt'])
+        && hasValidCoordinates(request.resource.data)
+        && request.resource.data.vehicleId.matches('[A-Za-z0-9][A-Za-z0-9_.-]{0,199}')
+        && isOwnVehicle(request.resource.data.vehicleId)
+        && request.resource.data.updatedAt == request.time;
+      allow delete: if isActiveUser() && request.auth.uid == uid;
+    }
+
+    match /tripPositions/{tripId} {
+      function isActiveTripDriver(trip) {
+        return trip.driverId == request.auth.uid && trip.status in ['accepted', 'en_route'];
+      }
+
+      allow update: if isActiveUser() && isActiveTripDriver(getRecord('trips', tripId))
+        && resource.data.isDeleted == false
+        && request.resource.data.diff(resource.data).affectedKeys()
+          .hasOnly(['position', 'version', 'updatedAt'])
+        && request.resource.data.position.keys().hasOnly(['lat', 'lng'])
+        && hasValidCoordinates(request.resource.data.position)
+        && request.resource.data.version == resource.data.version + 1
+        && request.resource.data.updatedAt == request.time;
+    }
+
     match /listings/{id} {
       allow read: if isSignedIn();
     }

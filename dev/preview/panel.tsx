@@ -38,6 +38,13 @@ function Panel() {
           {FAULT_LABELS[fault]}
         </label>
       ))}
+      <label>
+        <input
+          type="checkbox"
+          onChange={event => getPreviewControls()?.setRiding(event.target.checked)}
+        />{' '}
+        Ride to the next stop
+      </label>
       <button onClick={() => location.reload()}>Restart the app</button>
     </>
   );

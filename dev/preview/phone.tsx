@@ -13,6 +13,7 @@ import { FakeMapView } from '../fakes/FakeMapView';
 import { browserFilePicker } from './browserFilePicker';
 import { createBrowserSharing } from './createBrowserSharing';
 import { loadDeviceFaults, saveDeviceFault, type DeviceFault } from './previewControls';
+import { startSimulatedRide } from './startSimulatedRide';
 
 // sessionStorage is per tab and survives a reload, so each tab is one phone.
 const deviceId = sessionStorage.getItem('deviceId') ?? createId();
@@ -48,8 +49,14 @@ function setFault(fault: DeviceFault, isActive: boolean): void {
 
 loadDeviceFaults().forEach(fault => setFault(fault, true));
 
+let stopRide: (() => void) | null = null;
+
 window.previewControls = {
   setFault,
+  setRiding(isRiding) {
+    stopRide?.();
+    stopRide = isRiding ? startSimulatedRide(session, device.location) : null;
+  },
   async signIn(credentials) {
     await session.signOut();
     await session.signIn(credentials);

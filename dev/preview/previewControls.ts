@@ -7,6 +7,8 @@ export type DeviceFault = 'offline' | 'biometrics' | PermissionName;
 export interface PreviewControls {
   signIn(credentials: Credentials): Promise<void>;
   setFault(fault: DeviceFault, isActive: boolean): void;
+  /** Starts or stops a simulated ride to the driver's next stop. */
+  setRiding(isRiding: boolean): void;
   /** True when the cache is up to date and nothing is waiting to be sent. */
   isSynced(): boolean;
 }

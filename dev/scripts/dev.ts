@@ -5,6 +5,7 @@ import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import { assertPortsFree } from './lib/assertPortsFree';
 import { addCleanupTask, runScript, waitForInterrupt } from './lib/processes';
 import { startEmulators } from './lib/startEmulators';
+import { startOfferSweep } from './lib/startOfferSweep';
 import { startPreview } from './lib/startPreview';
 import { startServer } from './lib/startServer';
 
@@ -25,6 +26,7 @@ runScript(async () => {
     isSeeded = true;
   }
 
+  startOfferSweep();
   await startServer(
     'react-native',
     ['start', '--host', LOOPBACK_HOST, '--port', String(ports.metro), '--no-interactive'],

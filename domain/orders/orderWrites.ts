@@ -40,6 +40,16 @@ export function transitionOrder(
   changes: Partial<RecordFields<'orders'>> = {},
 ): TypedRecordWrite<'orders'> {
   assertOrderTransition(order.status, status);
+  return setOrderStatus(context, order, status, changes);
+}
+
+/** Skips the transition check, for the server's return of an undelivered order to packed. */
+export function setOrderStatus(
+  context: CommandContext,
+  order: Order,
+  status: OrderStatus,
+  changes: Partial<RecordFields<'orders'>>,
+): TypedRecordWrite<'orders'> {
   const { actor, occurredAt } = context;
   const event = { status, at: occurredAt, actorId: actor.id, actorName: actor.name };
   return updateRecord('orders', order, {

@@ -4,6 +4,7 @@ import { useAccount } from '../hooks/useAccount';
 import { IdentityContext } from '../hooks/useIdentity';
 import { usePreferences } from '../hooks/usePreferences';
 import { useLocalQuery } from '../hooks/useRecords';
+import { DriverTrackerProvider } from '../providers/DriverTrackerProvider';
 import { ProfileSetupScreen } from '../screens/Auth/ProfileSetupScreen';
 import { LaunchView } from '../screens/Common/LaunchView';
 import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
@@ -45,17 +46,19 @@ export function AccountRouter() {
   }
   return (
     <IdentityContext value={identity}>
-      <RootStack>
-        <Stack.Screen name="Tabs" component={RoleTabs} />
-        {account.isGuest && authRoutes}
-        {accountRoutes}
-        {garageRoutes}
-        {vehicleRoutes}
-        {stockRoutes}
-        {deliveryRoutes}
-        {messagingRoutes}
-        {diagnosticsRoutes}
-      </RootStack>
+      <DriverTrackerProvider>
+        <RootStack>
+          <Stack.Screen name="Tabs" component={RoleTabs} />
+          {account.isGuest && authRoutes}
+          {accountRoutes}
+          {garageRoutes}
+          {vehicleRoutes}
+          {stockRoutes}
+          {deliveryRoutes}
+          {messagingRoutes}
+          {diagnosticsRoutes}
+        </RootStack>
+      </DriverTrackerProvider>
     </IdentityContext>
   );
 }

@@ -2,6 +2,33 @@ import type { Translation } from '../Translation';
 import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
-  errors: {},
-  changes: {},
+  errors: {
+    settlement_already_paid: 'Ce règlement est déjà marqué comme payé.',
+  },
+  changes: {
+    requestSettlement: 'Demander le règlement',
+    paySettlement: 'Marquer comme payé',
+  },
+  earnedToday: 'Gagné aujourd’hui',
+  trips: 'Courses',
+  tripCount_one: '{{count}} course',
+  tripCount_other: '{{count}} courses',
+  tripCount_many: '{{count}} courses',
+  emptyMessage:
+    'Aucune livraison sur cette période. Passez en ligne depuis l’accueil pour recevoir des offres.',
+  unsettled: 'Pas encore réglé',
+  requestedToast: 'Règlement demandé',
+  settlement: 'Règlement',
+  settlements: 'Règlements',
+  driversToPay: 'Chauffeurs à payer',
+  seeAll: 'Tout voir',
+  statuses: {
+    requested: 'Demandé',
+    paid: 'Payé',
+  },
+  reference: 'Référence',
+  paidToast: 'Marqué comme payé',
+  smsMismatch: 'Le SMS indique {{smsAmount, money}}, mais ce règlement est de {{amount, money}}.',
+  noSettlementsTitle: 'Aucun règlement',
+  noSettlementsMessage: 'Les demandes de paiement des chauffeurs s’affichent ici.',
 };

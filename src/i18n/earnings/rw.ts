@@ -2,6 +2,31 @@ import type { Translation } from '../Translation';
 import type { en } from './en';
 
 export const rw: Translation<typeof en> = {
-  errors: {},
-  changes: {},
+  errors: {
+    settlement_already_paid: 'Ubu bwishyu bwamaze kwemezwa.',
+  },
+  changes: {
+    requestSettlement: 'Saba kwishyurwa',
+    paySettlement: 'Emeza ko wishyuye',
+  },
+  earnedToday: 'Ayinjiye uyu munsi',
+  trips: 'Ingendo',
+  tripCount_one: 'Urugendo {{count}}',
+  tripCount_other: 'Ingendo {{count}}',
+  emptyMessage: 'Nta rugendo muri iki gihe. Jya ku murongo uhereye ahabanza ubone akazi.',
+  unsettled: 'Atarishyurwa',
+  requestedToast: 'Wasabye kwishyurwa',
+  settlement: 'Kwishyura ingendo',
+  settlements: "Ubwishyu bw'ingendo",
+  driversToPay: 'Abashoferi bo kwishyura',
+  seeAll: 'Reba byose',
+  statuses: {
+    requested: 'Byasabwe',
+    paid: 'Byishyuwe',
+  },
+  reference: "Nomero y'ubwishyu",
+  paidToast: 'Byanditswe ko byishyuwe',
+  smsMismatch: 'SMS ivuga {{smsAmount, money}}, ariko hasabwe {{amount, money}}.',
+  noSettlementsTitle: 'Nta bwishyu burahari',
+  noSettlementsMessage: 'Iyo umushoferi asabye kwishyurwa ingendo, bigaragara hano.',
 };

@@ -7,7 +7,10 @@ import { Screen } from '../../components/screen/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RouteProps } from '../../navigation/routes';
+import { DispatchSection } from '../Dispatch/components/DispatchSection';
+import { MessageButton } from '../Messages/components/MessageButton';
 import { PaymentsSection } from '../Payments/components/PaymentsSection';
+import { BuyerTrackingCard } from '../Tracking/components/BuyerTrackingCard';
 import { CartEditor } from './components/CartEditor';
 import { OrderActionBar } from './components/OrderActionBar';
 import { OrderConflictBanner } from './components/OrderConflictBanner';
@@ -34,6 +37,7 @@ function SentOrder({ details }: { details: OrderDetails }) {
     <Screen
       title={otherParty.name}
       subtitle={formatReference('ORD', order)}
+      actions={<MessageButton subject={{ orderId: order.id }} />}
       errorMessage={errorMessage}
       footer={
         nextAction && <OrderActionBar action={nextAction} details={details} runAction={runAction} />
@@ -46,6 +50,10 @@ function SentOrder({ details }: { details: OrderDetails }) {
           icon="cash-outline"
           message={t('orders.refundDue', { amount: refundAmount, name: order.buyer.name })}
         />
+      )}
+      {viewer === 'retailer' && <DispatchSection order={order} runAction={runAction} />}
+      {viewer === 'buyer' && order.driverTripId !== null && (
+        <BuyerTrackingCard order={order} tripId={order.driverTripId} />
       )}
       <OrderStatusCard order={order} />
       <OrderLinesSection details={details} />

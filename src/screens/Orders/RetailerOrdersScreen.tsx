@@ -2,6 +2,7 @@ import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/
 import { useTranslation } from 'react-i18next';
 import { getLastOrderEventTime } from '../../../domain/orders/order';
 import { OPEN_ORDER_STATUSES } from '../../../domain/orders/orderStatus';
+import { IconButton } from '../../components/controls/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { Screen } from '../../components/screen/Screen';
@@ -53,10 +54,23 @@ function RetailerOrders({ retailerId }: { retailerId: string }) {
 
 export function RetailerOrdersScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { business } = useIdentity();
 
   return (
-    <Screen title={t('common.tabs.Orders')} isScrollable={!business}>
+    <Screen
+      title={t('common.tabs.Orders')}
+      isScrollable={!business}
+      actions={
+        business && (
+          <IconButton
+            icon="wallet-outline"
+            accessibilityLabel={t('earnings.settlements')}
+            onPress={() => navigation.navigate('Settlements')}
+          />
+        )
+      }
+    >
       {business ? <RetailerOrders retailerId={business.id} /> : <BusinessSetupPrompt />}
     </Screen>
   );

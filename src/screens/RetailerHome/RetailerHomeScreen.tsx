@@ -7,6 +7,7 @@ import { Card } from '../../components/layout/Card';
 import { useIdentity } from '../../hooks/useIdentity';
 import { BusinessSetupPrompt } from '../Business/components/BusinessSetupPrompt';
 import { HomeFrame } from '../Common/HomeFrame';
+import { SettlementsSection } from '../Settlements/components/SettlementsSection';
 import { LowStockSection } from './components/LowStockSection';
 import { NewOrdersSection } from './components/NewOrdersSection';
 import { PendingOrderPayments } from './components/PendingOrderPayments';
@@ -48,6 +49,7 @@ function RetailerDashboard({ businessId }: { businessId: string }) {
           <ShortcutRow shortcuts={shortcuts} />
           <PendingOrderPayments payments={overview.pendingPayments} />
           <NewOrdersSection openOrders={overview.openOrders} />
+          <SettlementsSection title={t('earnings.driversToPay')} view="requested" />
           <LowStockSection businessId={businessId} />
         </>
       )}

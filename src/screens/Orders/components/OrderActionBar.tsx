@@ -54,7 +54,10 @@ export function OrderActionBar({
       <Row>
         {action === 'acceptOrder' && <OrderRejectButton order={order} />}
         <Column flex={1}>
-          <Button {...getButtonProps()} />
+          <Button
+            variant={action === 'shipOrder' ? 'secondary' : 'primary'}
+            {...getButtonProps()}
+          />
         </Column>
       </Row>
       {reviewedPayment && (

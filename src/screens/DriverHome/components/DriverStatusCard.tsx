@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sumTripFees } from '../../../../domain/earnings/retailerBalances';
+import { getReportPeriod } from '../../../../domain/reports/reportPeriod';
+import { getVehicleName } from '../../../../domain/vehicles/vehicle';
+import { Stat } from '../../../components/content/Stat';
+import { SwitchRow } from '../../../components/controls/SwitchRow';
+import { Banner } from '../../../components/feedback/Banner';
+import { ErrorBanner } from '../../../components/feedback/ErrorBanner';
+import { ListCard } from '../../../components/layout/ListCard';
+import { Row } from '../../../components/layout/Row';
+import { OptionSheet } from '../../../components/overlays/OptionSheet';
+import { spacing } from '../../../constants/theme';
+import type { RunAction } from '../../../hooks/useAction';
+import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useDriverTracker } from '../../../hooks/useDriverTracker';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useObservable } from '../../../hooks/useObservable';
+import { useRecords } from '../../../hooks/useRecords';
+import { usePlatform } from '../../../hooks/useServices';
+import { joinDetails } from '../../../utils/joinDetails';
+import { PermissionBanner } from '../../Common/PermissionBanner';
+import { useDeliveredTrips } from '../../Earnings/hooks/useDeliveredTrips';
+
+function TodayEarningsRow() {
+  const { t } = useTranslation();
+  const { formatMoney, formatNumber } = useFormatters();
+  const { data: trips = [] } = useDeliveredTrips(getReportPeriod('day', useCurrentTime()));
+
+  return (
+    <View style={styles.earnings}>
+      <Row justify="space-between" canWrap>
+        <Stat
+          size="title"
+          label={t('earnings.earnedToday')}
+          value={formatMoney(sumTripFees(trips))}
+        />
+        <Stat
+          size="title"
+          align="right"
+          label={t('earnings.trips')}
+          value={formatNumber(trips.length)}
+        />
+      </Row>
+    </View>
+  );
+}
+
+/** The online toggle, what prevents going online, and today's earnings. */
+export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { permissions } = usePlatform();
+  const tracker = useDriverTracker();
+  const hasNetwork = useIsOnline();
+  const { requestPosition, failure } = useCurrentPosition();
+  const { data: vehicles } = useRecords('vehicles');
+  const onlineVehicleId = useObservable(tracker.onlineVehicleId);
+  const onlineVehicle = vehicles?.find(vehicle => vehicle.id === onlineVehicleId);
+  const [step, setStep] = useState<'idle' | 'selectingVehicle' | 'connecting'>('idle');
+
+  async function goOnline(vehicleId: string) {
+    setStep('connecting');
+    await runAction(async () => {
+      const position = await requestPosition();
+      if (position) {
+        // Offers still appear on Home when notifications are denied.
+        await permissions.requestPermission('notifications');
+        await tracker.goOnline(vehicleId, position);
+      }
+    });
+    setStep('idle');
+  }
+
+  function changeStatus(isOn: boolean) {
+    const [vehicle, ...otherVehicles] = vehicles ?? [];
+    if (!isOn) {
+      tracker.goOffline();
+    } else if (otherVehicles.length > 0) {
+      setStep('selectingVehicle');
+    } else if (vehicle && step === 'idle') {
+      goOnline(vehicle.id);
+    }
+  }
+
+  function getSubtitle(): string {
+    if (!hasNetwork) {
+      return t('delivery.noNetwork');
+    }
+    if (onlineVehicle) {
+      return joinDetails(getVehicleName(onlineVehicle), onlineVehicle.plate);
+    }
+    return t(step === 'connecting' ? 'delivery.connecting' : 'delivery.offlineHint');
+  }
+
+  return (
+    <>
+      <ListCard>
+        <SwitchRow
+          icon="radio-outline"
+          tone={onlineVehicle ? 'success' : 'neutral'}
+          title={t(onlineVehicle ? 'delivery.online' : 'delivery.offline')}
+          subtitle={getSubtitle()}
+          isOn={Boolean(onlineVehicle)}
+          onChange={changeStatus}
+        />
+        <TodayEarningsRow />
+      </ListCard>
+      {vehicles?.length === 0 && (
+        <Banner
+          tone="warning"
+          icon="bicycle-outline"
+          message={t('delivery.vehicleRequired')}
+          action={{ label: t('vehicles.add'), onPress: () => navigation.navigate('VehicleForm') }}
+        />
+      )}
+      {failure === 'denied' && <PermissionBanner message={t('delivery.locationRequired')} />}
+      {failure === 'unavailable' && <ErrorBanner message={t('common.locationUnavailable')} />}
+      {step === 'selectingVehicle' && (
+        <OptionSheet
+          title={t('delivery.chooseVehicle')}
+          options={(vehicles ?? []).map(vehicle => ({
+            value: vehicle.id,
+            label: getVehicleName(vehicle),
+            description: vehicle.plate,
+          }))}
+          value={onlineVehicleId}
+          onChange={goOnline}
+          onClose={() => setStep('idle')}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ earnings: { paddingVertical: spacing.md } });

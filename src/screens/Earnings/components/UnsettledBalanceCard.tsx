@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import {
+  calculateRetailerBalances,
+  sumTripFees,
+} from '../../../../domain/earnings/retailerBalances';
+import { AmountRow } from '../../../components/content/AmountRow';
+import { AppText } from '../../../components/content/AppText';
+import { Stat } from '../../../components/content/Stat';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { Row } from '../../../components/layout/Row';
+import { useToast } from '../../../components/overlays/ToastProvider';
+import { useAccount } from '../../../hooks/useAccount';
+import type { RunAction } from '../../../hooks/useAction';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useRecords } from '../../../hooks/useRecords';
+
+export function UnsettledBalanceCard({ runAction }: { runAction: RunAction }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { id: driverId, outbox } = useAccount();
+  const showToast = useToast();
+  const { data: trips = [] } = useRecords('trips', { view: 'unsettled', where: { driverId } });
+
+  async function submitRequest() {
+    await outbox.submitCommand('requestSettlement', {});
+    showToast(t('earnings.requestedToast'));
+  }
+
+  return (
+    trips.length > 0 && (
+      <Card>
+        <Row justify="space-between" canWrap>
+          <Stat
+            size="title"
+            label={t('earnings.unsettled')}
+            value={formatMoney(sumTripFees(trips))}
+          />
+          <AppText variant="caption" color="muted">
+            {t('earnings.tripCount', { count: trips.length })}
+          </AppText>
+        </Row>
+        {calculateRetailerBalances(trips).map(({ retailerId, retailerName, amount }) => (
+          <AmountRow key={retailerId} label={retailerName} value={formatMoney(amount)} />
+        ))}
+        <Button label={t('changes.requestSettlement')} onPress={() => runAction(submitRequest)} />
+      </Card>
+    )
+  );
+}

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { buildOrderStops } from '../../../../domain/delivery/dispatch';
+import type { Order } from '../../../../domain/orders/order';
+import { MS_PER_MINUTE } from '../../../../domain/time/kigaliTime';
+import { AppText } from '../../../components/content/AppText';
+import { Column } from '../../../components/layout/Column';
+import { radius } from '../../../constants/theme';
+import { useRecord } from '../../../hooks/useRecords';
+import { useServerTime } from '../../../hooks/useServerTime';
+import { RouteMap } from '../../Trip/components/RouteMap';
+
+const STALE_AGE_MS = 2 * MS_PER_MINUTE;
+
+function PositionAge({ updatedAt }: { updatedAt: number }) {
+  const { t } = useTranslation();
+  const ageMs = Math.max(0, useServerTime() - updatedAt);
+
+  return (
+    <AppText variant="label" color={ageMs < STALE_AGE_MS ? 'success' : 'warning'}>
+      {ageMs < MS_PER_MINUTE
+        ? t('delivery.positionSecondsAgo', { seconds: Math.floor(ageMs / 1000) })
+        : t('delivery.positionMinutesAgo', { minutes: Math.floor(ageMs / MS_PER_MINUTE) })}
+    </AppText>
+  );
+}
+
+/** Renders nothing once the trip is no longer tracked. */
+export function DriverPositionMap({ order, tripId }: { order: Order; tripId: string }) {
+  const { t } = useTranslation();
+  const { data: record } = useRecord('tripPositions', tripId);
+
+  if (!record) {
+    return null;
+  }
+  const { position, driver, updatedAt } = record;
+  if (!position) {
+    return (
+      <AppText variant="caption" color="muted">
+        {t('delivery.positionPending')}
+      </AppText>
+    );
+  }
+
+  const stops = buildOrderStops(order);
+  const stopMarkers = stops.map(({ kind, lat, lng, label }, index) => ({
+    id: kind,
+    lat,
+    lng,
+    label: String(index + 1),
+    accessibilityLabel: label,
+  }));
+  const driverMarker = {
+    ...position,
+    id: 'driver',
+    label: [...driver.name][0] ?? '',
+    accessibilityLabel: t('delivery.driverPosition'),
+    isHighlighted: true,
+  };
+
+  return (
+    <Column gap="sm">
+      <View style={styles.frame}>
+        <RouteMap
+          markers={[...stopMarkers, driverMarker]}
+          route={[position, ...stops.slice(order.status === 'packed' ? 0 : 1)]}
+        />
+      </View>
+      <PositionAge updatedAt={updatedAt} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { borderRadius: radius.control, overflow: 'hidden' } });
