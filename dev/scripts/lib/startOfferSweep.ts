@@ -1,3 +1,4 @@
+import { sweepExpiredOffers } from '../../../functions/src/delivery/sweepExpiredOffers';
 import { EMULATOR_PROJECT_ID, getPorts, LOOPBACK_HOST } from '../../emulators/ports';
 import { addCleanupTask } from './processes';
 
