@@ -11,6 +11,8 @@ import { TEST_LOGINS } from '../../seed/testLogins';
 import type { Scene } from '../Scene';
 import { scrollToText } from './scrollToText';
 
+const DRIVER_MARKER_LABEL = TEST_LOGINS.driver.name.charAt(0);
+
 type DeliveryClients = Record<'driver' | 'retailer', HeadlessClient>;
 
 /**
@@ -82,7 +84,7 @@ export const deliveryScenes: Scene[] = [
             (await driver.account.database.queryRecords('offers', { view: 'unanswered' }))[0],
         );
         await acceptAndReportPosition(driver, tripId);
-        await phone.page.getByLabel(t('delivery.driverPosition')).waitFor();
+        await phone.findText(DRIVER_MARKER_LABEL);
         await captureScreen('taken');
       });
     },
@@ -114,7 +116,7 @@ export const deliveryScenes: Scene[] = [
         await phone.press(t('common.close'));
         await phone.press(t('delivery.cannotDeliver'));
         await phone.press(t('delivery.failureReasons.noAnswer'), 'radio');
-        await captureScreen('failure');
+        await captureScreen('undeliverable');
         await phone.press(t('changes.reportFailedDelivery'));
         await captureScreen('return');
       }),
@@ -126,7 +128,7 @@ export const deliveryScenes: Scene[] = [
       withPackedOrder(async ({ driver }, offerOrder) => {
         await acceptAndReportPosition(driver, await offerOrder());
         await phone.press(/Nyabugogo Spares/);
-        await phone.page.getByLabel(t('delivery.driverPosition')).waitFor();
+        await phone.findText(DRIVER_MARKER_LABEL);
         await captureScreen('buyer');
       }),
   },
@@ -137,7 +139,8 @@ export const deliveryScenes: Scene[] = [
       await phone.press(t('common.tabs.Earnings'), 'tab');
       await captureScreen('week');
       await phone.press(t('reports.units.month'), 'radio');
-      await scrollToText(phone, t('earnings.unsettled'));
+      await captureScreen('month');
+      await scrollToText(phone, t('earnings.settlements'));
       await captureScreen('trips');
     },
   },

@@ -131,4 +131,5 @@ export const en = {
   positionPending: "Waiting for the driver's position.",
   positionSecondsAgo: 'Position updated {{seconds}} s ago',
   positionMinutesAgo: 'Position updated {{minutes}} min ago',
+  trackingEnded: "Live tracking has ended. Call the shop if you don't have the parts.",
 };

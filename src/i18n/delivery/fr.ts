@@ -140,4 +140,6 @@ export const fr: Translation<typeof en> = {
   positionPending: 'En attente de la position du chauffeur.',
   positionSecondsAgo: 'Position reçue il y a {{seconds}} s',
   positionMinutesAgo: 'Position reçue il y a {{minutes}} min',
+  trackingEnded:
+    'Le suivi en direct est terminé. Appelez la boutique si vous n’avez pas les pièces.',
 };

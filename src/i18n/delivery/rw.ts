@@ -134,4 +134,5 @@ export const rw: Translation<typeof en> = {
   positionPending: 'Dutegereje kumenya aho umushoferi ari.',
   positionSecondsAgo: 'Aho ari: hashize amasegonda {{seconds}}',
   positionMinutesAgo: 'Aho ari: hashize iminota {{minutes}}',
+  trackingEnded: 'Gukurikirana byarangiye. Hamagara iduka niba utarabona ibyuma.',
 };

@@ -57,6 +57,7 @@ export class DriverTracker {
   async goOnline(vehicleId: string, position: Position): Promise<void> {
     await this.mutex.runExclusive(async () => {
       await this.publisher.createPresence(vehicleId, position);
+      this.position.setValue(position);
       this.onlineVehicleId.setValue(vehicleId);
     });
     await this.refreshWatch();

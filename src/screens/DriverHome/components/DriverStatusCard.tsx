@@ -61,6 +61,8 @@ export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
   const { data: vehicles } = useRecords('vehicles');
   const onlineVehicleId = useObservable(tracker.onlineVehicleId);
   const onlineVehicle = vehicles?.find(vehicle => vehicle.id === onlineVehicleId);
+  const hasPosition = useObservable(tracker.position) !== null;
+  const isPositionMissing = onlineVehicle ? !hasPosition : failure === 'unavailable';
   const [step, setStep] = useState<'idle' | 'selectingVehicle' | 'connecting'>('idle');
 
   async function goOnline(vehicleId: string) {
@@ -119,7 +121,7 @@ export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
         />
       )}
       {failure === 'denied' && <PermissionBanner message={t('delivery.locationRequired')} />}
-      {failure === 'unavailable' && <ErrorBanner message={t('common.locationUnavailable')} />}
+      {isPositionMissing && <ErrorBanner message={t('common.locationUnavailable')} />}
       {step === 'selectingVehicle' && (
         <OptionSheet
           title={t('delivery.chooseVehicle')}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Order } from '../../../../domain/orders/order';
 import { AppText } from '../../../components/content/AppText';
 import { Stat } from '../../../components/content/Stat';
+import { Banner } from '../../../components/feedback/Banner';
 import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Column';
 import { Divider } from '../../../components/layout/Divider';
@@ -15,6 +16,9 @@ export function BuyerTrackingCard({ order, tripId }: { order: Order; tripId: str
   const { data: tripPosition } = useRecord('tripPositions', tripId);
   const { data: deliveryCode } = useRecord('deliveryCodes', tripId);
 
+  if (tripPosition === null && order.status === 'out_for_delivery') {
+    return <Banner tone="neutral" icon="bicycle-outline" message={t('delivery.trackingEnded')} />;
+  }
   return (
     tripPosition && (
       <Card>
