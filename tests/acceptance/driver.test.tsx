@@ -46,8 +46,10 @@ describe('check 8: two drivers accept the same offer', () => {
       await apps[0].findByRole('button', { name: 'Accept' }),
       await apps[1].findByRole('button', { name: 'Accept' }),
     ];
+    const callSpies = drivers.map(({ account }) => jest.spyOn(account, 'callFunction'));
 
     buttons.forEach(button => fireEvent.press(button));
+    await Promise.allSettled(callSpies.map(spy => spy.mock.results[0].value));
 
     const { driverId } = await shop.owner.waitForRecord('trips', tripId, { status: 'accepted' });
     const winnerIndex = drivers.findIndex(driver => driver.account.id === driverId);

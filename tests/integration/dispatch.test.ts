@@ -1,6 +1,7 @@
 import { doc, Timestamp, updateDoc } from 'firebase/firestore/lite';
 import { offerTrip } from '../../dev/client/deliveryFactories';
 import { getTripOfferId } from '../../domain/delivery/tripOffer';
+import { TimeoutError } from '../../src/utils/withTimeout';
 import {
   createAcceptedTrip,
   createOfferedOrder,
@@ -12,6 +13,13 @@ import { adminFirestore, fetchServerRecord, fetchServerRecords } from '../suppor
 const callAccept = (driver, tripId) => driver.account.callFunction('acceptTrip', { tripId });
 const declineTrip = (driver, tripId) =>
   driver.runCommand('declineOffer', { offerId: getTripOfferId(tripId, driver.account.id) });
+
+/** The emulator starts a process per concurrent request, which can outlast the request timeout. */
+function callAcceptWithRetry(driver, tripId) {
+  return callAccept(driver, tripId).catch(error =>
+    error instanceof TimeoutError ? callAcceptWithRetry(driver, tripId) : Promise.reject(error),
+  );
+}
 
 describe('dispatch', () => {
   it('skips a driver who was last heard from over 5 minutes ago', async () => {
@@ -82,7 +90,7 @@ describe('acceptance', () => {
 
     const outcomes = await Promise.all(
       drivers.map(driver =>
-        callAccept(driver, tripId).then(
+        callAcceptWithRetry(driver, tripId).then(
           () => 'accepted',
           error => error.code,
         ),

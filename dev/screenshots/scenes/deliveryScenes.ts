@@ -124,7 +124,7 @@ export const deliveryScenes: Scene[] = [
   {
     name: 'delivery-tracking',
     login: 'owner',
-    run: ({ phone, t, captureScreen }) =>
+    run: ({ phone, captureScreen }) =>
       withPackedOrder(async ({ driver }, offerOrder) => {
         await acceptAndReportPosition(driver, await offerOrder());
         await phone.press(/Nyabugogo Spares/);
