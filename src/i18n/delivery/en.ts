@@ -27,7 +27,7 @@ export const en = {
   connecting: 'Finding your position…',
   noNetwork: 'Offers need a connection',
   vehicleRequired: 'Add the vehicle you deliver with to go online.',
-  locationRequired: 'Location access is off. Allow it to go online and get offers near you.',
+  locationRequired: 'Location access is off. Allow it to go online.',
   chooseVehicle: 'Which vehicle are you using?',
   serviceTitle: 'Sharing your position',
   serviceBody: 'It stops when you are offline and have no trip.',

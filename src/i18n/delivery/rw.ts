@@ -30,7 +30,7 @@ export const rw: Translation<typeof en> = {
   connecting: 'Turashaka aho uri…',
   noNetwork: 'Kubona akazi bisaba interineti',
   vehicleRequired: 'Ongeramo ikinyabiziga ukoresha kugira ngo ujye ku murongo.',
-  locationRequired: 'Kumenya aho uri ntibyemewe. Byemere ujye ku murongo ubone akazi kari hafi.',
+  locationRequired: 'Emera ko tumenya aho uri kugira ngo ujye ku murongo.',
   chooseVehicle: 'Urakoresha ikihe kinyabiziga?',
   serviceTitle: 'Aho uri harasangizwa',
   serviceBody: 'Bihagarara iyo utari ku murongo kandi nta rugendo ufite.',

@@ -20,7 +20,7 @@ export const fr: Translation<typeof en> = {
   requestedToast: 'Règlement demandé',
   settlement: 'Règlement',
   settlements: 'Règlements',
-  driversToPay: 'Chauffeurs à payer',
+  driversToPay: 'Livreurs à payer',
   seeAll: 'Tout voir',
   statuses: {
     requested: 'Demandé',
@@ -30,5 +30,5 @@ export const fr: Translation<typeof en> = {
   paidToast: 'Marqué comme payé',
   smsMismatch: 'Le SMS indique {{smsAmount, money}}, mais ce règlement est de {{amount, money}}.',
   noSettlementsTitle: 'Aucun règlement',
-  noSettlementsMessage: 'Les demandes de paiement des chauffeurs s’affichent ici.',
+  noSettlementsMessage: 'Les demandes de paiement des livreurs s’affichent ici.',
 };
