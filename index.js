@@ -1,3 +1,5 @@
+// tweetnacl looks for crypto.getRandomValues when it loads, so this import is first.
+import 'react-native-get-random-values';
 import { getReactNativePersistence } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';

@@ -1,4 +1,6 @@
 // The entry point of debug builds: the native adapters, connected to the local emulators.
+// tweetnacl looks for crypto.getRandomValues when it loads, so this import is first.
+import 'react-native-get-random-values';
 import { getReactNativePersistence } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
@@ -7,8 +9,9 @@ import { createNativePlatform } from '../src/platform/native/createNativePlatfor
 import { SessionManager } from '../src/services/auth/SessionManager';
 import { createEmulatorClient } from './emulators/createEmulatorClient';
 import { getPorts } from './emulators/ports';
+import { FakePushGateway } from './fakes/FakePushGateway';
 
-const platform = createNativePlatform();
+const platform = { ...createNativePlatform(), push: new FakePushGateway() };
 const firebase = createEmulatorClient({
   ports: getPorts(0),
   persistence: getReactNativePersistence(platform.openStorage('auth')),

@@ -2,12 +2,14 @@ import type { DeviceServices } from '../../src/platform/PlatformServices';
 import type { KeyValueStorage } from '../../src/platform/storage';
 import { Observable } from '../../src/utils/Observable';
 import { createFakeFileSystem } from './createFakeFileSystem';
+import { createFakeKeychain } from './createFakeKeychain';
 import { FakeBiometrics } from './FakeBiometrics';
 import { FakeBluetooth } from './FakeBluetooth';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePermissions } from './FakePermissions';
+import { FakePushGateway } from './FakePushGateway';
 import { FakeSharing } from './FakeSharing';
 import { MemoryStorage } from './MemoryStorage';
 
@@ -37,6 +39,8 @@ export function createFakeDevice<Storage extends KeyValueStorage>(
     sharing: new FakeSharing(),
     location: new FakeLocationProvider(permissions),
     notifier: new FakeNotifier(getCurrentTime),
+    push: new FakePushGateway(),
+    keychain: createFakeKeychain(openStorage('keychain')),
   } satisfies DeviceServices;
 
   return { ...services, clock, reportedErrors };

@@ -10,6 +10,7 @@ import { getPorts } from '../emulators/ports';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { FakeDatePicker } from '../fakes/FakeDatePicker';
 import { FakeMapView } from '../fakes/FakeMapView';
+import { withTestLoginKeys } from '../seed/testLoginKeys';
 import { browserFilePicker } from './browserFilePicker';
 import { createBrowserSharing } from './createBrowserSharing';
 import { loadDeviceFaults, saveDeviceFault, type DeviceFault } from './previewControls';
@@ -27,6 +28,7 @@ const platform: PlatformServices = {
   sharing: createBrowserSharing(device.fileSystem),
   DatePicker: FakeDatePicker,
   MapView: FakeMapView,
+  keychain: withTestLoginKeys(device.keychain, () => session.getAccount()),
 };
 const session = new SessionManager(
   platform,

@@ -63,6 +63,7 @@ export const orderSchema = syncedRecordSchema.extend({
   jobId: idSchema.nullable(),
   /** While it is set, only the trip moves the order on. */
   driverTripId: idSchema.nullable(),
+  driverId: idSchema.nullable().default(null),
   rejectionReason: noteSchema.nullable(),
   timeline: z.array(orderEventSchema),
   createdAt: timestampSchema,

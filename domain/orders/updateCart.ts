@@ -58,6 +58,7 @@ async function buildEmptyCart(
     note: '',
     jobId: null,
     driverTripId: null,
+    driverId: null,
     rejectionReason: null,
     timeline: [],
     createdAt: context.occurredAt,

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Role } from '../../domain/account/roles';
 import { useIdentity } from '../hooks/useIdentity';
+import { useMessaging } from '../hooks/useMessaging';
+import { usePushNotifications } from '../hooks/usePushNotifications';
 import { useReminders } from '../hooks/useReminders';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { driverTabs } from './deliveryRoutes';
@@ -31,6 +33,8 @@ const TABS_BY_ROLE: Record<Role, TabDefinition[]> = {
 export function RoleTabs() {
   const { role } = useIdentity();
   useReminders();
+  useMessaging();
+  usePushNotifications();
   useNotificationRouting();
   const tabs = TABS_BY_ROLE[role];
   const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} tabs={tabs} />;

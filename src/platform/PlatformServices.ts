@@ -3,9 +3,11 @@ import type { ReadonlyObservable } from '../utils/Observable';
 import type { BiometricSensor } from './biometrics';
 import type { BluetoothCentral } from './bluetooth';
 import type { FilePicker, PrivateFileSystem, SharingGateway } from './files';
+import type { Keychain } from './keychain';
 import type { LocationProvider } from './location';
 import type { LocalNotifier } from './notifications';
 import type { PermissionGateway } from './permissions';
+import type { PushGateway } from './push';
 import type { KeyValueStorage } from './storage';
 import type { DatePickerProps, MapViewProps } from './views';
 
@@ -28,6 +30,8 @@ export interface DeviceServices {
   sharing: SharingGateway;
   location: LocationProvider;
   notifier: LocalNotifier;
+  push: PushGateway;
+  keychain: Keychain;
 }
 
 export interface PlatformServices extends DeviceServices {

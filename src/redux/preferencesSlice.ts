@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { languageSchema } from '../../domain/account/profile';
 import { roleSchema } from '../../domain/account/roles';
+import { NOTIFICATION_CATEGORIES } from '../../domain/notifications/notificationCategory';
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 
@@ -11,6 +12,7 @@ export const preferencesSchema = z.object({
   language: languageSchema.nullable().catch(null),
   themeMode: z.enum(THEME_MODES).catch('system'),
   activeRole: roleSchema.nullable().catch(null),
+  mutedCategories: z.array(z.enum(NOTIFICATION_CATEGORIES)).catch([]),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

@@ -21,6 +21,11 @@ export function buildFirestoreIndexes() {
     }),
     fieldOverrides: [
       { collectionGroup: 'chunks', fieldPath: 'data', indexes: [] },
+      ...['boxes', 'ciphertext', 'nonce'].map(fieldPath => ({
+        collectionGroup: 'messages',
+        fieldPath,
+        indexes: [],
+      })),
       // A single-field index on a rising timestamp limits a collection to 500 writes a second.
       ...collections.map(collectionGroup => ({
         collectionGroup,

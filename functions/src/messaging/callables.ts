@@ -1,1 +1,1 @@
-export {};
+export { publishPublicKey } from './publishPublicKey';

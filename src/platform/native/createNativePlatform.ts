@@ -1,5 +1,5 @@
-import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { ListenerPushGateway } from '../ListenerPushGateway';
 import type { PlatformServices } from '../PlatformServices';
 import { buildSettings } from './buildSettings';
 import { createNativeBluetooth } from './createNativeBluetooth';
@@ -10,6 +10,7 @@ import { installGlobalErrorHandler, reportNativeError } from './nativeCrashRepor
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFilePicker } from './nativeFilePicker';
 import { nativeFileSystem } from './nativeFileSystem';
+import { nativeKeychain } from './nativeKeychain';
 import { NativeMapView } from './NativeMapView';
 import { nativePermissions } from './nativePermissions';
 import { nativeSharing } from './nativeSharing';
@@ -34,6 +35,8 @@ export function createNativePlatform(): PlatformServices {
     sharing: nativeSharing,
     location: createNativeLocationProvider(),
     notifier: createNativeNotifier(),
+    push: new ListenerPushGateway(),
+    keychain: nativeKeychain,
     DatePicker: NativeDatePicker,
     MapView: buildSettings.hasMapsKey ? NativeMapView : null,
   };

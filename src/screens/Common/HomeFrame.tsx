@@ -9,6 +9,7 @@ import { radius, spacing } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIdentity } from '../../hooks/useIdentity';
+import { NotificationBell } from '../Notifications/components/NotificationBell';
 import { RejectedChangesNotice } from './RejectedChangesNotice';
 import { RoleSwitcher } from './RoleSwitcher';
 
@@ -39,6 +40,7 @@ function GreetingHeader() {
         </AppText>
         <RoleSwitcher />
       </Column>
+      {profile && <NotificationBell />}
     </View>
   );
 }

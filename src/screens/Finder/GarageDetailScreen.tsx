@@ -14,6 +14,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlatform } from '../../hooks/useServices';
 import type { RouteProps } from '../../navigation/routes';
 import { joinDetails } from '../../utils/joinDetails';
+import { MessageButton } from '../Messages/components/MessageButton';
 import { GarageReviewsSection } from '../Reviews/components/GarageReviewsSection';
 import { GarageActions } from './components/GarageActions';
 import { GaragePills } from './components/GaragePills';
@@ -30,7 +31,11 @@ export function GarageDetailScreen({ route }: RouteProps<'GarageDetail'>) {
   const isOnline = useIsOnline();
 
   return (
-    <Screen title={name} footer={<GarageActions garage={garage} draft={draft} />}>
+    <Screen
+      title={name}
+      actions={<MessageButton subject={{ businessId: id, businessName: name }} />}
+      footer={<GarageActions garage={garage} draft={draft} />}
+    >
       <Card>
         {MapView && isOnline && (
           <View style={styles.map}>

@@ -10,6 +10,7 @@ import { useDialer } from '../../hooks/useDialer';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RouteProps } from '../../navigation/routes';
 import { joinDetails } from '../../utils/joinDetails';
+import { MessageButton } from '../Messages/components/MessageButton';
 import { CartButton } from './components/CartButton';
 import { ListingFilterBar } from './components/ListingFilterBar';
 import { PartOfferList } from './components/PartOfferList';
@@ -59,12 +60,15 @@ export function RetailerCatalogueScreen({ route }: RouteProps<'RetailerCatalogue
       title={retailer.name}
       isScrollable={false}
       actions={
-        <IconButton
-          icon="call-outline"
-          tone="onBrand"
-          accessibilityLabel={t('common.callName', { name: retailer.name })}
-          onPress={() => dialPhone(retailer.phone)}
-        />
+        <>
+          <MessageButton subject={{ businessId: retailer.id, businessName: retailer.name }} />
+          <IconButton
+            icon="call-outline"
+            tone="onBrand"
+            accessibilityLabel={t('common.callName', { name: retailer.name })}
+            onPress={() => dialPhone(retailer.phone)}
+          />
+        </>
       }
     >
       <ListingFilterBar filter={filter} />

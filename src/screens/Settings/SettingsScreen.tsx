@@ -80,6 +80,11 @@ export function SettingsScreen() {
           subtitle={t(`account.themeModes.${preferences.themeMode}`)}
           onPress={() => setOpenSheet('theme')}
         />
+        <ListRow
+          icon="notifications-outline"
+          title={t('notifications.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
       </ListCard>
       {profile && (
         <BiometricLockCard

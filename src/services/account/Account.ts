@@ -11,6 +11,9 @@ import { RecordCache } from '../cache/RecordCache';
 import { FileStore } from '../files/FileStore';
 import { uploadEntrySchema } from '../files/uploadEntry';
 import { ServerConnection } from '../firebase/ServerConnection';
+import { Keyring } from '../messaging/Keyring';
+import { Messenger } from '../messaging/Messenger';
+import { withThreadAddressing } from '../messaging/withThreadAddressing';
 import { Outbox } from '../outbox/Outbox';
 import { getEntryWrites, outboxEntrySchema } from '../outbox/outboxEntry';
 import { PersistentQueue } from '../sync/PersistentQueue';
@@ -28,6 +31,8 @@ export class Account {
   readonly outbox: Outbox;
   readonly files: FileStore;
   readonly sync: SyncEngine;
+  readonly keyring: Keyring;
+  readonly messenger: Messenger;
   /** Unsent input, such as an inspection in progress. It survives sign-out. */
   readonly drafts: KeyValueStorage;
   /** The last results of server queries. Sign-out clears it. */
@@ -65,15 +70,26 @@ export class Account {
       uploads,
       transport: transports.files,
     });
+    this.keyring = new Keyring({
+      accountId,
+      keychain: device.keychain,
+      sendPublicKey: publicKey => this.callFunction('publishPublicKey', { publicKey }),
+    });
+    const mutations = withThreadAddressing(transports.mutations, {
+      connection,
+      cache,
+      keyring: this.keyring,
+    });
     this.sync = new SyncEngine({
       accountId,
       device,
-      transports,
+      transports: { ...transports, mutations },
       cache,
       state: new SyncState(this.recordStorage),
       outbox: this.outbox,
       files: this.files,
     });
+    this.messenger = new Messenger(this);
   }
 
   /** Reads the queues and sync state. Records load on demand. */

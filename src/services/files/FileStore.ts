@@ -26,7 +26,7 @@ interface FileStoreOptions {
   transport: FileTransport;
 }
 
-function assertFileSize(sizeBytes: number): void {
+export function assertFileSize(sizeBytes: number): void {
   if (sizeBytes > LIMITS.fileSizeBytes) {
     throw new CommandError('file_too_large', { maximum: LIMITS.fileSizeBytes / 1024 / 1024 });
   }

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryBoundary } from '../../components/feedback/QueryBoundary';
+import { VirtualList } from '../../components/layout/VirtualList';
+import { Screen } from '../../components/screen/Screen';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useLocalQuery } from '../../hooks/useRecords';
+import { useOpenNotification } from '../../navigation/notificationRouting';
+import { dismissNotifications } from '../../services/notifications/dismissNotifications';
+import { sortDescending } from '../../utils/sortDescending';
+import { NotificationRow } from './components/NotificationRow';
+
+export function NotificationsScreen() {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const openNotification = useOpenNotification();
+  const { runAction, errorMessage } = useAction();
+  const query = useLocalQuery(['inbox'], ['notifications'], async database =>
+    sortDescending(
+      await database.queryRecords('notifications'),
+      notification => notification.createdAt,
+    ),
+  );
+  const unreadIds = (query.data ?? []).filter(({ readAt }) => readAt === null).map(({ id }) => id);
+  const hasUnread = unreadIds.length > 0;
+
+  return (
+    <Screen
+      title={t('notifications.title')}
+      subtitle={hasUnread ? t('notifications.unreadCount', { count: unreadIds.length }) : undefined}
+      isScrollable={false}
+      errorMessage={errorMessage}
+      footer={
+        hasUnread && (
+          <Button
+            variant="secondary"
+            icon="checkmark-done"
+            label={t('notifications.markAllRead')}
+            onPress={() => runAction(() => dismissNotifications(account, unreadIds))}
+          />
+        )
+      }
+    >
+      <QueryBoundary query={query}>
+        {notifications => (
+          <VirtualList
+            items={notifications}
+            layout="rows"
+            renderItem={notification => (
+              <NotificationRow
+                notification={notification}
+                onPress={() => runAction(() => openNotification(notification))}
+              />
+            )}
+            onRefresh={() => account.sync.restartTransfers()}
+            emptyState={
+              <EmptyState
+                icon="notifications"
+                title={t('notifications.emptyTitle')}
+                message={t('notifications.emptyMessage')}
+              />
+            }
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
