@@ -1,4 +1,9 @@
+import { addBusiness } from '../../client/factories';
+import { waitUntil } from '../../client/waitUntil';
 import type { Scene } from '../Scene';
+
+/** Far from the towns that the finder's scenes search. */
+const REMOTE_GARAGE = { name: 'Nyagatare Motors', lat: -1.29, lng: 30.33 };
 
 export const messagingScenes: Scene[] = [
   {
@@ -17,8 +22,8 @@ export const messagingScenes: Scene[] = [
       await phone.press(t('messages.viewPhoto'));
       await captureScreen('photo');
       await phone.press(t('common.close'));
-      await phone.press(t('messages.safetyCode'));
-      await captureScreen('safety-code');
+      await phone.press(t('messages.details'));
+      await captureScreen('details');
     },
   },
   {
@@ -27,6 +32,39 @@ export const messagingScenes: Scene[] = [
     async run({ phone, t, captureScreen }) {
       await phone.press(t('common.tabs.Messages'), 'tab');
       await captureScreen('list');
+    },
+  },
+  {
+    name: 'messages-new-phone',
+    async run({ phone, t, captureScreen }) {
+      const [customer, owner] = [
+        await createBenchmarkAccount('customer'),
+        await createBenchmarkAccount('owner'),
+      ];
+      const subject = { businessId: await addBusiness(owner, REMOTE_GARAGE) };
+      await owner.account.keyring.publishKey();
+      await customer.account.messenger.sendText(subject, 'Are you open on Saturday?');
+      await customer.waitForOutbox();
+      const firstKey = await customer.account.keyring.getPublicKey();
+
+      await phone.signIn(customer.login);
+      await waitUntil(
+        async () =>
+          (await customer.waitForRecord('profiles', customer.account.id)).publicKey !== firstKey,
+      );
+      await customer.account.keyring.publishKey();
+      await Promise.all([customer.close(), owner.close()]);
+
+      await phone.press(t('common.tabs.Messages'), 'tab');
+      await phone.press(new RegExp(REMOTE_GARAGE.name));
+      await phone.findText(t('messages.takeoverTitle'));
+      await captureScreen('superseded');
+      await phone.press(t('messages.takeBack'));
+      await phone.page
+        .getByText(t('messages.takeoverTitle'))
+        .filter({ visible: true })
+        .waitFor({ state: 'detached' });
+      await captureScreen('restored');
     },
   },
   {

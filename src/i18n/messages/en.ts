@@ -46,4 +46,5 @@ export const en = {
     read: 'Read',
     failed: 'Not sent',
   },
+  details: 'Chat details',
 };

@@ -50,4 +50,5 @@ export const fr: Translation<typeof en> = {
     read: 'Lu',
     failed: 'Non envoyé',
   },
+  details: 'Détails de la discussion',
 };

@@ -50,4 +50,5 @@ export const rw: Translation<typeof en> = {
     read: 'Bwasomwe',
     failed: 'Ntibwoherejwe',
   },
+  details: 'Ibijyanye n’ikiganiro',
 };

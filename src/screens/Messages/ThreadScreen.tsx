@@ -13,7 +13,6 @@ import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
 import { spacing } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
-import { useDialer } from '../../hooks/useDialer';
 import type { RouteProps } from '../../navigation/routes';
 import type { ThreadItem } from '../../services/messaging/threadItems';
 import { KeyTakeoverBanner } from './components/KeyTakeoverBanner';
@@ -62,14 +61,13 @@ export function ThreadScreen({ route }: RouteProps<'Thread'>) {
   const { subject } = route.params;
   const { t } = useTranslation();
   const { id } = useAccount();
-  const dialPhone = useDialer();
   const { query, isMember, loadOlderMessages } = useThreadPage(subject);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <QueryScreen title={t('messages.untitled')} query={query}>
       {({ thread, items, hasOlderMessages }) => {
-        const { name, phone } = getThreadContact(thread, id);
+        const { name } = getThreadContact(thread, id);
         return (
           <Screen
             title={name || t('messages.untitled')}
@@ -79,20 +77,11 @@ export function ThreadScreen({ route }: RouteProps<'Thread'>) {
             footer={<ThreadFooter thread={thread} isMember={isMember} />}
             actions={
               isMember && (
-                <>
-                  <IconButton
-                    icon="shield-checkmark-outline"
-                    accessibilityLabel={t('messages.safetyCode')}
-                    onPress={() => setIsSheetOpen(true)}
-                  />
-                  {phone !== '' && (
-                    <IconButton
-                      icon="call-outline"
-                      accessibilityLabel={t('common.callName', { name })}
-                      onPress={() => dialPhone(phone)}
-                    />
-                  )}
-                </>
+                <IconButton
+                  icon="ellipsis-horizontal"
+                  accessibilityLabel={t('messages.details')}
+                  onPress={() => setIsSheetOpen(true)}
+                />
               )
             }
           >

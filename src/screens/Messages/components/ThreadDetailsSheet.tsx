@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   getMemberKey,
   getOtherMembers,
+  getThreadContact,
   type Thread,
   type ThreadMember,
 } from '../../../../domain/messaging/thread';
@@ -12,8 +13,10 @@ import { Avatar } from '../../../components/content/Avatar';
 import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Row';
+import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useAccount } from '../../../hooks/useAccount';
+import { useDialer } from '../../../hooks/useDialer';
 import { useRecord } from '../../../hooks/useRecords';
 import { calculateSafetyCode } from '../../../services/messaging/calculateSafetyCode';
 import { splitIntoBatches } from '../../../utils/splitIntoBatches';
@@ -49,8 +52,13 @@ function MemberSafetyCode({ member }: { member: ThreadMember }) {
 export function ThreadDetailsSheet({ thread, onClose }: { thread: Thread; onClose(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const members = getOtherMembers(thread, useAccount().id);
+  const { id } = useAccount();
+  const dialPhone = useDialer();
   const { subject } = thread;
+  const { name, phone } = getThreadContact(thread, id);
+  const members = getOtherMembers(thread, id);
+  // A driver is a member of an order's thread, but cannot read the order.
+  const { data: order } = useRecord('orders', 'orderId' in subject ? subject.orderId : '');
 
   function openSubject(): void {
     onClose();
@@ -61,24 +69,31 @@ export function ThreadDetailsSheet({ thread, onClose }: { thread: Thread; onClos
     }
   }
 
-  // A driver is a member of an order's thread, but cannot read the order.
-  const { data: order } = useRecord('orders', 'orderId' in subject ? subject.orderId : '');
-
   return (
-    <Sheet title={t('messages.safetyCode')} onClose={onClose}>
+    <Sheet title={t('messages.details')} onClose={onClose}>
+      {phone !== '' && (
+        <Button
+          variant="secondary"
+          icon="call-outline"
+          label={t('common.callName', { name })}
+          onPress={() => dialPhone(phone)}
+        />
+      )}
+      {('jobId' in subject || order) && (
+        <Button
+          variant="secondary"
+          icon={order ? 'receipt-outline' : 'construct-outline'}
+          label={t(order ? 'messages.viewOrder' : 'messages.viewJob')}
+          onPress={openSubject}
+        />
+      )}
+      <SectionTitle title={t('messages.safetyCode')} />
       <AppText color="muted">
         {t(members.length > 0 ? 'messages.safetyCodeHint' : 'messages.safetyCodePending')}
       </AppText>
       {members.map(member => (
         <MemberSafetyCode key={member.id} member={member} />
       ))}
-      {('jobId' in subject || order) && (
-        <Button
-          variant="secondary"
-          label={t(order ? 'messages.viewOrder' : 'messages.viewJob')}
-          onPress={openSubject}
-        />
-      )}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { getThreadId, type ThreadSubject } from '../../../../domain/messaging/threadSubject';
 import { useAccount } from '../../../hooks/useAccount';
 import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
+import { useNewId } from '../../../hooks/useNewId';
 import { useObservable } from '../../../hooks/useObservable';
 import { useLocalQuery } from '../../../hooks/useRecords';
 import { usePlatform } from '../../../hooks/useServices';
@@ -16,10 +17,12 @@ export function useThreadPage(subject: ThreadSubject) {
   const { messenger } = account;
   const { isForeground, notifier, reportError } = usePlatform();
   const threadId = getThreadId(subject, account.id);
+  // Discarding a rejected message changes no collection, so each visit reads the thread again.
+  const mountId = useNewId();
   // The count is not in the query key, because a new key would unmount the list while it scrolls.
   const messageCountRef = useRef(PAGE_SIZE);
   const query = useLocalQuery(
-    ['threadPage', threadId],
+    ['threadPage', threadId, mountId],
     [...THREAD_COLLECTIONS, 'jobs', 'orders'],
     () => loadThreadPage(account, subject, messageCountRef.current),
   );
