@@ -1,3 +1,4 @@
+import { createBenchmarkAccount } from '../../../benchmarks/support/createBenchmarkAccount';
 import { addBusiness } from '../../client/factories';
 import { waitUntil } from '../../client/waitUntil';
 import type { Scene } from '../Scene';

@@ -20,7 +20,7 @@ export const rw: Translation<typeof en> = {
   unknownType: 'Amakuru mashya',
   categories: {
     messages: 'Ubutumwa',
-    jobs: 'Akazi n’ibiciro',
+    jobs: 'Akazi na proforma',
     payments: 'Ubwishyu',
     orders: 'Komande z’ibyuma',
     deliveries: 'Kugeza ibicuruzwa',
@@ -30,10 +30,10 @@ export const rw: Translation<typeof en> = {
   types: {
     message_received: 'Ubutumwa bushya',
     job_requested: 'Ubusabe bushya bwa serivisi',
-    job_quoted: 'Igiciro cyawe cyabonetse',
-    job_quote_revised: 'Igiciro cyawe cyavuguruwe',
-    job_quote_declined: 'Igiciro cyanzwe',
-    job_approved: 'Igiciro cyemejwe',
+    job_quoted: 'Proforma yawe yabonetse',
+    job_quote_revised: 'Proforma yawe yavuguruwe',
+    job_quote_declined: 'Proforma yanzwe',
+    job_approved: 'Proforma yemejwe',
     job_in_progress: 'Akazi katangiye',
     job_ready: 'Ikinyabiziga cyiteguye',
     job_completed: 'Akazi karangiye',
