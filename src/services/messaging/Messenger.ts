@@ -71,8 +71,8 @@ export class Messenger {
   async readMessage(message: Message, thread: Thread): Promise<DecryptedContent> {
     const content =
       this.contents.get(message) ?? (await decryptMessage(this.account.keyring, message, thread));
-    // A failure is not cached, because a message can arrive before its sender's new key.
-    if (content.type === 'text' || content.type === 'photo') {
+    // corrupt is not cached, because a message can arrive before its sender's new key.
+    if (content.type !== 'corrupt') {
       this.contents.set(message, content);
     }
     return content;
