@@ -14,7 +14,7 @@ const sharedOptions = {
   testEnvironment: 'node',
   roots: ['domain', 'src', 'functions/src', 'dev', 'tests'],
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
-  setupFilesAfterEnv: ['./tests/support/setUpCleanup.ts'],
+  setupFilesAfterEnv: ['./tests/support/setUpCleanup.ts', './tests/support/setUpFetch.ts'],
 };
 
 module.exports = {

@@ -6,7 +6,7 @@ const BASE_PORTS = {
   auth: 9099,
   firestore: 8080,
   firestoreWebsocket: 9550,
-  functions: 5001,
+  functions: 5101,
   eventarc: 9299,
   tasks: 9699,
   hub: 4400,

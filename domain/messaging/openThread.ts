@@ -28,6 +28,7 @@ export async function createProvisionalThread(
     businessOwnerId: null,
     assigneeId: null,
     memberIds: [actor.id],
+    allMemberIds: [],
     memberScopes: scopes,
     readScopes: scopes,
     members: [{ id: actor.id, name: actor.name, joinedAt: occurredAt, keys: [] }],

@@ -36,6 +36,8 @@ export const threadSchema = syncedRecordSchema.extend({
   memberScopes: z.array(z.string()),
   /** Current and former members. */
   members: z.array(threadMemberSchema),
+  /** The ids of members, as a field that account deletion can query. */
+  allMemberIds: z.array(idSchema),
   createdAt: timestampSchema,
 });
 export type Thread = z.infer<typeof threadSchema>;

@@ -59,6 +59,9 @@ export const accountScenes: Scene[] = [
       await phone.press(t('account.privacyNotice'));
       await captureScreen('privacy');
       await phone.press(t('common.back'));
+      await phone.press(t('account.deletion.title'));
+      await captureScreen('deletion');
+      await phone.press(t('common.back'));
       await phone.press(t('account.about'));
       await captureScreen('about');
       await phone.press(t('common.close'));

@@ -106,6 +106,7 @@ async function deleteUnsyncedDocuments(uid: string): Promise<void> {
   for (const file of (await database.collection('files').where('ownerId', '==', uid).get()).docs) {
     await deleteStoredFile(file);
   }
+  await database.collection('driverPositions').doc(uid).delete();
   const receipts = await database
     .collection('commandReceipts')
     .where('uid', '==', uid)
@@ -124,7 +125,6 @@ export async function continueAccountDeletion(
   if (!deletion) {
     return;
   }
-  await deleteAuthUser(uid);
 
   const { progress } = deletion;
   const queries = listDeletionQueries(deletion);
@@ -142,5 +142,6 @@ export async function continueAccountDeletion(
     } while (pageIds.length === PAGE_SIZE);
   }
   await deleteUnsyncedDocuments(uid);
+  await deleteAuthUser(uid);
   await getDeletionReference(uid).delete();
 }

@@ -16,6 +16,7 @@ export function anonymizeCustomer(job: Job) {
     garageVehicleId: null,
     customerName: ANONYMIZED_TEXT,
     customerPhone: '',
+    vin: null,
     plate: ANONYMIZED_TEXT,
     description: isCustomerText ? workDescription : job.description,
   };

@@ -7,6 +7,7 @@ import type { ServerContext } from '../commands/ServerContext';
 import { anonymizeNotifications } from './anonymizeNotifications';
 import { deleteMatches, matchOwnedBusiness, matchUser } from './deletionFilters';
 import type { DeletionPolicies, DeletionStep } from './DeletionStep';
+import { anonymizeTripStops, closeOrderTrip } from './deliveryDeletionPolicies';
 
 const ANONYMOUS_PARTY: OrderParty = {
   name: ANONYMIZED_TEXT,
@@ -37,6 +38,11 @@ function createPartySteps(
       ? { buyer: ANONYMOUS_PARTY, note: '' }
       : { retailer: ANONYMOUS_PARTY, retailerMobileMoneyCode: null };
   return [
+    {
+      getFilters,
+      closesOpenWork: true,
+      handleRecord: (order, context) => closeOrderTrip(order, party, context),
+    },
     { getFilters, closesOpenWork: true, handleRecord: closeOrder },
     {
       getFilters,
@@ -45,6 +51,7 @@ function createPartySteps(
           ...partyFields,
           timeline: anonymizeEvents(order.timeline, context.actor.id),
         }),
+        ...(await anonymizeTripStops(order, party, context)),
         ...(await anonymizeNotifications(context, order.id, `${party}Name`)),
       ],
     },

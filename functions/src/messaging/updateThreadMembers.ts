@@ -39,6 +39,7 @@ export async function updateThreadMembers(
 
   return updateRecord('threads', thread, {
     memberIds,
+    allMemberIds: [...new Set([...memberIds, ...thread.members.map(member => member.id)])],
     memberScopes: memberIds.map(getUserScope),
     members: [...members, ...thread.members.filter(member => !memberIds.includes(member.id))],
     // A removed member can read this one version, which tells their phone of the removal.

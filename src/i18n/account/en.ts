@@ -102,7 +102,7 @@ export const en = {
   privacy: {
     personal: {
       title: 'What we keep',
-      text: 'Your name, email and phone number, and the vehicles, jobs, orders and payments that you record. A garage, shop or driver sees your name, phone and plate only for work that you share.',
+      text: 'Your name, email and phone number, and the vehicles, jobs, orders and payments that you record. A garage, shop or driver sees your name, phone and vehicle details only for work that you share.',
     },
     location: {
       title: 'Your location',

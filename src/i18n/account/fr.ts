@@ -108,7 +108,7 @@ export const fr: Translation<typeof en> = {
   privacy: {
     personal: {
       title: 'Ce que nous gardons',
-      text: 'Vos nom, e-mail et téléphone, ainsi que les véhicules, interventions, commandes et paiements que vous enregistrez. Un garage, un magasin ou un livreur ne voit vos nom, téléphone et plaque que pour un travail en commun.',
+      text: 'Vos nom, e-mail et téléphone, ainsi que les véhicules, interventions, commandes et paiements que vous enregistrez. Un garage, un magasin ou un livreur ne voit vos nom, téléphone et véhicule que pour un travail en commun.',
     },
     location: {
       title: 'Votre position',

@@ -105,7 +105,7 @@ export const rw: Translation<typeof en> = {
   privacy: {
     personal: {
       title: 'Ibyo tubika',
-      text: "Izina, imeyili na telefoni byawe, hamwe n'ibinyabiziga, akazi, komande n'ubwishyu wandika. Igaraje, iduka cyangwa umushoferi babona izina, telefoni na pulake byawe ku kazi muhuriyeho gusa.",
+      text: "Izina, imeyili na telefoni byawe, hamwe n'ibinyabiziga, akazi, komande n'ubwishyu wandika. Igaraje, iduka cyangwa umushoferi babona izina, telefoni n’ibiranga ikinyabiziga cyawe ku kazi muhuriyeho gusa.",
     },
     location: {
       title: 'Aho uherereye',

@@ -5,6 +5,7 @@ import type { Language } from '../../../domain/account/profile';
 import { formatPhone } from '../../../domain/input/phoneNumber';
 import { Avatar } from '../../components/content/Avatar';
 import { Pill } from '../../components/content/Pill';
+import { Button } from '../../components/controls/Button';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/layout/ListRow';
 import { Row } from '../../components/layout/Row';
@@ -113,6 +114,13 @@ export function SettingsScreen() {
         />
       </ListCard>
       {profile && <SignOutButton runAction={runAction} />}
+      {profile && (
+        <Button
+          variant="link"
+          label={t('account.deletion.title')}
+          onPress={() => navigation.navigate('AccountDeletion')}
+        />
+      )}
       {openSheet === 'about' && <AboutSheet onClose={closeSheet} />}
       {openSheet === 'language' && (
         <LanguageSheet onChange={saveProfileLanguage} onClose={closeSheet} />

@@ -133,6 +133,7 @@ export class Account {
       this.outbox.queue.removeAllEntries(),
       this.files.uploads.removeAllEntries(),
       this.drafts.clear(),
+      this.device.keychain.removeSecret(this.id),
     ]);
     await this.clearCachedData();
   }

@@ -10,6 +10,7 @@ export function OpenCommitmentsBanner() {
   const lines = [
     data?.jobCount && t('account.deletion.openJobs', data),
     data?.orderCount && t('account.deletion.openOrders', data),
+    data?.tripCount && t('account.deletion.openTrips', data),
     data?.unpaidAmount && t('account.deletion.unpaidAmount', data),
   ].filter(Boolean);
 

@@ -1,0 +1,40 @@
+import { renderApp } from '../support/renderApp';
+import { createTestAccount, createTestRepair } from '../support/testClients';
+
+async function openDeletionScreen(client) {
+  const app = renderApp(client);
+  await app.press('Settings', 'tab');
+  await app.press('Delete my data');
+  return app;
+}
+
+async function submitDeletion(app, password) {
+  await app.fill('Password', password);
+  await app.press('Delete my data');
+  await app.press('Delete for good');
+}
+
+it('points out open jobs and unpaid balances', async () => {
+  const { customer } = await createTestRepair('invoiced');
+
+  const app = await openDeletionScreen(customer);
+
+  expect(await app.findByText(/Jobs: 1 Unpaid balances: RWF 23,600/)).toBeOnTheScreen();
+});
+
+it('rejects a wrong password', async () => {
+  const app = await openDeletionScreen(await createTestAccount());
+
+  await submitDeletion(app, 'incorrect');
+
+  expect(await app.findByText('The email or password is not right.')).toBeOnTheScreen();
+});
+
+it('returns to sign-in once the account is closed', async () => {
+  const client = await createTestAccount();
+  const app = await openDeletionScreen(client);
+
+  await submitDeletion(app, client.login.password);
+
+  expect(await app.findByText('Create an account')).toBeOnTheScreen();
+});
