@@ -30,7 +30,7 @@ export class Messenger {
   /** The thread on screen, whose messages raise no notification. */
   visibleThreadId: string | null = null;
   private readonly mutex = new Mutex();
-  private readonly contents = new WeakMap<Message, MessageContent>();
+  private readonly contents = new WeakMap<Message, DecryptedContent>();
   private lastSentAt = 0;
 
   constructor(private readonly account: MessengerOptions) {}
@@ -71,8 +71,8 @@ export class Messenger {
   async readMessage(message: Message, thread: Thread): Promise<DecryptedContent> {
     const content =
       this.contents.get(message) ?? (await decryptMessage(this.account.keyring, message, thread));
-    // A failure is not cached, because a message can arrive before its sender's new key.
-    if (content.type === 'text' || content.type === 'photo') {
+    // corrupt is not cached, because a message can arrive before its sender's new key.
+    if (content.type !== 'corrupt') {
       this.contents.set(message, content);
     }
     return content;
