@@ -30,7 +30,7 @@ export class Messenger {
   /** The thread on screen, whose messages raise no notification. */
   visibleThreadId: string | null = null;
   private readonly mutex = new Mutex();
-  private readonly contents = new WeakMap<Message, MessageContent>();
+  private readonly contents = new WeakMap<Message, DecryptedContent>();
   private lastSentAt = 0;
 
   constructor(private readonly account: MessengerOptions) {}
