@@ -55,6 +55,7 @@ let stopRide: (() => void) | null = null;
 
 window.previewControls = {
   setFault,
+  setPosition: position => device.location.setPosition(position),
   setRiding(isRiding) {
     stopRide?.();
     stopRide = isRiding ? startSimulatedRide(session, device.location) : null;

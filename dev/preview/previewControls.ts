@@ -1,3 +1,4 @@
+import type { Position } from '../../domain/records/fieldSchemas';
 import type { PermissionName } from '../../src/platform/permissions';
 import type { Credentials } from '../../src/services/auth/credentials';
 
@@ -7,6 +8,7 @@ export type DeviceFault = 'offline' | 'biometrics' | PermissionName;
 export interface PreviewControls {
   signIn(credentials: Credentials): Promise<void>;
   setFault(fault: DeviceFault, isActive: boolean): void;
+  setPosition(position: Position): void;
   /** Starts or stops a simulated ride to the driver's next stop. */
   setRiding(isRiding: boolean): void;
   /** True when the cache is up to date and nothing is waiting to be sent. */

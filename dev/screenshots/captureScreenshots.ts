@@ -6,8 +6,9 @@ import { PreviewPhone } from '../browser/PreviewPhone';
 import { runScript } from '../scripts/lib/processes';
 import { TEST_LOGINS } from '../seed/testLogins';
 import { findScreenDefects } from './findScreenDefects';
+import { listRouteNames } from './listRouteNames';
 import type { Scene } from './Scene';
-import { SCENES } from './scenes';
+import { SCENE_GROUPS } from './scenes';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 /** Covers a press animation and the button's double-tap interval. */
@@ -19,6 +20,8 @@ const VARIANTS = {
   fr: { language: 'fr', colorScheme: 'light', width: 320 },
   rw: { language: 'rw', colorScheme: 'light', width: 360 },
 } as const;
+
+const capturedRouteNames = new Set<string>();
 
 /** Returns the scene's defects. */
 async function captureScene(
@@ -40,6 +43,8 @@ async function captureScene(
     await phone.page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${variantName}/${scene.name}-${name}.png`,
     });
+    // React Navigation sets document.title to the focused route's name.
+    capturedRouteNames.add(await phone.page.title());
     defects.push(
       ...(await phone.page.evaluate(findScreenDefects)).map(defect => `${name}: ${defect}`),
     );
@@ -58,6 +63,13 @@ async function captureScene(
   return [...defects, ...phone.consoleErrors];
 }
 
+function reportDefects(title: string, defects: string[]): void {
+  console.log([title, ...defects].join('\n  '));
+  if (defects.length > 0) {
+    process.exitCode = 1;
+  }
+}
+
 runScript(async () => {
   const { values } = parseArgs({
     options: {
@@ -68,13 +80,24 @@ runScript(async () => {
   const browser = await launchBrowser();
 
   for (const variantName of values.variant as (keyof typeof VARIANTS)[]) {
-    for (const scene of SCENES.filter(({ name }) => new RegExp(values.scene).test(name))) {
-      const defects = await captureScene(browser, variantName, scene);
-      console.log([`${variantName}/${scene.name}`, ...defects].join('\n  '));
-      if (defects.length > 0) {
-        process.exitCode = 1;
-      }
-    }
+    await Promise.all(
+      SCENE_GROUPS.map(async scenes => {
+        for (const scene of scenes.filter(({ name }) => new RegExp(values.scene).test(name))) {
+          reportDefects(
+            `${variantName}/${scene.name}`,
+            await captureScene(browser, variantName, scene),
+          );
+        }
+      }),
+    );
   }
   await browser.close();
+
+  if (values.scene === '') {
+    const missingNames = listRouteNames().filter(name => !capturedRouteNames.has(name));
+    reportDefects(
+      `${capturedRouteNames.size} routes captured`,
+      missingNames.map(name => `route without a capture: ${name}`),
+    );
+  }
 });

@@ -1,4 +1,5 @@
 import { HeadlessClient, type NewAccount } from '../client/HeadlessClient';
+import { backdateNotifications } from './backdateNotifications';
 import type { SeedContext } from './SeedContext';
 import { seedDelivery } from './seedDelivery';
 import { seedDiagnostics } from './seedDiagnostics';
@@ -42,6 +43,7 @@ export async function seedDatabase(): Promise<void> {
     await seedDelivery(context);
     await seedMessaging(context);
     await seedDiagnostics(context);
+    await backdateNotifications(context);
     await Promise.all(openClients.map(client => client.waitForUploads()));
   } finally {
     await Promise.all(openClients.map(client => client.close()));

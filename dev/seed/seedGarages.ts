@@ -141,6 +141,8 @@ export async function seedGarages(context: SeedContext, vehicleIds: SeedVehicleI
     await seedJob(job);
   }
   const { jobId } = await seedJob(PART_PAID_JOB);
+  // Dated now, so that today's takings are above 0 at any hour.
+  setClockAge(0);
   await owner.runCommand('recordJobPayment', {
     jobId,
     paymentId: createId(),

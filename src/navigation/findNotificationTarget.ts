@@ -39,13 +39,6 @@ async function findOrderRoles(
   return order.customerId === id ? VEHICLE_OWNER_ROLES : ['owner'];
 }
 
-function createTabTarget(role: Role, screen: 'Home' | 'Earnings'): NotificationTarget {
-  return {
-    roles: [role],
-    openScreen: ({ navigate }) => navigate('Tabs', { screen }, { pop: true }),
-  };
-}
-
 /** Returns null for a collection without a screen, or a subject that this phone does not hold. */
 export async function findNotificationTarget(
   account: Account,
@@ -103,11 +96,15 @@ export async function findNotificationTarget(
       );
     }
     case 'offers':
-      return createTabTarget('driver', 'Home');
+      return {
+        roles: ['driver'],
+        openScreen: ({ navigate }) => navigate('Tabs', { screen: 'Home' }, { pop: true }),
+      };
     case 'settlements':
-      return type === 'settlement_requested'
-        ? { roles: ['retailer'], openScreen: ({ navigate }) => navigate('Settlements') }
-        : createTabTarget('driver', 'Earnings');
+      return {
+        roles: [type === 'settlement_requested' ? 'retailer' : 'driver'],
+        openScreen: ({ navigate }) => navigate('Settlement', { settlementId: subjectId }),
+      };
     default:
       return null;
   }

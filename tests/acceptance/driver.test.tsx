@@ -14,12 +14,8 @@ import { fetchServerRecord } from '../support/serverRecords';
 
 const REMOTE_POSITION = { lat: -70, lng: 30 };
 
-async function toggleStatus(app, label, isOn) {
-  fireEvent(await app.findByLabelText(label), 'valueChange', isOn);
-}
-
 async function goOnline(app) {
-  await toggleStatus(app, "You're offline", true);
+  await app.press("You're offline", 'switch');
   await app.findByText("You're online");
 }
 
@@ -64,7 +60,7 @@ describe('the location service', () => {
     driver.device.permissions.deniedNames.add('location');
     const app = renderApp(driver);
 
-    await toggleStatus(app, "You're offline", true);
+    await app.press("You're offline", 'switch');
 
     expect(await app.findByText(/^Location access is off/)).toBeOnTheScreen();
     expect(driver.device.location.isWatching).toBe(false);
@@ -73,7 +69,7 @@ describe('the location service', () => {
   it('starts and stops with the toggle', async () => {
     const { app, driver, driverId } = await renderOnlineDriver();
 
-    await toggleStatus(app, "You're online", false);
+    await app.press("You're online", 'switch');
 
     await waitForWithdrawal(driverId);
     expect(driver.device.location.isWatching).toBe(false);

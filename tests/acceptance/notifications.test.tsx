@@ -1,4 +1,4 @@
-import { fireEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { addBusiness, addVehicle } from '../../dev/client/factories';
 import { runRepair } from '../../dev/client/runRepair';
 import { waitUntil } from '../../dev/client/waitUntil';
@@ -55,7 +55,7 @@ it('shows no alert for a category that is switched off', async () => {
   const app = renderApp(customer);
   await app.press('Settings', 'tab');
   await app.press(/Notifications/);
-  fireEvent(await app.findByLabelText('Payments'), 'valueChange', false);
+  await app.press('Payments', 'switch');
 
   push.deliverMessage(createPushMessage('payment_confirmed'));
   push.deliverMessage(createPushMessage('job_ready'));

@@ -5,16 +5,13 @@ import { deliveryScenes } from './deliveryScenes';
 import { diagnosticsScenes } from './diagnosticsScenes';
 import { jobScenes } from './jobScenes';
 import { messagingScenes } from './messagingScenes';
+import { queryStateScene } from './queryStateScene';
 import { stockScenes } from './stockScenes';
 import { vehicleScenes } from './vehicleScenes';
 
-export const SCENES: Scene[] = [
-  ...accountScenes,
-  ...jobScenes,
-  ...vehicleScenes,
-  ...stockScenes,
-  ...deliveryScenes,
-  ...messagingScenes,
-  ...diagnosticsScenes,
-  conflictScene,
+/** Groups run concurrently. The stock and delivery scenes show the same order, so they share a group. */
+export const SCENE_GROUPS: Scene[][] = [
+  [...jobScenes, conflictScene],
+  [...accountScenes, ...vehicleScenes, ...diagnosticsScenes, queryStateScene],
+  [...stockScenes, ...deliveryScenes, ...messagingScenes],
 ];

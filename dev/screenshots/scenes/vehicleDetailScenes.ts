@@ -83,6 +83,10 @@ export const vehicleDetailScenes: Scene[] = [
       await phone.press(t('common.close'));
       await phone.press(t('health.reportProblem'));
       await captureScreen('report');
+      await phone.press(t('common.close'));
+      await phone.press(t('vehicles.bookService'));
+      await phone.findText('Kimisagara Motors');
+      await captureScreen('garages');
     },
   },
   {

@@ -1,6 +1,6 @@
-import { useContext, useState, type ReactNode } from 'react';
+import { useCallback, useContext, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, PanResponder, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { AppText } from '../content/AppText';
@@ -8,6 +8,8 @@ import { IconButton } from '../controls/IconButton';
 import { Column } from '../layout/Column';
 import { createStyles } from '../theme/createStyles';
 import { OverlayVisibilityContext } from './OverlayVisibilityContext';
+
+const MIN_SWIPE_DISTANCE = 48;
 
 interface PhotoViewerProps {
   photoCount: number;
@@ -31,7 +33,22 @@ export function PhotoViewer({
   const isVisible = useContext(OverlayVisibilityContext);
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
-  const moveIndex = (delta: number) => setIndex((index + delta + photoCount) % photoCount);
+  const moveIndex = useCallback(
+    (delta: number) => setIndex(current => (current + delta + photoCount) % photoCount),
+    [photoCount],
+  );
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderRelease(_event, { dx, dy }) {
+          if (Math.abs(dx) > Math.max(MIN_SWIPE_DISTANCE, Math.abs(dy))) {
+            moveIndex(-Math.sign(dx));
+          }
+        },
+      }),
+    [moveIndex],
+  );
 
   return (
     <Modal
@@ -56,7 +73,9 @@ export function PhotoViewer({
             />
           )}
         </View>
-        <Column flex={1}>{renderPhoto(index)}</Column>
+        <View style={styles.photo} {...panHandlers}>
+          {renderPhoto(index)}
+        </View>
         {photoCount > 1 && (
           <View style={styles.bar}>
             <IconButton
@@ -78,6 +97,7 @@ export function PhotoViewer({
 
 const useStyles = createStyles(({ colors }) => ({
   viewer: { flex: 1, backgroundColor: colors.viewerBackground },
+  photo: { flex: 1 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

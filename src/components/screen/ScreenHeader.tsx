@@ -35,12 +35,7 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps) {
           />
         )}
         <Column flex={1}>
-          <AppText
-            variant="heading"
-            color="onBrand"
-            role="heading"
-            numberOfLines={subtitle ? 1 : 2}
-          >
+          <AppText variant="heading" color="onBrand" role="heading" numberOfLines={2}>
             {title}
           </AppText>
           {Boolean(subtitle) && (

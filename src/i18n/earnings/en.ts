@@ -26,4 +26,6 @@ export const en = {
   smsMismatch: 'The SMS says {{smsAmount, money}}, but this settlement is for {{amount, money}}.',
   noSettlementsTitle: 'No settlements yet',
   noSettlementsMessage: "A driver's request to be paid for deliveries appears here.",
+  awaitingPayment: 'Awaiting payment',
+  paidSoFar: 'Paid so far',
 };

@@ -31,4 +31,6 @@ export const fr: Translation<typeof en> = {
   smsMismatch: 'Le SMS indique {{smsAmount, money}}, mais ce règlement est de {{amount, money}}.',
   noSettlementsTitle: 'Aucun règlement',
   noSettlementsMessage: 'Les demandes de paiement des livreurs s’affichent ici.',
+  awaitingPayment: 'En attente de paiement',
+  paidSoFar: 'Déjà payé',
 };

@@ -29,4 +29,6 @@ export const rw: Translation<typeof en> = {
   smsMismatch: 'SMS ivuga {{smsAmount, money}}, ariko hasabwe {{amount, money}}.',
   noSettlementsTitle: 'Nta bwishyu burahari',
   noSettlementsMessage: 'Iyo umushoferi asabye kwishyurwa ingendo, bigaragara hano.',
+  awaitingPayment: 'Ategereje kwishyurwa',
+  paidSoFar: 'Amaze kwishyurwa',
 };

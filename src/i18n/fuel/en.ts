@@ -46,8 +46,6 @@ export const en = {
     year: 'Year',
   },
   weekOf: 'Week of {{date, date}}',
-  earlier: 'Earlier',
-  later: 'Later',
   lessThan: '{{percent}}% less than {{period}}',
   moreThan: '{{percent}}% more than {{period}}',
   sameAs: 'Same as {{period}}',

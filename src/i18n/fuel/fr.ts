@@ -49,8 +49,6 @@ export const fr: Translation<typeof en> = {
     year: 'An',
   },
   weekOf: 'Semaine du {{date, date}}',
-  earlier: 'Plus tôt',
-  later: 'Plus tard',
   lessThan: '{{percent}} % de moins vs {{period}}',
   moreThan: '{{percent}} % de plus vs {{period}}',
   sameAs: 'Stable vs {{period}}',

@@ -50,8 +50,6 @@ export const rw: Translation<typeof en> = {
     year: 'Umwaka',
   },
   weekOf: 'Icyumweru cya {{date, date}}',
-  earlier: 'Mbere',
-  later: 'Nyuma',
   lessThan: '{{percent}}% munsi ya {{period}}',
   moreThan: '{{percent}}% hejuru ya {{period}}',
   sameAs: 'Kimwe na {{period}}',

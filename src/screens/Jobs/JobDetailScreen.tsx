@@ -45,12 +45,7 @@ function JobDetail({ details }: { details: JobRecords }) {
         formatReference('JOB', job),
         viewer === 'customer' ? job.businessName : job.customerName,
       )}
-      actions={
-        <>
-          <MessageButton subject={{ jobId: job.id }} />
-          <ShareDocumentButton records={details} documents={listJobDocuments(details)} />
-        </>
-      }
+      actions={<MessageButton subject={{ jobId: job.id }} />}
       errorMessage={errorMessage}
       footer={
         nextAction && <JobActionBar action={nextAction} details={details} runAction={runAction} />
@@ -68,6 +63,11 @@ function JobDetail({ details }: { details: JobRecords }) {
       <JobScansSection job={job} />
       {!isAnswerDue && billsSection}
       <PaymentsSection payments={payments} isPayee={viewer === 'owner'} />
+      <ShareDocumentButton
+        placement="content"
+        records={details}
+        documents={listJobDocuments(details)}
+      />
       <JobTicketSection job={job} runAction={runAction} />
       <JobSecondaryActions details={details} nextAction={nextAction} runAction={runAction} />
     </Screen>

@@ -5,6 +5,7 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
 import { SettlementRow } from './components/SettlementRow';
+import { SettlementTotalsCard } from './components/SettlementTotalsCard';
 import { useSettlements } from './hooks/useSettlements';
 
 export function SettlementsScreen() {
@@ -18,6 +19,11 @@ export function SettlementsScreen() {
           <VirtualList
             layout="rows"
             items={settlements}
+            header={
+              settlements.length > 0 ? (
+                <SettlementTotalsCard settlements={settlements} />
+              ) : undefined
+            }
             renderItem={settlement => <SettlementRow settlement={settlement} />}
             emptyState={
               <EmptyState

@@ -1,31 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { canDispatchOrder } from '../../../../domain/delivery/dispatch';
 import type { Trip } from '../../../../domain/delivery/trip';
 import type { Order } from '../../../../domain/orders/order';
 import { AppText } from '../../../components/content/AppText';
 import { IconCircle } from '../../../components/content/IconCircle';
-import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import type { RunAction } from '../../../hooks/useAction';
-import { useRecords } from '../../../hooks/useRecords';
 import { useServerTime } from '../../../hooks/useServerTime';
-import { sortDescending } from '../../../utils/sortDescending';
 import { OfferCountdown } from '../../DriverHome/components/OfferCountdown';
+import { useLatestTrip } from '../hooks/useLatestTrip';
 import { AssignedTripCard } from './AssignedTripCard';
 
 interface DispatchPromptProps {
-  orderId: string;
   /** How the previous trip ended. */
   outcome: 'none' | 'declined' | 'expired' | 'released' | 'failed';
   failureReason?: string | null;
 }
 
-function DispatchPrompt({ orderId, outcome, failureReason }: DispatchPromptProps) {
+function DispatchPrompt({ outcome, failureReason }: DispatchPromptProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isFirst = outcome === 'none';
 
   return (
@@ -41,10 +36,6 @@ function DispatchPrompt({ orderId, outcome, failureReason }: DispatchPromptProps
           </AppText>
         </Column>
       </Row>
-      <Button
-        label={t(isFirst ? 'delivery.findDriver' : 'delivery.offerAgain')}
-        onPress={() => navigation.navigate('Dispatch', { orderId })}
-      />
     </Card>
   );
 }
@@ -54,7 +45,7 @@ function OfferedTripCard({ trip }: { trip: Trip }) {
   const remainingMs = trip.expiresAt - useServerTime();
 
   if (remainingMs <= 0) {
-    return <DispatchPrompt orderId={trip.orderId} outcome="expired" />;
+    return <DispatchPrompt outcome="expired" />;
   }
   return (
     <Card isHighlighted>
@@ -73,8 +64,7 @@ function OfferedTripCard({ trip }: { trip: Trip }) {
 
 /** The retailer's view of the order's latest trip. */
 export function DispatchSection({ order, runAction }: { order: Order; runAction: RunAction }) {
-  const { data: trips } = useRecords('trips', { where: { orderId: order.id } });
-  const [trip] = sortDescending(trips ?? [], candidate => candidate.offeredAt);
+  const trip = useLatestTrip(order.id);
 
   switch (trip?.status) {
     case 'offered':
@@ -85,13 +75,9 @@ export function DispatchSection({ order, runAction }: { order: Order; runAction:
       return <AssignedTripCard order={order} trip={trip} runAction={runAction} />;
     default:
       return (
-        trips &&
+        trip !== undefined &&
         canDispatchOrder(order) && (
-          <DispatchPrompt
-            orderId={order.id}
-            outcome={trip?.status ?? 'none'}
-            failureReason={trip?.failureReason}
-          />
+          <DispatchPrompt outcome={trip?.status ?? 'none'} failureReason={trip?.failureReason} />
         )
       );
   }

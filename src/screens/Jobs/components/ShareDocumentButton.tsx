@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { LANGUAGES, type Language } from '../../../../domain/account/profile';
 import { Icon, type IconName } from '../../../components/content/Icon';
+import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
@@ -114,8 +115,11 @@ function ShareDocumentSheet({
   );
 }
 
-/** A header button that shares one of the documents as a PDF. */
-export function ShareDocumentButton(props: ShareDocumentProps) {
+/** A button that shares one of the documents as a PDF. */
+export function ShareDocumentButton({
+  placement = 'header',
+  ...props
+}: ShareDocumentProps & { placement?: 'header' | 'content' }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -124,11 +128,20 @@ export function ShareDocumentButton(props: ShareDocumentProps) {
   }
   return (
     <>
-      <IconButton
-        icon="share-social-outline"
-        accessibilityLabel={t('billing.sharePdf')}
-        onPress={() => setIsOpen(true)}
-      />
+      {placement === 'header' ? (
+        <IconButton
+          icon="share-social-outline"
+          accessibilityLabel={t('billing.sharePdf')}
+          onPress={() => setIsOpen(true)}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="share-social-outline"
+          label={t('billing.sharePdf')}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       {isOpen && <ShareDocumentSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { canDispatchOrder } from '../../../../domain/delivery/dispatch';
 import type { OrderAction } from '../../../../domain/orders/getNextOrderAction';
 import type { Payment } from '../../../../domain/payments/payment';
 import { Button, type LabelledAction } from '../../../components/controls/Button';
@@ -7,6 +8,7 @@ import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { useAccount } from '../../../hooks/useAccount';
 import type { RunAction } from '../../../hooks/useAction';
+import { DispatchButton } from '../../Dispatch/components/DispatchButton';
 import { PaymentReviewSheet } from '../../Payments/components/PaymentReviewSheet';
 import type { OrderDetails } from '../hooks/useOrderDetails';
 import { useOrderPaymentAction } from '../hooks/useOrderPaymentAction';
@@ -51,13 +53,13 @@ export function OrderActionBar({
   // One Button serves every action, so the second tap of a double tap cannot take the next step.
   return (
     <>
+      {viewer === 'retailer' && canDispatchOrder(order) && (
+        <DispatchButton orderId={order.id} isPrimary={action === 'shipOrder'} />
+      )}
       <Row>
         {action === 'acceptOrder' && <OrderRejectButton order={order} />}
         <Column flex={1}>
-          <Button
-            variant={action === 'shipOrder' ? 'secondary' : 'primary'}
-            {...getButtonProps()}
-          />
+          <Button variant={action === 'shipOrder' ? 'link' : 'primary'} {...getButtonProps()} />
         </Column>
       </Row>
       {reviewedPayment && (

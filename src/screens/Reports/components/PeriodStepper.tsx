@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   getReportPeriod,
   type ReportPeriod,
   type ReportUnit,
 } from '../../../../domain/reports/reportPeriod';
-import { AppText } from '../../../components/content/AppText';
-import { IconCircle } from '../../../components/content/IconCircle';
-import { Touchable } from '../../../components/controls/Touchable';
-import { Row } from '../../../components/layout/Row';
+import { Pager } from '../../../components/controls/Pager';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Formatters } from '../../../utils/createFormatters';
@@ -37,7 +33,6 @@ interface PeriodStepperProps {
   onChange(offset: number): void;
 }
 
-/** Its buttons have no double-tap guard, so that several periods can be stepped through quickly. */
 export function PeriodStepper({
   periodUnit,
   offset,
@@ -47,32 +42,12 @@ export function PeriodStepper({
   const { t } = useTranslation();
   const formatters = useFormatters();
   const period = getReportPeriod(periodUnit, useCurrentTime(), offset);
-  const isLast = offset >= maxOffset;
 
   return (
-    <Row justify="space-between">
-      <Touchable
-        aria-label={t('common.previous')}
-        onPress={() => onChange(offset - 1)}
-        style={styles.button}
-      >
-        <IconCircle icon="chevron-back" tone="neutral" />
-      </Touchable>
-      <AppText variant="subheading" align="center" aria-live="polite">
-        {formatReportPeriod(formatters, periodUnit, period)}
-      </AppText>
-      <View style={isLast && styles.disabled}>
-        <Touchable
-          aria-label={t('common.next')}
-          disabled={isLast}
-          onPress={() => onChange(offset + 1)}
-          style={styles.button}
-        >
-          <IconCircle icon="chevron-forward" tone="neutral" />
-        </Touchable>
-      </View>
-    </Row>
+    <Pager
+      label={formatReportPeriod(formatters, periodUnit, period)}
+      hasNext={offset < maxOffset}
+      onStep={delta => onChange(offset + delta)}
+    />
   );
 }
-
-const styles = StyleSheet.create({ button: { padding: 2 }, disabled: { opacity: 0.35 } });

@@ -5,7 +5,6 @@ import type { StaffMember } from '../../../../domain/staff/staffMember';
 import { AppText } from '../../../components/content/AppText';
 import { CountBadge } from '../../../components/content/CountBadge';
 import { Touchable } from '../../../components/controls/Touchable';
-import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Column';
 import { createStyles } from '../../../components/theme/createStyles';
 import { useTheme } from '../../../components/theme/ThemeContext';
@@ -67,13 +66,13 @@ interface ShiftGridProps {
   onSelect(member: StaffMember, date: string): void;
 }
 
-/** Each name sits above its row, so that seven cells are wide enough for a thumb. */
+/** Spans the screen with each name above its row, so that seven cells are 48 dp wide at 360 dp. */
 export function ShiftGrid({ members, dates, today, shifts, onSelect }: ShiftGridProps) {
   const styles = useStyles();
   const { formatPattern } = useFormatters();
 
   return (
-    <Card>
+    <View style={styles.grid}>
       <View aria-hidden style={styles.row}>
         {dates.map(date => (
           <Column key={date} flex={1} align="center">
@@ -106,12 +105,22 @@ export function ShiftGrid({ members, dates, today, shifts, onSelect }: ShiftGrid
           </View>
         </Column>
       ))}
-    </Card>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  grid: {
+    gap: spacing.md,
+    marginHorizontal: -spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.lg,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  row: { flexDirection: 'row', marginHorizontal: -spacing.md },
   column: { flex: 1, paddingHorizontal: 2 },
   cell: {
     height: sizes.touchTarget,
