@@ -13,13 +13,14 @@ export function useLocalQuery<Data>(
   key: unknown[],
   collections: CollectionName[],
   loadData: (database: LocalDatabase) => Promise<Data>,
+  { isEnabled = true } = {},
 ): UseQueryResult<Data> {
   const { database } = useAccount();
   return useQuery({
     queryKey: ['local', ...key],
     queryFn: () => loadData(database),
     // A covered screen keeps its last result, and reads again when it returns to the front.
-    enabled: useIsScreenFocused(),
+    enabled: useIsScreenFocused() && isEnabled,
     meta: { collections },
     staleTime: Infinity,
     // An unchanged record keeps its identity already, so a deep comparison would be wasted work.

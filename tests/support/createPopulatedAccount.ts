@@ -109,10 +109,7 @@ async function addOwnerData(person, { garage }) {
     { ...business, customer: garage.customer, vehicleId: await addVehicle(garage.customer) },
     'paid',
   );
-  await addPart(
-    { owner: person, businessId: await addRetailer(person, { phone: person.login.phone }) },
-    { isListed: true },
-  );
+  await addPart(await addRetailer(person, { phone: person.login.phone }), { isListed: true });
   return business.businessId;
 }
 

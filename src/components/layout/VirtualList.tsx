@@ -1,9 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { createStyles } from '../theme/createStyles';
 import { Divider } from './Divider';
+
+/** FlashList lays out every item whenever its data changes, so it receives them in growing pages. */
+const FIRST_PAGE_SIZE = 30;
 
 interface VirtualListProps<Item> {
   items: readonly Item[];
@@ -13,6 +16,8 @@ interface VirtualListProps<Item> {
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
+  /** Changing it, as a search text does, returns the list to its first page. */
+  pagingKey?: string;
   onEndReached?(): void;
   onRefresh?(): void;
 }
@@ -25,10 +30,24 @@ export function VirtualList<Item extends { id: string }>({
   header,
   footer,
   emptyState,
+  pagingKey,
   onEndReached,
   onRefresh,
 }: VirtualListProps<Item>) {
   const styles = useStyles();
+
+  const [paging, setPaging] = useState({ pagingKey, visibleCount: FIRST_PAGE_SIZE });
+  const visibleCount = paging.pagingKey === pagingKey ? paging.visibleCount : FIRST_PAGE_SIZE;
+  const visibleItems = useMemo(() => items.slice(0, visibleCount), [items, visibleCount]);
+
+  function handleEndReached() {
+    if (visibleCount <= items.length) {
+      setPaging({ pagingKey, visibleCount: 2 * visibleCount });
+    }
+    if (visibleCount >= items.length) {
+      onEndReached?.();
+    }
+  }
 
   function renderCell({ item, index }: { item: Item; index: number }) {
     if (layout === 'cards') {
@@ -51,7 +70,7 @@ export function VirtualList<Item extends { id: string }>({
   return (
     <View style={styles.container}>
       <FlashList
-        data={items}
+        data={visibleItems}
         keyExtractor={item => item.id}
         renderItem={renderCell}
         contentContainerStyle={styles.content}
@@ -62,7 +81,7 @@ export function VirtualList<Item extends { id: string }>({
         ListFooterComponent={footer}
         ListFooterComponentStyle={styles.spaced}
         ListEmptyComponent={emptyState}
-        onEndReached={onEndReached}
+        onEndReached={handleEndReached}
         onRefresh={onRefresh}
         refreshing={false}
       />

@@ -1,31 +1,39 @@
 import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getLastEventTime, type Job } from '../../../domain/jobs/job';
+import type { Job } from '../../../domain/jobs/job';
+import { isOpenJobStatus } from '../../../domain/jobs/jobStatus';
 import { IconButton } from '../../components/controls/IconButton';
 import { NoResultsState } from '../../components/feedback/NoResultsState';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import { SearchField } from '../../components/forms/SearchField';
 import { Column } from '../../components/layout/Column';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useIdentity } from '../../hooks/useIdentity';
-import { useRecords } from '../../hooks/useRecords';
 import type { TabParams } from '../../navigation/routes';
 import type { TabRoute } from '../../navigation/tabs';
-import { sortDescending } from '../../utils/sortDescending';
 import { BusinessSetupPrompt } from '../Business/components/BusinessSetupPrompt';
 import { JobCard } from './components/JobCard';
 import { JobFilterRow } from './components/JobFilterRow';
 import { NoJobsState } from './components/NoJobsState';
 import { ANY_MECHANIC, filterJobsByMechanic, filterJobsByStatus, searchJobs } from './filterJobs';
+import { useGarageJobs } from './hooks/useGarageJobs';
 
-const JobResults = memo(function JobResultsContent({ jobs }: { jobs: Job[] }) {
+const JobResults = memo(function JobResultsContent({
+  jobs,
+  query,
+}: {
+  jobs: Job[];
+  query: string;
+}) {
   const { sync } = useAccount();
   return (
     <VirtualList
       items={jobs}
+      pagingKey={query}
       renderItem={job => <JobCard job={job} partyName={job.customerName} />}
       emptyState={<NoResultsState />}
       onRefresh={() => sync.restartTransfers()}
@@ -33,7 +41,7 @@ const JobResults = memo(function JobResultsContent({ jobs }: { jobs: Job[] }) {
   );
 });
 
-function JobList({ jobs }: { jobs: Job[] }) {
+function JobList({ jobs, hasHistory }: { jobs: Job[]; hasHistory: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<TabParams, 'Jobs'>>();
   const { filter = 'open', mechanicFilter = ANY_MECHANIC } =
@@ -42,17 +50,17 @@ function JobList({ jobs }: { jobs: Job[] }) {
   // The typed character renders first, and a further keystroke interrupts the list's render.
   const query = useDeferredValue(searchText.trim());
 
-  const sortedJobs = useMemo(() => sortDescending(jobs, getLastEventTime), [jobs]);
+  const needsHistory = query !== '' || (filter !== 'open' && !isOpenJobStatus(filter));
   // A search covers every job, whatever the filters.
   const visibleJobs = useMemo(
     () =>
       query
-        ? searchJobs(sortedJobs, query)
-        : filterJobsByStatus(filterJobsByMechanic(sortedJobs, mechanicFilter), filter),
-    [sortedJobs, query, mechanicFilter, filter],
+        ? searchJobs(jobs, query)
+        : filterJobsByStatus(filterJobsByMechanic(jobs, mechanicFilter), filter),
+    [jobs, query, mechanicFilter, filter],
   );
 
-  if (jobs.length === 0) {
+  if (hasHistory && jobs.length === 0) {
     return <NoJobsState title={t('jobs.emptyTitle')} />;
   }
   return (
@@ -65,21 +73,25 @@ function JobList({ jobs }: { jobs: Job[] }) {
         />
         {!query && (
           <JobFilterRow
-            jobs={sortedJobs}
+            jobs={jobs}
             statusFilter={filter}
             mechanicFilter={mechanicFilter}
             onChange={navigation.setParams}
           />
         )}
       </Column>
-      <JobResults jobs={visibleJobs} />
+      {needsHistory && !hasHistory ? <Skeleton /> : <JobResults query={query} jobs={visibleJobs} />}
     </>
   );
 }
 
 function GarageJobs({ businessId }: { businessId: string }) {
-  const query = useRecords('jobs', { where: { businessId } });
-  return <QueryBoundary query={query}>{jobs => <JobList jobs={jobs} />}</QueryBoundary>;
+  const query = useGarageJobs(businessId);
+  return (
+    <QueryBoundary query={query}>
+      {jobs => <JobList jobs={jobs} hasHistory={query.hasHistory} />}
+    </QueryBoundary>
+  );
 }
 
 export function JobListScreen() {
