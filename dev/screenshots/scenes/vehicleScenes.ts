@@ -10,6 +10,7 @@ export const vehicleScenes: Scene[] = [
       await phone.setFault('offline');
       await phone.setFault('camera');
       await phone.press(t('account.continueAsGuest'));
+      await phone.findText(t('vehicles.add'));
       await captureScreen('home');
       await phone.press(t('common.tabs.Find'), 'tab');
       await captureScreen('find');

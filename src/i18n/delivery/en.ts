@@ -101,10 +101,8 @@ export const en = {
   noFee: 'A failed delivery earns no fee.',
   findDriver: 'Find a driver',
   offerAgain: 'Offer again',
-  dispatchHint: 'Offer this delivery to drivers nearby.',
   offerAgainHint: 'Try another driver or a higher fee.',
   outcomes: {
-    none: 'Ready for a driver',
     declined: 'The offer was declined',
     expired: 'The offer expired',
     released: 'The trip was released',

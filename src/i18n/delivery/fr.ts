@@ -107,10 +107,8 @@ export const fr: Translation<typeof en> = {
   noFee: 'Une livraison échouée n’est pas payée.',
   findDriver: 'Trouver un livreur',
   offerAgain: 'Proposer à nouveau',
-  dispatchHint: 'Proposez cette livraison aux livreurs proches.',
   offerAgainHint: 'Essayez un autre livreur ou un tarif plus élevé.',
   outcomes: {
-    none: 'Prête pour un livreur',
     declined: 'L’offre a été refusée',
     expired: 'L’offre a expiré',
     released: 'La course a été libérée',

@@ -104,10 +104,8 @@ export const rw: Translation<typeof en> = {
   noFee: 'Ibitatanzwe ntibyishyurirwa.',
   findDriver: 'Shaka umushoferi',
   offerAgain: 'Ongera utange akazi',
-  dispatchHint: 'Ha aka kazi abashoferi bari hafi.',
   offerAgainHint: 'Gerageza undi mushoferi cyangwa wongere igiciro.',
   outcomes: {
-    none: 'Itegereje umushoferi',
     declined: 'Akazi kanzwe',
     expired: 'Igihe cyo kwemera cyarangiye',
     released: 'Urugendo rwararetswe',

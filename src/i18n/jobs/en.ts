@@ -9,7 +9,6 @@ export const en = {
   emptyMessage: 'Requests from customers appear here as they arrive.',
   searchPlaceholder: 'Plate, name, phone or job no.',
   timeline: 'Timeline',
-  request: 'Request',
   preferredDate: 'Preferred date: {{date}}',
   approvedWork: 'Approved work',
   mechanicName: 'Mechanic: {{name}}',
@@ -80,7 +79,6 @@ export const en = {
       message: "No work will be done, and the other side is told. This can't be undone.",
     },
     completeJob: {
-      title: 'Complete without full payment?',
       message: 'The job closes now. The balance stays under “Who owes you” until it is paid.',
     },
   },

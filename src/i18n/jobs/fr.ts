@@ -12,7 +12,6 @@ export const fr: Translation<typeof en> = {
   emptyMessage: 'Les demandes des clients apparaissent ici dès leur arrivée.',
   searchPlaceholder: 'Plaque, nom, téléphone, n°',
   timeline: 'Historique',
-  request: 'Demande',
   preferredDate: 'Date souhaitée : {{date}}',
   approvedWork: 'Travaux approuvés',
   mechanicName: 'Mécanicien : {{name}}',
@@ -83,7 +82,6 @@ export const fr: Translation<typeof en> = {
       message: 'Aucun travail ne sera fait et l’autre partie sera prévenue. C’est définitif.',
     },
     completeJob: {
-      title: 'Terminer sans paiement complet ?',
       message:
         'L’intervention est close maintenant. Le solde reste dans « Créances » jusqu’au paiement.',
     },

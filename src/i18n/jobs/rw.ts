@@ -12,7 +12,6 @@ export const rw: Translation<typeof en> = {
   emptyMessage: "Ubusabe bw'abakiriya bugaragara hano bukigera.",
   searchPlaceholder: 'Pulake, izina, telefoni, nimero',
   timeline: 'Uko byagenze',
-  request: 'Ubusabe',
   preferredDate: 'Itariki yifuzwa: {{date}}',
   approvedWork: 'Imirimo yemejwe',
   mechanicName: 'Umukanishi: {{name}}',
@@ -83,7 +82,6 @@ export const rw: Translation<typeof en> = {
       message: 'Nta kizakorwa, kandi urundi ruhande ruramenyeshwa. Ntibisubizwa inyuma.',
     },
     completeJob: {
-      title: 'Urangize utarishyurwa yose?',
       message: 'Akazi karafungwa ubu. Asigaye aguma mu madeni kugeza yishyuwe.',
     },
   },

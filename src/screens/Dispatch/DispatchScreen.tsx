@@ -7,6 +7,7 @@ import { calculateDistanceKm } from '../../../domain/geo/calculateDistanceKm';
 import type { Order } from '../../../domain/orders/order';
 import { idSchema, noteSchema } from '../../../domain/records/fieldSchemas';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { Card } from '../../components/layout/Card';
 import { SectionTitle } from '../../components/layout/SectionTitle';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
@@ -20,6 +21,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { moneyField } from '../../utils/formFields';
 import { joinDetails } from '../../utils/joinDetails';
 import { OnlineButton } from '../Common/OnlineButton';
+import { TripLegRow } from '../Trip/components/TripLegRow';
 import { NearbyDriverList } from './components/NearbyDriverList';
 
 const formSchema = z.object({
@@ -33,7 +35,8 @@ function DispatchForm({ order }: { order: Order }) {
   const { formatDistance, formatNumber, formatReference } = useFormatters();
   const account = useAccount();
   const tripId = useNewId();
-  const distanceKm = calculateDistanceKm(...buildOrderStops(order));
+  const stops = buildOrderStops(order);
+  const distanceKm = calculateDistanceKm(...stops);
   const suggestedFee = suggestTripFee(distanceKm);
   const form = useZodForm(formSchema, {
     fee: formatNumber(suggestedFee),
@@ -53,6 +56,16 @@ function DispatchForm({ order }: { order: Order }) {
       errorMessage={errorMessage}
       footer={<OnlineButton label={t('delivery.sendOffer')} onPress={submitForm} />}
     >
+      <Card>
+        {stops.map(({ kind, label, landmark }) => (
+          <TripLegRow
+            key={kind}
+            kind={kind}
+            title={label}
+            detail={joinDetails(t(`delivery.purposes.${kind}`), landmark)}
+          />
+        ))}
+      </Card>
       <FormTextField
         form={form}
         name="fee"
@@ -61,6 +74,12 @@ function DispatchForm({ order }: { order: Order }) {
         label={t('delivery.fee')}
         hint={t('delivery.feeHint', { amount: suggestedFee, distance: formatDistance(distanceKm) })}
       />
+      <SectionTitle title={t('delivery.offerTo')} />
+      <NearbyDriverList
+        orderId={order.id}
+        value={driverId}
+        onChange={value => form.setValue('driverId', value)}
+      />
       <FormTextField
         form={form}
         name="note"
@@ -68,12 +87,6 @@ function DispatchForm({ order }: { order: Order }) {
         label={t('delivery.note')}
         placeholder={t('common.optional')}
         hint={t('delivery.noteHint')}
-      />
-      <SectionTitle title={t('delivery.offerTo')} />
-      <NearbyDriverList
-        orderId={order.id}
-        value={driverId}
-        onChange={value => form.setValue('driverId', value)}
       />
     </Screen>
   );

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { getNextJobAction } from '../../../domain/jobs/getNextJobAction';
+import { getNextJobAction, type JobAction } from '../../../domain/jobs/getNextJobAction';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
 import { useAction } from '../../hooks/useAction';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useJobDetails } from '../../hooks/useJobDetails';
 import { useJobViewer } from '../../hooks/useJobViewer';
 import type { RouteProps } from '../../navigation/routes';
 import { listJobDocuments } from '../../services/jobs/documents/shareJobDocument';
 import type { JobRecords } from '../../services/jobs/loadJobRecords';
-import { joinDetails } from '../../utils/joinDetails';
 import { JobBillsSection } from '../Billing/components/JobBillsSection';
 import { MessageButton } from '../Messages/components/MessageButton';
 import { JobScansSection } from '../Obd/components/JobScansSection';
@@ -28,23 +26,26 @@ import { ReworkLinks } from './components/ReworkLinks';
 import { ShareDocumentButton } from './components/ShareDocumentButton';
 import { WorkLinesSection } from './components/WorkLinesSection';
 
+/** Actions that are decided from the bill, which therefore moves to the top. */
+const BILLING_ACTIONS: JobAction[] = ['answerQuote', 'reviewPayment', 'recordPayment'];
+
 function JobDetail({ details }: { details: JobRecords }) {
   const { job, payments } = details;
-  const { formatReference } = useFormatters();
   const { runAction, errorMessage } = useAction();
   const viewer = useJobViewer(job);
   const nextAction = getNextJobAction(viewer, job, details);
-  // A quote that awaits the viewer's answer comes first, so its lines are visible above the buttons.
-  const isAnswerDue = nextAction === 'answerQuote';
-  const billsSection = <JobBillsSection records={details} runAction={runAction} />;
+  const isBillingFirst = nextAction !== null && BILLING_ACTIONS.includes(nextAction);
+  const billingSections = (
+    <>
+      <JobBillsSection records={details} runAction={runAction} />
+      <PaymentsSection payments={payments} isPayee={viewer === 'owner'} />
+    </>
+  );
 
   return (
     <Screen
       title={job.description}
-      subtitle={joinDetails(
-        formatReference('JOB', job),
-        viewer === 'customer' ? job.businessName : job.customerName,
-      )}
+      subtitle={viewer === 'customer' ? job.businessName : job.customerName}
       actions={<MessageButton subject={{ jobId: job.id }} />}
       errorMessage={errorMessage}
       footer={
@@ -57,12 +58,11 @@ function JobDetail({ details }: { details: JobRecords }) {
       <ReworkLinks job={job} />
       {viewer === 'mechanic' && <WorkLinesSection lines={job.workLines} />}
       {viewer === 'customer' ? <JobReviewSection job={job} /> : <JobPartsSection job={job} />}
-      {isAnswerDue && billsSection}
+      {isBillingFirst && billingSections}
       <JobPartiesCard job={job} runAction={runAction} />
       <JobUpdatesSection job={job} />
       <JobScansSection job={job} />
-      {!isAnswerDue && billsSection}
-      <PaymentsSection payments={payments} isPayee={viewer === 'owner'} />
+      {!isBillingFirst && billingSections}
       <ShareDocumentButton
         placement="content"
         records={details}

@@ -25,6 +25,7 @@ function formatMinuteOfDay(minuteOfDay: number): string {
 function RetailerDetails({ retailer }: { retailer: NearbyRetailer }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const dialPhone = useDialer();
   const weekdayIndex = toKigaliMoment(useCurrentTime()).isoWeekday() - 1;
   const hours = retailer.openingHours?.[weekdayIndex];
   const hoursText = hours
@@ -44,6 +45,14 @@ function RetailerDetails({ retailer }: { retailer: NearbyRetailer }) {
           formatDistance(retailer.distanceKm),
           retailer.openingHours && hoursText,
         )}
+        trailing={
+          <IconButton
+            icon="call-outline"
+            tone="brand"
+            accessibilityLabel={t('common.callName', { name: retailer.name })}
+            onPress={() => dialPhone(retailer.phone)}
+          />
+        }
       />
     </ListCard>
   );
@@ -52,24 +61,13 @@ function RetailerDetails({ retailer }: { retailer: NearbyRetailer }) {
 export function RetailerCatalogueScreen({ route }: RouteProps<'RetailerCatalogue'>) {
   const { retailer, jobId } = route.params;
   const { t } = useTranslation();
-  const dialPhone = useDialer();
   const filter = useListingFilter();
 
   return (
     <Screen
       title={retailer.name}
       isScrollable={false}
-      actions={
-        <>
-          <MessageButton subject={{ businessId: retailer.id, businessName: retailer.name }} />
-          <IconButton
-            icon="call-outline"
-            tone="onBrand"
-            accessibilityLabel={t('common.callName', { name: retailer.name })}
-            onPress={() => dialPhone(retailer.phone)}
-          />
-        </>
-      }
+      actions={<MessageButton subject={{ businessId: retailer.id, businessName: retailer.name }} />}
     >
       <ListingFilterBar filter={filter} />
       <PartOfferList

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sumLineTotals } from '../../../domain/billing/calculateTotals';
 import { LIMITS } from '../../../domain/limits';
-import { PAYMENT_METHODS, type PaymentMethod } from '../../../domain/payments/payment';
+import type { PaymentMethod } from '../../../domain/payments/payment';
 import type { SaleLine } from '../../../domain/stock/counterSale';
 import type { Part } from '../../../domain/stock/part';
 import { Button } from '../../components/controls/Button';
-import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { ListCard } from '../../components/layout/ListCard';
 import { useToast } from '../../components/overlays/ToastProvider';
@@ -16,6 +15,7 @@ import { useAction } from '../../hooks/useAction';
 import { useNewId } from '../../hooks/useNewId';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { RouteProps } from '../../navigation/routes';
+import { PaymentMethodControl } from '../Payments/components/PaymentMethodControl';
 import { PartAvailabilityPill } from './components/PartAvailabilityPill';
 import { PartPicker } from './components/PartPicker';
 import { SaleLineEditor } from './components/SaleLineEditor';
@@ -112,11 +112,7 @@ export function CounterSaleScreen({ route, navigation }: RouteProps<'CounterSale
         onPress={() => setIsAddingPart(true)}
       />
       <FieldFrame label={t('stock.sale.paidBy')}>
-        <SegmentedControl<PaymentMethod>
-          options={PAYMENT_METHODS.map(value => ({ value, label: t(`payments.methods.${value}`) }))}
-          value={method}
-          onChange={setMethod}
-        />
+        <PaymentMethodControl value={method} onChange={setMethod} />
       </FieldFrame>
     </Screen>
   );

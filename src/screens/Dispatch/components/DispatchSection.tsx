@@ -3,7 +3,7 @@ import { canDispatchOrder } from '../../../../domain/delivery/dispatch';
 import type { Trip } from '../../../../domain/delivery/trip';
 import type { Order } from '../../../../domain/orders/order';
 import { AppText } from '../../../components/content/AppText';
-import { IconCircle } from '../../../components/content/IconCircle';
+import { Banner } from '../../../components/feedback/Banner';
 import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
@@ -13,30 +13,20 @@ import { OfferCountdown } from '../../DriverHome/components/OfferCountdown';
 import { useLatestTrip } from '../hooks/useLatestTrip';
 import { AssignedTripCard } from './AssignedTripCard';
 
-interface DispatchPromptProps {
-  /** How the previous trip ended. */
-  outcome: 'none' | 'declined' | 'expired' | 'released' | 'failed';
+interface TripOutcomeBannerProps {
+  outcome: 'declined' | 'expired' | 'released' | 'failed';
   failureReason?: string | null;
 }
 
-function DispatchPrompt({ outcome, failureReason }: DispatchPromptProps) {
+function TripOutcomeBanner({ outcome, failureReason }: TripOutcomeBannerProps) {
   const { t } = useTranslation();
-  const isFirst = outcome === 'none';
-
   return (
-    <Card>
-      <Row>
-        <IconCircle icon="bicycle-outline" tone={isFirst ? 'brand' : 'warning'} />
-        <Column flex={1}>
-          <AppText variant="subheading" aria-live="polite">
-            {t(`delivery.outcomes.${outcome}`)}
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {failureReason ?? t(isFirst ? 'delivery.dispatchHint' : 'delivery.offerAgainHint')}
-          </AppText>
-        </Column>
-      </Row>
-    </Card>
+    <Banner
+      tone="warning"
+      icon="bicycle-outline"
+      title={t(`delivery.outcomes.${outcome}`)}
+      message={failureReason ?? t('delivery.offerAgainHint')}
+    />
   );
 }
 
@@ -45,7 +35,7 @@ function OfferedTripCard({ trip }: { trip: Trip }) {
   const remainingMs = trip.expiresAt - useServerTime();
 
   if (remainingMs <= 0) {
-    return <DispatchPrompt outcome="expired" />;
+    return <TripOutcomeBanner outcome="expired" />;
   }
   return (
     <Card isHighlighted>
@@ -73,11 +63,12 @@ export function DispatchSection({ order, runAction }: { order: Order; runAction:
     case 'en_route':
     case 'delivered':
       return <AssignedTripCard order={order} trip={trip} runAction={runAction} />;
+    case undefined:
+      return null;
     default:
       return (
-        trip !== undefined &&
         canDispatchOrder(order) && (
-          <DispatchPrompt outcome={trip?.status ?? 'none'} failureReason={trip?.failureReason} />
+          <TripOutcomeBanner outcome={trip.status} failureReason={trip.failureReason} />
         )
       );
   }

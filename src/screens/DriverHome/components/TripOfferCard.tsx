@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { TripStop } from '../../../../domain/delivery/trip';
 import type { TripOffer } from '../../../../domain/delivery/tripOffer';
 import { findNearest } from '../../../../domain/geo/findNearest';
 import { AppText } from '../../../components/content/AppText';
-import { IconCircle } from '../../../components/content/IconCircle';
 import { ButtonPair } from '../../../components/controls/ButtonPair';
 import { Banner } from '../../../components/feedback/Banner';
 import { ErrorBanner } from '../../../components/feedback/ErrorBanner';
@@ -18,34 +16,8 @@ import { useAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { joinDetails } from '../../../utils/joinDetails';
+import { TripLegRow } from '../../Trip/components/TripLegRow';
 import { OfferCountdown } from './OfferCountdown';
-
-function OfferLeg({
-  kind,
-  title,
-  detail,
-}: {
-  kind: TripStop['kind'];
-  title: string;
-  detail: string;
-}) {
-  const isPickup = kind === 'pickup';
-
-  return (
-    <Row>
-      <IconCircle
-        icon={isPickup ? 'arrow-up' : 'arrow-down'}
-        tone={isPickup ? 'brand' : 'neutral'}
-      />
-      <Column flex={1}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="muted">
-          {detail}
-        </AppText>
-      </Column>
-    </Row>
-  );
-}
 
 function OfferAnswer({ offer }: { offer: TripOffer }) {
   const { t } = useTranslation();
@@ -111,12 +83,12 @@ export function TripOfferCard({ offer, remainingMs }: { offer: TripOffer; remain
         {isOpen && <OfferCountdown remainingMs={remainingMs} />}
       </Row>
       <Divider />
-      <OfferLeg
+      <TripLegRow
         kind="pickup"
         title={offer.retailerName}
         detail={t('delivery.pickupWithin', { distance: formatDistance(pickupDistanceKm) })}
       />
-      <OfferLeg
+      <TripLegRow
         kind="dropoff"
         title={t('delivery.nearArea', { area: findNearest(offer.dropoffArea, TOWNS)?.name })}
         detail={joinDetails(t('delivery.purposes.dropoff'), formatDistance(dropoffDistanceKm))}

@@ -23,6 +23,7 @@ export function ServiceStatusCard({ overview: { service, vehicle } }: VehicleTab
       </Row>
       {service.status !== 'overdue' && (
         <ProgressBar
+          isWarning={EXPIRY_STATUS_TONES[service.status] === 'warning'}
           fraction={1 - service.usedFraction}
           accessibilityLabel={t('health.intervalRemaining')}
         />

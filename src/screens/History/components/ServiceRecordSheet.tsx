@@ -82,7 +82,7 @@ export function ServiceRecordSheet({
           kind="integer"
           label={t('vehicles.odometer')}
           unit={t('common.kilometres')}
-          hint={t('common.optional')}
+          placeholder={t('common.optional')}
         />
         <FormTextField
           form={form}
@@ -91,7 +91,7 @@ export function ServiceRecordSheet({
           kind="integer"
           label={t('vehicles.cost')}
           unit={t('common.currency')}
-          hint={t('common.optional')}
+          placeholder={t('common.optional')}
         />
       </FieldRow>
       <FieldRow>
@@ -100,7 +100,7 @@ export function ServiceRecordSheet({
           name="providerName"
           kind="name"
           label={t('history.provider')}
-          hint={t('common.optional')}
+          placeholder={t('common.optional')}
         />
         <FormDateField form={form} name="date" label={t('vehicles.date')} />
       </FieldRow>

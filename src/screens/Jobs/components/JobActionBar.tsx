@@ -75,7 +75,10 @@ export function JobActionBar({ action, details, runAction }: JobActionBarProps) 
   // One Button serves every action, so the second tap of a double tap cannot take the next step.
   return (
     <>
-      <Button {...getButtonProps(action)} />
+      <Button
+        variant={action === 'reviseQuote' && quote?.status === 'sent' ? 'secondary' : 'primary'}
+        {...getButtonProps(action)}
+      />
       {reviewedPayment && (
         <PaymentReviewSheet
           payment={reviewedPayment}

@@ -166,7 +166,7 @@ export function CartEditor({ cart }: { cart: Order }) {
         name="note"
         kind="note"
         label={t('orders.note')}
-        hint={t('common.optional')}
+        placeholder={t('common.optional')}
       />
       <Button
         variant="link"

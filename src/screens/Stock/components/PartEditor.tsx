@@ -52,7 +52,7 @@ export function PartEditor({ businessId, part }: { businessId: string; part?: Pa
       errorMessage={errorMessage}
       footer={<Button label={t('stock.savePart')} onPress={submitForm} />}
     >
-      <Row align="flex-end">
+      <Row>
         <Column flex={1}>
           <FormTextField
             form={form}
@@ -123,7 +123,7 @@ export function PartEditor({ businessId, part }: { businessId: string; part?: Pa
         nextName="fitment"
         kind="name"
         label={t('stock.fields.brand')}
-        hint={t('common.optional')}
+        placeholder={t('common.optional')}
       />
       <FormTextField
         form={form}

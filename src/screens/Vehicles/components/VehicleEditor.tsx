@@ -156,7 +156,7 @@ export function VehicleEditor({ overview }: { overview?: VehicleOverview }) {
         name="vin"
         kind="code"
         label={t('vehicles.vin')}
-        hint={t('common.optional')}
+        placeholder={t('common.optional')}
       />
       {overview && (
         <DeleteVehicleButton

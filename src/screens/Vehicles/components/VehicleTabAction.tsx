@@ -8,7 +8,7 @@ import { ProblemReportSheet } from '../../Health/components/ProblemReportSheet';
 import { ServiceRecordSheet } from '../../History/components/ServiceRecordSheet';
 import type { VehicleTab, VehicleTabProps } from '../VehicleDetailScreen';
 
-/** The primary button of a vehicle's tab, and the form that it opens. */
+/** The pinned button of a vehicle's tab, and the form that it opens. */
 export function VehicleTabAction({ overview, tab }: VehicleTabProps & { tab: VehicleTab }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,7 +34,13 @@ export function VehicleTabAction({ overview, tab }: VehicleTabProps & { tab: Veh
 
   return (
     <>
-      <Button icon="add" label={label} onPress={() => setIsFormOpen(true)} />
+      {/* On the health tab, each alert has the primary action. */}
+      <Button
+        variant={tab === 'health' ? 'secondary' : 'primary'}
+        icon="add"
+        label={label}
+        onPress={() => setIsFormOpen(true)}
+      />
       {isFormOpen && <EntrySheet overview={overview} onClose={() => setIsFormOpen(false)} />}
     </>
   );
