@@ -4,6 +4,7 @@ import { PreviewPhone } from '../../dev/browser/PreviewPhone';
 import { addVehicle } from '../../dev/client/factories';
 import { addStaffMember, inviteMechanic } from '../../dev/client/garageFactories';
 import { addPart } from '../../dev/client/stockFactories';
+import { createSamplePhoto } from '../../dev/seed/createSamplePhoto';
 import { createI18n } from '../../src/i18n/createI18n';
 import { registerCleanup } from '../support/cleanup';
 import { createTestShop } from '../support/createTestShop';
@@ -62,6 +63,16 @@ async function runOfflineThenSync(phone, runActions) {
   await runActions();
   await phone.setFault('offline', false);
   await phone.waitForSync();
+}
+
+function enterDeliveryCode(phone, t, deliveryCode) {
+  return phone.fill(t('delivery.code'), deliveryCode);
+}
+
+/** Only the server can check the code, so the offline proof is a photo. */
+async function addDeliveryPhoto(phone, t) {
+  await phone.press(t('common.addPhoto'));
+  await phone.pickFile(t('common.chooseFromGallery'), createSamplePhoto());
 }
 
 /** Reopens the app, and follows the inbox's notification of this type. */
@@ -130,7 +141,7 @@ async function orderMissingPart({ t, runStep, owner, retailer }) {
   );
 }
 
-async function deliverPart({ t, runStep, owner, retailer, driver }) {
+async function pickUpPart({ t, runStep, owner, retailer, driver }) {
   await driver.press(t('delivery.offline'), 'switch');
   await retailer.press(t('delivery.findDriver'));
   await retailer.fill(t('delivery.fee'), '2500');
@@ -144,12 +155,14 @@ async function deliverPart({ t, runStep, owner, retailer, driver }) {
   await openNotification(retailer, t, 'trip_accepted');
   await retailer.findText(t('delivery.takenByDriver'));
   await runStep(driver, () => driver.press(t('delivery.confirmations.pickup')));
+}
 
+async function dropOffPart({ t, runStep, enterProof, owner, driver }) {
   await openNotification(owner, t, 'order_out_for_delivery');
   const deliveryCode = await owner.findText(/^\d{4}$/);
   await runStep(driver, async () => {
     await driver.press(t('delivery.confirmations.dropoff'));
-    await driver.fill(t('delivery.code'), deliveryCode);
+    await enterProof(driver, t, deliveryCode);
     await pressInOrder(driver, [t('delivery.completeDelivery'), t('common.done')]);
   });
 }
@@ -202,24 +215,31 @@ const STAGES = [
   inspectVehicle,
   quoteAndApprove,
   orderMissingPart,
-  deliverPart,
+  pickUpPart,
+  dropOffPart,
   repairAndInvoice,
   payAndReview,
   settleEarnings,
 ];
 
 it.each([
-  { language: 'en', network: 'a steady', runStep: runOnline },
-  { language: 'rw', network: 'an intermittent', runStep: runOfflineThenSync },
+  { language: 'en', network: 'a steady', runStep: runOnline, enterProof: enterDeliveryCode },
+  {
+    language: 'rw',
+    network: 'an intermittent',
+    runStep: runOfflineThenSync,
+    enterProof: addDeliveryPhoto,
+  },
 ])(
   'takes five roles from request to settlement in $language on $network network',
-  async ({ language, runStep }) => {
+  async ({ language, runStep, enterProof }) => {
     const accounts = await createAccounts();
     const { garageId: businessId, retailerId } = accounts;
     const context = {
       ...(await openPhones(accounts, language)),
       t: createI18n(language).t,
       runStep,
+      enterProof,
     };
 
     for (const runStage of STAGES) {

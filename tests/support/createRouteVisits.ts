@@ -1,11 +1,18 @@
 import { addStaffMember, createWalkInInput } from '../../dev/client/garageFactories';
+import { runOrder } from '../../dev/client/runOrder';
 import { waitUntil } from '../../dev/client/waitUntil';
 import { createPopulatedAccount } from './createPopulatedAccount';
 import { fetchServerRecord, fetchServerRecords } from './serverRecords';
 
 /** Returns an account with data in all five roles, and per role the parameters of each route to visit. */
 export async function createRouteVisits() {
-  const { person, businessId, openJobId, orderId } = await createPopulatedAccount();
+  const {
+    person,
+    businessId,
+    openJobId,
+    orderId,
+    garage: otherGarage,
+  } = await createPopulatedAccount();
   const walkIn = createWalkInInput(businessId, { description: 'Vidange' });
   await person.runCommand('createWalkInJob', walkIn);
   const staffId = await addStaffMember(person, businessId, 'Eric', '');
@@ -18,6 +25,16 @@ export async function createRouteVisits() {
   const garage = await fetchServerRecord('directoryEntries', businessId);
   const retailer = { ...(await fetchServerRecord('directoryEntries', retailerId)), distanceKm: 2 };
   const [listing] = await fetchServerRecords('listings', { retailerId });
+  const packedOrderId = await runOrder(
+    {
+      buyer: otherGarage.owner,
+      garageId: otherGarage.businessId,
+      shop: { owner: person, businessId: retailerId },
+      fulfilment: 'delivery',
+      qtyBySku: { 'BP-0465': 1 },
+    },
+    'packed',
+  );
   const newJob = { jobId: walkIn.jobId };
   const paidJob = { jobId: await findFirstId('jobs', { businessId, status: 'ready' }) };
   const garageVehicle = { garageVehicleId: walkIn.vehicle.id };
@@ -87,7 +104,7 @@ export async function createRouteVisits() {
       PartImport: { businessId: retailerId },
       CounterSale: { businessId: retailerId },
       SalesReport: { businessId: retailerId },
-      Dispatch: { orderId },
+      Dispatch: { orderId: packedOrderId },
     },
   };
   return { person, visitsByRole };

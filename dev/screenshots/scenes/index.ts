@@ -13,5 +13,5 @@ import { vehicleScenes } from './vehicleScenes';
 export const SCENE_GROUPS: Scene[][] = [
   [...jobScenes, conflictScene],
   [...accountScenes, ...vehicleScenes, ...diagnosticsScenes, queryStateScene],
-  [...stockScenes, ...deliveryScenes, ...messagingScenes],
+  [...messagingScenes, ...stockScenes, ...deliveryScenes],
 ];

@@ -13,7 +13,7 @@ export const queryStateScene: Scene = {
       async route => {
         await scrollToText(phone, t('reviews.title'));
         await captureScreen('loading');
-        await route.abort();
+        await route.fulfill({ status: 503, json: {} });
       },
       { times: 1 },
     );

@@ -10,13 +10,15 @@ interface Confirmation {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Default: danger. */
+  confirmVariant?: 'primary' | 'danger';
 }
 
 type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
 
 const ConfirmContext = createContext<RequestConfirmation>(async () => false);
 
-/** Returns the function that asks before a destructive action. Do not call it from an open Sheet. */
+/** Returns the function that asks before an irreversible action. Do not call it from an open Sheet. */
 export function useConfirmation(): RequestConfirmation {
   return useContext(ConfirmContext);
 }
@@ -47,7 +49,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
           footer={
             <>
               <Button
-                variant="danger"
+                variant={request.confirmVariant ?? 'danger'}
                 label={request.confirmLabel}
                 onPress={() => resolveRequest(true)}
               />

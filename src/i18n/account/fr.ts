@@ -88,7 +88,7 @@ export const fr: Translation<typeof en> = {
   verified: 'Vérifié',
   notVerified: 'Non vérifié',
   biometricUnlock: 'Déverrouillage biométrique',
-  biometricHint: 'Demandé à l’ouverture et après une minute d’absence.',
+  biometricHint: 'À l’ouverture et après 1 min d’absence.',
   unlockPrompt: 'Déverrouiller Dukanike',
   lockedTitle: 'Dukanike est verrouillé',
   attemptsLeft: 'Essais restants : {{remainingAttemptCount}}',

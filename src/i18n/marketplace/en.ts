@@ -22,7 +22,7 @@ export const en = {
   emptyCatalogueMessage: 'Call the shop to ask what it has.',
   noMatchYet: 'No match among the cheapest parts. There are more to search.',
   storedResults: 'These are parts you saw earlier. Prices may have changed.',
-  hoursToday: 'Today {{opensAt}}–{{closesAt}}',
+  hoursToday: 'Today {{hours}}',
   closedToday: 'Closed today',
   qtyOrMoreInStock: '{{qty}}+ in stock',
   overAvailableQty: "The shop doesn't have this many now, and may reject the order.",

@@ -26,7 +26,7 @@ export const fr: Translation<typeof en> = {
   emptyCatalogueMessage: 'Appelez le magasin pour connaître son stock.',
   noMatchYet: 'Aucun résultat parmi les pièces les moins chères. Il en reste à parcourir.',
   storedResults: 'Voici les pièces déjà consultées. Les prix ont pu changer.',
-  hoursToday: 'Aujourd’hui {{opensAt}}–{{closesAt}}',
+  hoursToday: 'Aujourd’hui {{hours}}',
   closedToday: 'Fermé aujourd’hui',
   qtyOrMoreInStock: '{{qty}}+ en stock',
   overAvailableQty: 'Le magasin n’en a pas autant et peut refuser la commande.',

@@ -25,7 +25,7 @@ export const rw: Translation<typeof en> = {
   emptyCatalogueMessage: 'Hamagara iduka ubaze ibyo rifite.',
   noMatchYet: 'Nta yibonetse mu zihendutse. Hari izindi zo gushakamo.',
   storedResults: 'Izi ni piyese warebye mbere. Ibiciro bishobora kuba byarahindutse.',
-  hoursToday: 'Uyu munsi {{opensAt}}–{{closesAt}}',
+  hoursToday: 'Uyu munsi {{hours}}',
   closedToday: 'Harafunze uyu munsi',
   qtyOrMoreInStock: 'Hari {{qty}}+',
   overAvailableQty: 'Iduka ntirifite izingana zityo, rishobora kwanga komande.',

@@ -95,9 +95,11 @@ function DispatchForm({ order }: { order: Order }) {
 export function DispatchScreen({ route }: RouteProps<'Dispatch'>) {
   const { t } = useTranslation();
   const query = useRecord('orders', route.params.orderId);
+  // buildOrderStops throws without the buyer's position, so that order shows as unavailable.
+  const data = query.data?.buyer.position === null ? null : query.data;
 
   return (
-    <QueryScreen title={t('delivery.findDriver')} query={query}>
+    <QueryScreen title={t('delivery.findDriver')} query={{ ...query, data }}>
       {order => <DispatchForm order={order} />}
     </QueryScreen>
   );

@@ -10,17 +10,12 @@ import { useDialer } from '../../hooks/useDialer';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RouteProps } from '../../navigation/routes';
 import { joinDetails } from '../../utils/joinDetails';
+import { formatDayHours } from '../Business/formatDayHours';
 import { MessageButton } from '../Messages/components/MessageButton';
 import { CartButton } from './components/CartButton';
 import { ListingFilterBar } from './components/ListingFilterBar';
 import { PartOfferList } from './components/PartOfferList';
 import { useListingFilter } from './hooks/useListingFilter';
-
-function formatMinuteOfDay(minuteOfDay: number): string {
-  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
-    .map(value => String(value).padStart(2, '0'))
-    .join(':');
-}
 
 function RetailerDetails({ retailer }: { retailer: NearbyRetailer }) {
   const { t } = useTranslation();
@@ -29,10 +24,7 @@ function RetailerDetails({ retailer }: { retailer: NearbyRetailer }) {
   const weekdayIndex = toKigaliMoment(useCurrentTime()).isoWeekday() - 1;
   const hours = retailer.openingHours?.[weekdayIndex];
   const hoursText = hours
-    ? t('marketplace.hoursToday', {
-        opensAt: formatMinuteOfDay(hours.opensAtMinute),
-        closesAt: formatMinuteOfDay(hours.closesAtMinute),
-      })
+    ? t('marketplace.hoursToday', { hours: formatDayHours(hours) })
     : t('marketplace.closedToday');
 
   return (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OpeningHours } from '../../../../domain/business/business';
 import { getReportPeriod } from '../../../../domain/reports/reportPeriod';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../../../domain/time/kigaliTime';
+import { MS_PER_DAY } from '../../../../domain/time/kigaliTime';
 import { Button } from '../../../components/controls/Button';
 import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { FieldRow } from '../../../components/forms/FieldRow';
@@ -12,6 +12,7 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { capitalizeText } from '../capitalizeText';
+import { formatDayHours } from '../formatDayHours';
 import { TimeOfDayField } from './TimeOfDayField';
 
 type DayHours = OpeningHours[number];
@@ -86,16 +87,12 @@ interface OpeningHoursFieldProps {
 
 export function OpeningHoursField({ value, onChange }: OpeningHoursFieldProps) {
   const { t } = useTranslation();
-  const { formatPattern, formatTime } = useFormatters();
+  const { formatPattern } = useFormatters();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const weekStart = getReportPeriod('week', useCurrentTime()).start;
   const getDayName = (dayIndex: number) =>
     capitalizeText(formatPattern(weekStart + dayIndex * MS_PER_DAY, 'dddd'));
-  const formatMinute = (minute: number) => formatTime(weekStart + minute * MS_PER_MINUTE);
-  const formatHours = (hours: DayHours) =>
-    hours
-      ? `${formatMinute(hours.opensAtMinute)}–${formatMinute(hours.closesAtMinute)}`
-      : t('business.closed');
+  const formatHours = (hours: DayHours) => (hours ? formatDayHours(hours) : t('business.closed'));
 
   if (!value) {
     return (

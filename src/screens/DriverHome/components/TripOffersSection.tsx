@@ -9,6 +9,7 @@ import { useObservable } from '../../../hooks/useObservable';
 import { useRecords } from '../../../hooks/useRecords';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { sortDescending } from '../../../utils/sortDescending';
+import { useDriverRoute } from '../../Trip/hooks/useDriverRoute';
 import { TripOfferCard } from './TripOfferCard';
 
 /** A separate component, so that its one-second timer runs only while there are offers. */
@@ -36,9 +37,11 @@ function TripOfferList({ offers }: { offers: TripOffer[] }) {
 function WaitingForOffers() {
   const { t } = useTranslation();
   const isOnline = useObservable(useDriverTracker().onlineVehicleId) !== null;
+  const { stops } = useDriverRoute();
 
   return (
-    isOnline && (
+    isOnline &&
+    stops.length === 0 && (
       <>
         <SectionTitle title={t('delivery.offers')} />
         <ListCard>

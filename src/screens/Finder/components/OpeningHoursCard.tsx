@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import type { OpeningHours } from '../../../../domain/business/business';
-import { MS_PER_DAY, MS_PER_MINUTE, toKigaliMoment } from '../../../../domain/time/kigaliTime';
+import { MS_PER_DAY, toKigaliMoment } from '../../../../domain/time/kigaliTime';
 import { AppText } from '../../../components/content/AppText';
 import { Card } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Row';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { formatDayHours } from '../../Business/formatDayHours';
 
 export function OpeningHoursCard({ openingHours }: { openingHours: OpeningHours }) {
   const { t } = useTranslation();
-  const { formatPattern, formatTime } = useFormatters();
+  const { formatPattern } = useFormatters();
   const currentTime = useCurrentTime();
   const weekStart = toKigaliMoment(currentTime).startOf('isoWeek').valueOf();
   const todayIndex = toKigaliMoment(currentTime).isoWeekday() - 1;
@@ -19,15 +20,12 @@ export function OpeningHoursCard({ openingHours }: { openingHours: OpeningHours 
     <Card>
       {openingHours.map((hours, dayIndex) => {
         const dayStart = weekStart + dayIndex * MS_PER_DAY;
-        const formatMinute = (minute: number) => formatTime(dayStart + minute * MS_PER_MINUTE);
         const variant = getVariant(dayIndex);
         return (
           <Row key={dayIndex} justify="space-between">
             <AppText variant={variant}>{formatPattern(dayStart, 'dddd')}</AppText>
             <AppText variant={variant} color={hours ? 'text' : 'muted'}>
-              {hours
-                ? `${formatMinute(hours.opensAtMinute)}–${formatMinute(hours.closesAtMinute)}`
-                : t('finder.closed')}
+              {hours ? formatDayHours(hours) : t('finder.closed')}
             </AppText>
           </Row>
         );

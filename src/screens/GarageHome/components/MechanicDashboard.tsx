@@ -6,7 +6,6 @@ import type { JobStatus } from '../../../../domain/jobs/jobStatus';
 import type { StaffWorkload } from '../../../../domain/staff/getStaffWorkloads';
 import { Pill } from '../../../components/content/Pill';
 import { Stat } from '../../../components/content/Stat';
-import { ShortcutRow } from '../../../components/controls/ShortcutRow';
 import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { Card } from '../../../components/layout/Card';
 import { ListCard } from '../../../components/layout/ListCard';
@@ -22,6 +21,7 @@ import { JobCard } from '../../Jobs/components/JobCard';
 import { filterJobsByMechanic, filterJobsByStatus, NO_MECHANIC } from '../../Jobs/filterJobs';
 import { formatShiftHours } from '../../Staff/formatShiftHours';
 import { useStaffWorkloads } from '../../Staff/hooks/useStaffWorkloads';
+import { GarageShortcuts } from './GarageShortcuts';
 import { JobStatusTiles } from './JobStatusTiles';
 
 const TILE_STATUSES: JobStatus[] = ['approved', 'in_progress', 'ready'];
@@ -63,20 +63,7 @@ function MechanicWork({
         </Row>
         <JobStatusTiles jobs={assignedJobs} statuses={TILE_STATUSES} mechanicFilter={member.id} />
       </Card>
-      <ShortcutRow
-        shortcuts={[
-          {
-            icon: 'add-circle-outline',
-            label: t('jobs.newJob'),
-            onPress: () => navigation.navigate('NewJob'),
-          },
-          {
-            icon: 'pulse-outline',
-            label: t('obd.title'),
-            onPress: () => navigation.navigate('ObdScan'),
-          },
-        ]}
-      />
+      <GarageShortcuts />
       <SectionTitle title={t('staff.yourJobs')} />
       {assignedJobs.map(renderJob)}
       {assignedJobs.length === 0 && (

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Business } from '../../../../domain/business/business';
-import { ShortcutRow } from '../../../components/controls/ShortcutRow';
 import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
@@ -10,39 +9,9 @@ import { ActiveOrdersSection } from '../../Orders/components/ActiveOrdersSection
 import { LowStockBanner } from '../../Stock/components/LowStockBanner';
 import { useGarageOverview } from '../hooks/useGarageOverview';
 import { ActionableJobs } from './ActionableJobs';
+import { GarageShortcuts } from './GarageShortcuts';
 import { GarageSummaryCard } from './GarageSummaryCard';
 import { TodayShiftsSection } from './TodayShiftsSection';
-
-function OwnerShortcuts() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <ShortcutRow
-      shortcuts={[
-        {
-          icon: 'add-circle-outline',
-          label: t('jobs.newJob'),
-          onPress: () => navigation.navigate('NewJob'),
-        },
-        {
-          icon: 'pulse-outline',
-          label: t('obd.title'),
-          onPress: () => navigation.navigate('ObdScan'),
-        },
-        {
-          icon: 'calendar-outline',
-          label: t('staff.title'),
-          onPress: () => navigation.navigate('Staff'),
-        },
-        {
-          icon: 'storefront-outline',
-          label: t('business.buyParts'),
-          onPress: () => navigation.navigate('Marketplace'),
-        },
-      ]}
-    />
-  );
-}
 
 function GarageLinks() {
   const { t } = useTranslation();
@@ -87,7 +56,7 @@ export function OwnerDashboard({ business }: { business: Business }) {
       {overview => (
         <>
           <GarageSummaryCard overview={overview} />
-          <OwnerShortcuts />
+          <GarageShortcuts />
           <LowStockBanner businessId={business.id} />
           <ActionableJobs overview={overview} />
           <TodayShiftsSection businessId={business.id} />

@@ -34,6 +34,7 @@ function StoredAlertActions({ record, description }: { record: AlertFields; desc
       title: t('health.resolveTitle'),
       message: t('health.resolveMessage'),
       confirmLabel: t('health.confirmResolve'),
+      confirmVariant: 'primary',
     });
     if (isConfirmed) {
       await outbox.saveRecord('healthAlerts', { ...record, resolved: true });

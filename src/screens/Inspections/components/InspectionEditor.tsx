@@ -72,6 +72,7 @@ export function InspectionEditor({
           ? t('inspections.signPartialMessage', { uncheckedCount })
           : t('inspections.signMessage'),
       confirmLabel: t('changes.signInspection'),
+      confirmVariant: 'primary',
     });
     if (isConfirmed) {
       await account.outbox.submitCommand('signInspection', {

@@ -24,7 +24,7 @@ export function UssdDialRow({ ussdCode, canDial = true }: UssdDialRowProps) {
         title={t(canDial ? 'payments.dialToPay' : 'payments.payerDials')}
         onPress={canDial ? () => dialPhone(ussdCode) : undefined}
       >
-        <AppText selectable color="muted">
+        <AppText selectable variant="caption" color="muted">
           {ussdCode}
         </AppText>
       </ListRow>
