@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 /** Returns the number in E.164, or null when it is invalid. A national number is read as Rwandan. */
 export function parsePhone(text: string): string | null {

@@ -3,6 +3,7 @@ import { ROLES } from '../account/roles';
 import { defineCollection } from '../records/defineCollection';
 import { idSchema, timestampSchema } from '../records/fieldSchemas';
 import { personalRecordSchema } from '../records/recordSchemas';
+import { getKigaliDate } from '../time/kigaliTime';
 
 /** In Unicode code points. firestore.rules limits the ciphertext accordingly. */
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -45,9 +46,15 @@ export function sortMessages(messages: readonly Message[]): Message[] {
   );
 }
 
+/** The Kigali month, as YYYY-MM. */
+export function getMessagePartition(timestamp: number): string {
+  return getKigaliDate(timestamp).slice(0, 7);
+}
+
 export const messagesCollection = defineCollection({
   schema: messageSchema,
   subscriberRoles: ROLES,
   indexedFields: ['threadId'],
+  getPartition: message => getMessagePartition(getMessageTime(message)),
   getFileIds: message => (message.fileId ? [message.fileId] : []),
 });

@@ -21,6 +21,8 @@ export interface CollectionDefinition<Value, ViewName extends string> {
   indexedFields?: (keyof NoInfer<Value> & string)[];
   /** Named subsets whose ids the phone indexes. A predicate depends on the record alone. */
   views?: Record<ViewName, (record: Value) => boolean>;
+  /** Names the group that the phone indexes the record under, for a value that no field holds. */
+  getPartition?: (record: Value) => string;
   /** Indexes for Firestore queries other than the delta query. */
   compositeIndexes?: CompositeIndex[];
   /** Files that are uploaded with this record as their parent. */

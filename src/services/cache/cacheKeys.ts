@@ -39,21 +39,24 @@ export function getRecordIndexKeys(
   const viewKeys = Object.entries(getCollectionDefinition(collection).views ?? {})
     .filter(([, isInView]) => isInView(record))
     .map(([viewName]) => getIndexKey(collection, viewName));
-  return [...viewKeys, ...getFieldIndexKeys(collection, record)];
+  const partition = getCollectionDefinition(collection).getPartition?.(record);
+  const partitionKeys = partition ? [getIndexKey(collection, partition)] : [];
+  return [...viewKeys, ...partitionKeys, ...getFieldIndexKeys(collection, record)];
 }
 
 /** Returns the key of an index that lists every match of the query, if there is one. */
 export function findQueryIndexKey<Name extends CollectionName>(
   collection: Name,
-  { view, where = {} }: RecordQuery<Name>,
+  { view, partition, where = {} }: RecordQuery<Name>,
 ): string | undefined {
-  return view ? getIndexKey(collection, view) : getFieldIndexKeys(collection, where)[0];
+  const indexName = view ?? partition;
+  return indexName ? getIndexKey(collection, indexName) : getFieldIndexKeys(collection, where)[0];
 }
 
 /** Changes when a release adds, removes or renames an index. */
 export function getIndexSignature(): string {
   return COLLECTION_NAMES.map(collection => {
-    const { indexedFields = [], views = {} } = getCollectionDefinition(collection);
-    return [collection, ...indexedFields, ...Object.keys(views)].join(',');
+    const { indexedFields = [], views = {}, getPartition } = getCollectionDefinition(collection);
+    return [collection, ...indexedFields, ...Object.keys(views), Boolean(getPartition)].join(',');
   }).join(';');
 }

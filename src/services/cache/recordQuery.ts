@@ -6,17 +6,20 @@ import {
   type ViewOf,
 } from '../../../domain/registry/collections';
 
-/** Without a view or a filter on an indexed field, a query loads the whole collection. */
+/** Without a view, a partition or a filter on an indexed field, a query loads the whole collection. */
 export interface RecordQuery<Name extends CollectionName> {
   view?: ViewOf<Name>;
+  partition?: string;
   where?: RecordFilter<Name>;
 }
 
 export function matchesQuery<Name extends CollectionName>(
   collection: Name,
   record: RecordOf<Name>,
-  { view, where = {} }: RecordQuery<Name>,
+  { view, partition, where = {} }: RecordQuery<Name>,
 ): boolean {
   const isInView = !view || getCollectionDefinition(collection).views?.[view]?.(record) === true;
-  return isInView && matchesFilter(record, where);
+  const isInPartition =
+    !partition || getCollectionDefinition(collection).getPartition?.(record) === partition;
+  return isInView && isInPartition && matchesFilter(record, where);
 }

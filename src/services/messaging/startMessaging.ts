@@ -2,17 +2,17 @@ import { isNetworkError } from '../../utils/errorCodes';
 import { Account } from '../account/Account';
 import { QueueWorker, type StepResult } from '../sync/QueueWorker';
 import { SubscriptionGroup } from '../sync/SubscriptionGroup';
-import { loadThreadSummaries } from './loadThreadSummaries';
+import { loadRecentThreadSummaries } from './loadThreadSummaries';
 
 /** Lets an open thread write its read receipt first, which makes the delivery receipt unnecessary. */
 const DELIVERY_RECEIPT_DELAY_MS = 500;
 const PUBLICATION_RETRY_DELAY_MS = 10_000;
 
-async function saveDeliveryReceipts({ id, database, messenger }: Account): Promise<void> {
-  for (const { thread, unreadMessages } of await loadThreadSummaries(database, id)) {
+async function saveDeliveryReceipts(account: Account): Promise<void> {
+  for (const { thread, unreadMessages } of await loadRecentThreadSummaries(account)) {
     const lastMessage = unreadMessages.at(-1);
     if (lastMessage) {
-      await messenger.saveReceipt(thread.id, 'delivered', lastMessage.updatedAt);
+      await account.messenger.saveReceipt(thread.id, 'delivered', lastMessage.updatedAt);
     }
   }
 }

@@ -1,8 +1,18 @@
 import { CountBadge } from '../../../components/content/CountBadge';
-import { useThreadSummaries } from '../hooks/useThreadSummaries';
+import { useAccount } from '../../../hooks/useAccount';
+import { useLocalQuery } from '../../../hooks/useRecords';
+import {
+  loadRecentThreadSummaries,
+  THREAD_COLLECTIONS,
+} from '../../../services/messaging/loadThreadSummaries';
 
 export function UnreadMessagesBadge() {
-  const { data: summaries = [] } = useThreadSummaries();
+  const account = useAccount();
+  const { data: summaries = [] } = useLocalQuery(
+    ['recentThreadSummaries'],
+    THREAD_COLLECTIONS,
+    () => loadRecentThreadSummaries(account),
+  );
 
   return (
     <CountBadge
