@@ -21,6 +21,8 @@ import {
 
 const { t } = createI18n('fr');
 const SIGNED_OUT_ROUTE_NAMES = ['Welcome', 'SignUp', 'ProfileSetup'];
+/** Fixture input that equals an English translation. User input is never translated. */
+const USER_TEXTS = ['Front brake pads', 'Oil service', 'Gatsata, opposite the market', 'Name'];
 
 /** Selects French in Settings on an English phone, restarts, and returns the new app. */
 async function restartInFrench(client) {
@@ -42,7 +44,10 @@ async function restartInFrench(client) {
 async function inspectRoute(app, routeName) {
   await waitFor(() => expect(app.queryAllByLabelText(t('common.loading'))).toHaveLength(0));
   expect(app.queryByText(t('common.unavailableTitle')) && routeName).toBeNull();
-  return { routeName, englishTexts: findEnglishTexts(app) };
+  return {
+    routeName,
+    englishTexts: findEnglishTexts(app).filter(text => !USER_TEXTS.includes(text)),
+  };
 }
 
 async function visitRoleRoutes(app, role, paramsByRouteName) {

@@ -39,7 +39,6 @@ async function openPhones({ clients, position }, locale) {
   for (const [role, client] of Object.entries(clients)) {
     const phone = await PreviewPhone.open(browser, { locale });
     registerCleanup(() => expect(phone.consoleErrors).toEqual([]));
-    registerCleanup(() => phone.page.screenshot({ path: `build/day-${locale}-${role}.png` })); // DEBUG
     await phone.page.evaluate(`window.previewControls.setPosition(${JSON.stringify(position)})`);
     await phone.signIn(client.login);
     phones[role] = phone;
