@@ -23,12 +23,13 @@ async function findEventTime(
   switch (subjectCollection) {
     case 'jobs': {
       const job = await database.findRecord('jobs', subjectId);
-      return job?.events.find(event => `job_${event.type}` === type)?.at ?? job?.createdAt;
+      return job?.timeline.find(event => `job_${event.type}` === type)?.at ?? job?.createdAt;
     }
     case 'orders': {
       const order = await database.findRecord('orders', subjectId);
-      return (order?.events.find(event => `order_${event.status}` === type) ?? order?.events.at(-1))
-        ?.at;
+      return (
+        order?.timeline.find(event => `order_${event.status}` === type) ?? order?.timeline.at(-1)
+      )?.at;
     }
     case 'payments':
       return (await database.findRecord('payments', subjectId))?.at;

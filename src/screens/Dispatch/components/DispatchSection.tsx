@@ -56,15 +56,16 @@ function OfferedTripCard({ trip }: { trip: Trip }) {
 export function DispatchSection({ order, runAction }: { order: Order; runAction: RunAction }) {
   const trip = useLatestTrip(order.id);
 
-  switch (trip?.status) {
+  if (!trip) {
+    return null;
+  }
+  switch (trip.status) {
     case 'offered':
       return canDispatchOrder(order) && <OfferedTripCard trip={trip} />;
     case 'accepted':
     case 'en_route':
     case 'delivered':
       return <AssignedTripCard order={order} trip={trip} runAction={runAction} />;
-    case undefined:
-      return null;
     default:
       return (
         canDispatchOrder(order) && (
