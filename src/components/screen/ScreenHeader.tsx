@@ -39,7 +39,7 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps) {
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" color="onBrand" numberOfLines={1}>
+            <AppText variant="caption" color="onBrand" numberOfLines={2}>
               {subtitle}
             </AppText>
           )}

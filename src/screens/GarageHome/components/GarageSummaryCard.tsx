@@ -27,11 +27,7 @@ export function GarageSummaryCard({ overview }: { overview: GarageOverview }) {
           />
         </Touchable>
         <Touchable style={styles.figure} onPress={() => navigation.navigate('Debtors')}>
-          <Stat
-            align="right"
-            label={t('payments.unpaid')}
-            value={formatMoney(overview.unpaidAmount)}
-          />
+          <Stat label={t('payments.unpaid')} value={formatMoney(overview.unpaidAmount)} />
         </Touchable>
       </Row>
       <JobStatusTiles jobs={overview.openJobs} statuses={JOB_STATUSES.filter(isOpenJobStatus)} />
