@@ -26,6 +26,14 @@ async function approveExtraWork({ phone, t, captureScreen }: SceneContext): Prom
   await phone.press(t('billing.channels.phone'), 'radio');
 }
 
+async function swipeLeft({ phone }: SceneContext): Promise<void> {
+  const { mouse } = phone.page;
+  await mouse.move(260, 400);
+  await mouse.down();
+  await mouse.move(60, 400, { steps: 4 });
+  await mouse.up();
+}
+
 async function issueClaimCode(): Promise<string> {
   const owner = new HeadlessClient();
   await owner.signIn(TEST_LOGINS.owner);
@@ -93,6 +101,8 @@ export const walkInScenes: Scene[] = [
       await phone.page.locator('img[src^="data:image/png"]').nth(1).waitFor({ state: 'attached' });
       await captureScreen('report');
       await phone.press(t('common.photoPosition', { position: 1, total: 2 }));
+      await swipeLeft(context);
+      await phone.findText(t('common.photoPosition', { position: 2, total: 2 }));
       await captureScreen('photo');
     },
   },

@@ -22,7 +22,7 @@ export const rw: Translation<typeof en> = {
     messages: 'Ubutumwa',
     jobs: 'Akazi na proforma',
     payments: 'Ubwishyu',
-    orders: 'Komande z’ibyuma',
+    orders: 'Komande za piyese',
     deliveries: 'Kugeza ibicuruzwa',
     stock: 'Ububiko buke',
     reminders: 'Kwibutsa serivisi n’ibyangombwa',

@@ -6,6 +6,7 @@ import { Card } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Row';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { capitalizeText } from '../../Business/capitalizeText';
 import { formatDayHours } from '../../Business/formatDayHours';
 
 export function OpeningHoursCard({ openingHours }: { openingHours: OpeningHours }) {
@@ -23,7 +24,7 @@ export function OpeningHoursCard({ openingHours }: { openingHours: OpeningHours 
         const variant = getVariant(dayIndex);
         return (
           <Row key={dayIndex} justify="space-between">
-            <AppText variant={variant}>{formatPattern(dayStart, 'dddd')}</AppText>
+            <AppText variant={variant}>{capitalizeText(formatPattern(dayStart, 'dddd'))}</AppText>
             <AppText variant={variant} color={hours ? 'text' : 'muted'}>
               {hours ? formatDayHours(hours) : t('finder.closed')}
             </AppText>
