@@ -140,7 +140,7 @@ async function orderMissingPart({ t, runStep, owner, retailer }) {
   );
 }
 
-async function pickUpPart({ t, runStep, owner, retailer, driver }) {
+async function pickUpPart({ t, runStep, retailer, driver }) {
   await driver.press(t('delivery.offline'), 'switch');
   await retailer.press(t('delivery.findDriver'));
   await retailer.fill(t('delivery.fee'), '2500');

@@ -148,7 +148,8 @@ export const deliveryScenes: Scene[] = [
     name: 'delivery-settlements',
     login: 'retailer',
     async run({ phone, t, captureScreen }) {
-      await phone.press(t('earnings.seeAll'));
+      await phone.press(t('common.tabs.Orders'), 'tab');
+      await phone.press(t('earnings.settlements'));
       await captureScreen('list');
       await phone.press(/Patrick Mugisha/);
       await captureScreen('payment');

@@ -52,7 +52,6 @@ function RetailerDetails({ retailer }: { retailer: NearbyRetailer }) {
 
 export function RetailerCatalogueScreen({ route }: RouteProps<'RetailerCatalogue'>) {
   const { retailer, jobId } = route.params;
-  const { t } = useTranslation();
   const filter = useListingFilter();
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Business } from '../../../../domain/business/business';
 import type { Job } from '../../../../domain/jobs/job';
@@ -40,7 +39,6 @@ function MechanicWork({
   openJobs,
 }: MechanicWorkProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatters = useFormatters();
   const sortedJobs = sortDescending(openJobs, job => -STATUS_ORDER.indexOf(job.status));
   const assignedJobs = filterJobsByMechanic(sortedJobs, member.id);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   getReportPeriod,
   type ReportPeriod,
@@ -39,7 +38,6 @@ export function PeriodStepper({
   maxOffset = Infinity,
   onChange,
 }: PeriodStepperProps) {
-  const { t } = useTranslation();
   const formatters = useFormatters();
   const period = getReportPeriod(periodUnit, useCurrentTime(), offset);
 
