@@ -13,7 +13,7 @@ export const rw: Translation<typeof en> = {
   lastScan: 'Iriheruka ku wa {{date, date}}',
   scannedBy: 'Ryakozwe na {{name}}',
   chooseJob: 'Ni ikihe kinyabiziga?',
-  searchJobs: 'Purake, umukiriya cyangwa akazi',
+  searchJobs: 'Pulake, umukiriya cyangwa akazi',
   noJobsTitle: 'Nta kazi gafunguye',
   noJobsMessage: "Isuzuma ribikwa ku kazi karyo. Banza ufungure akazi k'ikinyabiziga.",
   start: 'Tangira gusuzuma',
