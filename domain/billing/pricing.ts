@@ -10,11 +10,7 @@ export const LINE_KINDS = ['labour', 'part'] as const;
 export const lineItemSchema = z.object({
   id: idSchema,
   kind: z.enum(LINE_KINDS),
-  description: z
-    .string()
-    .trim()
-    .min(1)
-    .max(2 * LIMITS.nameLength),
+  description: z.string().trim().min(1).max(LIMITS.lineDescriptionLength),
   partId: idSchema.nullable().default(null),
   qty: z.number().positive().max(LIMITS.quantity).multipleOf(0.01),
   unitPrice: amountSchema,

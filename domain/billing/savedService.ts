@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { defineCollection } from '../records/defineCollection';
 import { idSchema, nameSchema } from '../records/fieldSchemas';
 import { syncedRecordSchema } from '../records/recordSchemas';
@@ -10,7 +9,6 @@ export const savedServiceSchema = syncedRecordSchema.extend({
   name: nameSchema,
   lines: pricingSchema.shape.lines,
 });
-export type SavedService = z.infer<typeof savedServiceSchema>;
 
 export const savedServicesCollection = defineCollection({
   schema: savedServiceSchema,

@@ -5,15 +5,15 @@ import type { RecordWrite } from '../records/recordWrites';
 import type { Rejection } from './CommandError';
 
 const commandRequestSchema = z.object({
-  id: idSchema.max(64),
-  name: z.string().max(64),
+  id: idSchema.max(LIMITS.shortIdLength),
+  name: z.string().max(LIMITS.nameLength),
   input: z.unknown(),
   occurredAt: timestampSchema,
   /** Rises with each send of this command, so the server can recognise a copy that arrives late. */
   sendCount: z.number().int().positive().default(1),
   /** Records that the command is expected to update. The server reads them in one request. */
   prefetchKeys: z
-    .array(z.object({ collection: z.string(), id: idSchema }))
+    .array(z.object({ collection: z.string().max(LIMITS.nameLength), id: idSchema }))
     .max(LIMITS.prefetchKeyCount)
     .default([]),
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CommandError } from '../commands/CommandError';
+import { LIMITS } from '../limits';
 import type { Order, OrderParty } from '../orders/order';
 import { idSchema, noteSchema } from '../records/fieldSchemas';
 import { tripFeeSchema, type TripStop } from './trip';
@@ -13,7 +14,7 @@ const FEE_INCREMENT = 100;
 
 export const dispatchInputSchema = z.object({
   /** Chosen by the phone, so that a retry creates no second trip. */
-  tripId: idSchema.max(64),
+  tripId: idSchema.max(LIMITS.shortIdLength),
   orderId: idSchema,
   fee: tripFeeSchema,
   note: noteSchema.default(''),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits';
 import { defineCollection } from '../records/defineCollection';
 import {
   dateSchema,
@@ -9,7 +10,7 @@ import {
 } from '../records/fieldSchemas';
 import { syncedRecordSchema } from '../records/recordSchemas';
 
-export const TRIP_STATUSES = [
+const TRIP_STATUSES = [
   'offered',
   'accepted',
   'en_route',
@@ -21,7 +22,9 @@ export const TRIP_STATUSES = [
 ] as const;
 export type TripStatus = (typeof TRIP_STATUSES)[number];
 
-export const tripFeeSchema = z.number().int().min(100).max(1_000_000);
+export const ACTIVE_TRIP_STATUSES: readonly TripStatus[] = ['accepted', 'en_route'];
+
+export const tripFeeSchema = z.number().int().min(LIMITS.tripFee.min).max(LIMITS.tripFee.max);
 
 export const tripDriverSchema = z.object({
   name: z.string(),
@@ -41,7 +44,7 @@ const tripStopSchema = positionSchema.extend({
 export type TripStop = z.infer<typeof tripStopSchema>;
 
 /** Readable by the retailer, and by the driver who accepts it. */
-export const tripSchema = syncedRecordSchema.extend({
+const tripSchema = syncedRecordSchema.extend({
   status: z.enum(TRIP_STATUSES),
   orderId: idSchema,
   orderNumber: z.number().int().nullable(),
@@ -68,7 +71,7 @@ export const tripSchema = syncedRecordSchema.extend({
 export type Trip = z.infer<typeof tripSchema>;
 
 export function isTripActive({ status }: Trip): boolean {
-  return status === 'accepted' || status === 'en_route';
+  return ACTIVE_TRIP_STATUSES.includes(status);
 }
 
 /** True while the parts are bound for the buyer, who may then see the driver's position. */

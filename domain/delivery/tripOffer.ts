@@ -7,7 +7,7 @@ import { tripFeeSchema } from './trip';
 export const OFFER_LIFETIME_MS = 60_000;
 
 /** One driver's view of an offered trip, without the buyer's details. The sweep deletes it after expiresAt. */
-export const tripOfferSchema = syncedRecordSchema.extend({
+const tripOfferSchema = syncedRecordSchema.extend({
   status: z.enum(['open', 'accepted', 'taken', 'declined', 'expired']),
   tripId: idSchema,
   tripVersion: z.number().int(),

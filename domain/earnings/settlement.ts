@@ -4,7 +4,7 @@ import { defineCollection } from '../records/defineCollection';
 import { amountSchema, idSchema, timestampSchema } from '../records/fieldSchemas';
 import { syncedRecordSchema } from '../records/recordSchemas';
 
-export const settlementSchema = syncedRecordSchema.extend({
+const settlementSchema = syncedRecordSchema.extend({
   status: z.enum(['requested', 'paid']),
   driverId: idSchema,
   driverName: z.string(),

@@ -17,7 +17,7 @@ export function parseLitres(text: string): ParsedNumber {
   if ('value' in result) {
     return { value: toCentilitres(result.value) / 100 };
   }
-  // Receipts print three decimals, and a thousands separator would exceed MAX_FILL_UP_LITRES.
+  // Receipts print three decimals, and a thousands separator would exceed LIMITS.fillUpLitres.
   return result.error === 'ambiguous' ? parseLitres(`${numberText}0`) : result;
 }
 

@@ -1,16 +1,15 @@
 import { z } from 'zod';
 import { VEHICLE_OWNER_ROLES } from '../account/roles';
+import { LIMITS } from '../limits';
 import { defineCollection } from '../records/defineCollection';
 import { amountSchema, dateSchema, idSchema, odometerSchema } from '../records/fieldSchemas';
 import { personalRecordSchema } from '../records/recordSchemas';
-
-export const MAX_FILL_UP_LITRES = 999;
 
 export const fuelEntrySchema = personalRecordSchema.extend({
   vehicleId: idSchema,
   date: dateSchema,
   /** 0 for an electric vehicle's charge or battery swap. */
-  litres: z.number().min(0).max(MAX_FILL_UP_LITRES),
+  litres: z.number().min(0).max(LIMITS.fillUpLitres),
   cost: amountSchema,
   odometerKm: odometerSchema,
   fullTank: z.boolean(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { VEHICLE_OWNER_ROLES } from '../account/roles';
+import { LIMITS } from '../limits';
 import { defineCollection } from '../records/defineCollection';
 import {
   idSchema,
@@ -19,7 +20,7 @@ export const MAX_INSPECTION_ITEM_COUNT = 60;
 
 export const inspectionItemSchema = z.object({
   /** A ChecklistKey, which each reader sees in their own language, or a random id for an own item. */
-  id: idSchema.max(64),
+  id: idSchema.max(LIMITS.shortIdLength),
   category: z.enum(INSPECTION_CATEGORIES),
   label: nameSchema,
   result: z.enum(INSPECTION_RESULTS),

@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { CommandError } from '../commands/CommandError';
 import { defineCommand } from '../commands/defineCommand';
+import { LIMITS } from '../limits';
 import { idSchema, noteSchema, photoIdsSchema } from '../records/fieldSchemas';
 import { updateRecord } from '../records/recordWrites';
 import { createJobEvent } from './jobWrites';
 import { loadStaffJob } from './loadStaffJob';
-
-/** Updates are stored in the job, whose Firestore document must stay under 1 MiB. */
-const MAX_UPDATE_COUNT = 100;
 
 export const jobUpdateSchema = z.object({
   jobId: idSchema,
@@ -20,8 +18,8 @@ export const postJobUpdate = defineCommand(
   async ({ jobId, ...content }, context) => {
     const job = await loadStaffJob(context, jobId);
 
-    if (job.timeline.filter(event => event.type === 'progress').length >= MAX_UPDATE_COUNT) {
-      throw new CommandError('job_update_limit', { maximum: MAX_UPDATE_COUNT });
+    if (job.timeline.filter(event => event.type === 'progress').length >= LIMITS.jobUpdateCount) {
+      throw new CommandError('job_update_limit', { maximum: LIMITS.jobUpdateCount });
     }
 
     const event = { ...createJobEvent(context, 'progress'), ...content };

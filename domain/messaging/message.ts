@@ -4,11 +4,8 @@ import { defineCollection } from '../records/defineCollection';
 import { idSchema, timestampSchema } from '../records/fieldSchemas';
 import { personalRecordSchema } from '../records/recordSchemas';
 
-/** In Unicode code points. firestore.rules limits the ciphertext accordingly. */
-export const MAX_MESSAGE_LENGTH = 4000;
-
 /** Immutable, so updatedAt is the time at which the server received it; 0 while it is queued. */
-export const messageSchema = personalRecordSchema.extend({
+const messageSchema = personalRecordSchema.extend({
   threadId: idSchema,
   /** The thread version whose members and keys the boxes cover. The rules reject a stale one. */
   threadVersion: z.number().int(),

@@ -8,7 +8,7 @@ import { isMessageQueued, type Message } from './message';
 import type { Thread } from './thread';
 
 /** One per member and thread. Both cursors hold the updatedAt of a message. */
-export const readReceiptSchema = personalRecordSchema.extend({
+const readReceiptSchema = personalRecordSchema.extend({
   threadId: idSchema,
   deliveredUntil: timestampSchema,
   readUntil: timestampSchema,

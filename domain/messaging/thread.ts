@@ -17,7 +17,7 @@ const threadMemberSchema = z.object({
 });
 export type ThreadMember = z.infer<typeof threadMemberSchema>;
 
-export const threadSchema = syncedRecordSchema.extend({
+const threadSchema = syncedRecordSchema.extend({
   subject: threadSubjectSchema,
   /** The job's description and plate, or the order's parts. Empty in a direct thread. */
   topic: z.string(),

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { defineCommand } from '../commands/defineCommand';
+import { LIMITS } from '../limits';
 import { idSchema } from '../records/fieldSchemas';
 import { updateRecord } from '../records/recordWrites';
 
-export const NOTIFICATION_BATCH_SIZE = 200;
-
-const inputSchema = z.object({ ids: z.array(idSchema).min(1).max(NOTIFICATION_BATCH_SIZE) });
+const inputSchema = z.object({ ids: z.array(idSchema).min(1).max(LIMITS.notificationBatchSize) });
 
 /** A notification has one reader, so the scoped read is the authorisation. */
 export const markNotificationsRead = defineCommand(inputSchema, async ({ ids }, context) => {

@@ -4,7 +4,7 @@ import { defineCollection } from '../records/defineCollection';
 import { idSchema, timestampSchema } from '../records/fieldSchemas';
 import { syncedRecordSchema } from '../records/recordSchemas';
 
-export const notificationSchema = syncedRecordSchema.extend({
+const notificationSchema = syncedRecordSchema.extend({
   /** The event, in snake_case. The phone translates it with parameters. */
   type: z.string(),
   parameters: z.record(z.string(), z.union([z.string(), z.number()])),

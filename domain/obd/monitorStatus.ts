@@ -33,7 +33,7 @@ export const MONITOR_NAMES = [
 
 /** Whether each supported readiness monitor has completed. */
 export const readinessSchema = z.partialRecord(z.enum(MONITOR_NAMES), z.boolean());
-export type Readiness = z.infer<typeof readinessSchema>;
+type Readiness = z.infer<typeof readinessSchema>;
 
 export interface MonitorStatus {
   isLampOn: boolean;

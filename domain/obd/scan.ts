@@ -8,9 +8,6 @@ import { readinessSchema } from './monitorStatus';
 import { sensorValuesSchema } from './sensors';
 import { troubleCodeSchema } from './troubleCode';
 
-/** firestore.rules repeats this limit. */
-export const MAX_SCAN_CODE_COUNT = 200;
-
 const scannedCodeSchema = z.object({
   code: troubleCodeSchema,
   /** In English, and empty for an unlisted code. Screens describe the code in the viewer's language. */
@@ -33,7 +30,7 @@ const adapterReadoutSchema = z.object({
 export type AdapterReadout = z.infer<typeof adapterReadoutSchema>;
 
 export const scanFieldsSchema = z.object({
-  codes: z.array(scannedCodeSchema).max(MAX_SCAN_CODE_COUNT),
+  codes: z.array(scannedCodeSchema).max(LIMITS.scanCodeCount),
   /** null when every code was entered manually; such a scan says nothing about other codes. */
   readout: adapterReadoutSchema.nullable(),
   odometerKm: odometerSchema,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { VEHICLE_OWNER_ROLES } from '../account/roles';
+import { LIMITS } from '../limits';
 import { defineCollection } from '../records/defineCollection';
 import {
   amountSchema,
@@ -25,10 +26,10 @@ export const orderLineSchema = saleLineSchema.extend({
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
 const orderPartySchema = z.object({
-  name: z.string(),
-  phone: z.string(),
+  name: z.string().max(LIMITS.nameLength),
+  phone: z.string().max(LIMITS.referenceLength),
   /** landmark and position are null for a customer who collects. */
-  landmark: z.string().nullable(),
+  landmark: z.string().max(LIMITS.nameLength).nullable(),
   position: positionSchema.nullable(),
 });
 export type OrderParty = z.infer<typeof orderPartySchema>;

@@ -22,7 +22,7 @@ type PaymentSubject = Pick<
 >;
 
 /** Mobile money and card payments are confirmed against the provider's reference. */
-export function isReferenceMissing(payment: Pick<Payment, 'method' | 'reference'>): boolean {
+function isReferenceMissing(payment: Pick<Payment, 'method' | 'reference'>): boolean {
   return payment.method !== 'cash' && !getReferenceKey(payment.reference);
 }
 

@@ -1,4 +1,5 @@
 import { parseMoney } from '../input/parseNumber';
+import { LIMITS } from '../limits';
 
 export interface PaymentSms {
   /** null for a sender's transfer SMS, which has no id. */
@@ -6,7 +7,6 @@ export interface PaymentSms {
   amount: number | null;
 }
 
-const MAX_SMS_LENGTH = 2000;
 /** Shorter text is a typed reference, even when it resembles an amount, as RF123456 does. */
 const MIN_SMS_WORD_COUNT = 4;
 
@@ -44,7 +44,7 @@ function findPaidAmount(text: string): number | null {
  * amount, and "ambiguous" when it holds the ids of several payments.
  */
 export function parsePaymentSms(smsText: string): PaymentSms | 'ambiguous' | null {
-  const text = smsText.slice(0, MAX_SMS_LENGTH).normalize('NFKC').replace(/\s+/g, ' ');
+  const text = smsText.slice(0, LIMITS.paymentSmsLength).normalize('NFKC').replace(/\s+/g, ' ');
   const [reference = null, ...otherReferences] = findReferences(text);
   const amount = text.trim().split(' ').length < MIN_SMS_WORD_COUNT ? null : findPaidAmount(text);
 

@@ -5,7 +5,7 @@ import { syncedRecordSchema } from '../records/recordSchemas';
 import { getKigaliDate } from '../time/kigaliTime';
 import { getStaffRecordScopes, type StaffMember } from './staffMember';
 
-export const shiftSchema = syncedRecordSchema.extend({
+const shiftSchema = syncedRecordSchema.extend({
   businessId: idSchema,
   staffId: idSchema,
   start: timestampSchema,

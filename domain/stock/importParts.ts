@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import { assertBusinessOwner } from '../commands/authorization';
 import { defineCommand } from '../commands/defineCommand';
+import { LIMITS } from '../limits';
 import { amountSchema, idSchema, nameSchema } from '../records/fieldSchemas';
 import { updateRecord, type RecordWrite } from '../records/recordWrites';
 import { calculateCountDelta, stockCountSchema } from './countStock';
 import { getPartId, normalizeSku, partDetailsSchema, skuSchema } from './part';
 import { buildEmptyPart, moveStock, setPartCost } from './stockWrites';
-
-/** A row writes up to four records, and one command is one transaction. */
-export const IMPORT_BATCH_SIZE = 100;
 
 const importRowSchema = z.object({
   ...partDetailsSchema.omit({ photoId: true, isListed: true }).partial().shape,
@@ -27,7 +25,7 @@ const inputSchema = z.object({
   rows: z
     .array(importRowSchema)
     .min(1)
-    .max(IMPORT_BATCH_SIZE)
+    .max(LIMITS.importBatchSize)
     .refine(rows => new Set(rows.map(row => normalizeSku(row.sku))).size === rows.length),
 });
 

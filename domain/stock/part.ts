@@ -22,8 +22,6 @@ export type PartCategory = (typeof PART_CATEGORIES)[number];
 export const PART_CONDITIONS = ['new', 'used'] as const;
 export type PartCondition = (typeof PART_CONDITIONS)[number];
 
-const MAX_FITMENT_LENGTH = 200;
-
 export const skuSchema = z.string().trim().min(1).max(LIMITS.referenceLength);
 export const stockQtySchema = z.number().int().min(0).max(LIMITS.quantity);
 
@@ -34,7 +32,7 @@ export const partDescriptionSchema = z.object({
   brand: z.string().trim().max(LIMITS.nameLength),
   category: z.enum(PART_CATEGORIES),
   /** The vehicles that the part fits, as free text. */
-  fitment: z.string().trim().max(MAX_FITMENT_LENGTH),
+  fitment: z.string().trim().max(LIMITS.fitmentLength),
   condition: z.enum(PART_CONDITIONS),
 });
 
@@ -48,7 +46,7 @@ export const partDetailsSchema = partDescriptionSchema.omit({ sku: true }).exten
 });
 export type PartDetails = z.infer<typeof partDetailsSchema>;
 
-export const partSchema = syncedRecordSchema.extend({
+const partSchema = syncedRecordSchema.extend({
   ...partDetailsSchema.shape,
   businessId: idSchema,
   sku: skuSchema,

@@ -25,7 +25,7 @@ export const vehicleSchema = personalRecordSchema.extend({
   type: z.enum(VEHICLE_TYPES),
   make: nameSchema,
   model: nameSchema,
-  year: z.number().int().min(1900).max(2100),
+  year: z.number().int().min(LIMITS.vehicleYear.min).max(LIMITS.vehicleYear.max),
   plate: z.string().trim().min(1).max(LIMITS.plateLength),
   /** A VIN or a Japanese frame number, so no length or check digit is enforced. */
   vin: z.string().trim().max(LIMITS.referenceLength).nullable(),
@@ -39,14 +39,14 @@ export const vehicleSchema = personalRecordSchema.extend({
   serviceIntervalKm: z
     .number()
     .int()
-    .min(100)
-    .max(100_000)
+    .min(LIMITS.serviceIntervalKm.min)
+    .max(LIMITS.serviceIntervalKm.max)
     .default(VEHICLE_DEFAULTS.serviceIntervalKm),
   serviceIntervalMonths: z
     .number()
     .int()
-    .min(1)
-    .max(36)
+    .min(LIMITS.serviceIntervalMonths.min)
+    .max(LIMITS.serviceIntervalMonths.max)
     .default(VEHICLE_DEFAULTS.serviceIntervalMonths),
   fuelType: z.enum(FUEL_TYPES),
   photoId: idSchema.nullable(),

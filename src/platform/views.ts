@@ -11,7 +11,7 @@ export interface DatePickerProps {
   onCancel(): void;
 }
 
-export interface MapMarker extends Position {
+interface MapMarker extends Position {
   id: string;
   /** At most three characters, drawn in the marker. */
   label: string;

@@ -9,7 +9,10 @@ import { defineCallable } from '../commands/defineCallable';
 
 /** The first transaction to commit raises the trip's version, so every other offer stops matching it. */
 export const acceptTrip = defineCallable(callables.acceptTrip, async ({ tripId }, context) => {
-  const { id: driverId, name, phone } = context.actor;
+  const { id: driverId, name, phone, roles } = context.actor;
+  if (!roles.includes('driver')) {
+    throw new CommandError('role_required', { requiredRole: 'driver' });
+  }
   const [trip, offer] = await Promise.all([
     context.getRecord('trips', tripId),
     context.findRecord('offers', getTripOfferId(tripId, driverId)),

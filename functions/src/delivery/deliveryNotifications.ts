@@ -1,4 +1,6 @@
+import { getTripOfferId } from '../../../domain/delivery/tripOffer';
 import { getOrderScopes } from '../../../domain/orders/orderAccess';
+import { getUserScope } from '../../../domain/records/scopes';
 import { defineEffect, type RecordChange } from '../effects/defineEffect';
 import { createNotifications } from '../notifications/createNotifications';
 
@@ -24,6 +26,22 @@ export const notifyTripEvent = defineEffect('trips', async (change, context) => 
     subjectId: orderId,
   });
 });
+
+/** createNotifications skips the actor, so a driver who releases their own trip receives nothing. */
+export const notifyRemovedDriver = defineEffect(
+  'trips',
+  async ({ before, after: trip }, context) => {
+    if (trip.status !== 'released' || before?.status === 'released' || !trip.driverId) {
+      return [];
+    }
+    return createNotifications(context, [getUserScope(trip.driverId)], {
+      type: 'trip_withdrawn',
+      parameters: {},
+      subjectCollection: 'offers',
+      subjectId: getTripOfferId(trip.id, trip.driverId),
+    });
+  },
+);
 
 export const notifyOffer = defineEffect('offers', async ({ before, after: offer }, context) => {
   if (before) {

@@ -1,6 +1,11 @@
 import type { Effect } from '../effects/defineEffect';
 import { closeDeclinedTrip } from './closeDeclinedTrip';
-import { notifyOffer, notifySettlement, notifyTripEvent } from './deliveryNotifications';
+import {
+  notifyOffer,
+  notifyRemovedDriver,
+  notifySettlement,
+  notifyTripEvent,
+} from './deliveryNotifications';
 import { updateTripOrder } from './updateTripOrder';
 import { updateTripTracking } from './updateTripTracking';
 import { withdrawOrderOffers } from './withdrawOrderOffers';
@@ -9,6 +14,7 @@ export const deliveryEffects: Effect[] = [
   updateTripOrder,
   updateTripTracking,
   notifyTripEvent,
+  notifyRemovedDriver,
   notifyOffer,
   closeDeclinedTrip,
   withdrawOrderOffers,

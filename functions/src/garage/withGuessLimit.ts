@@ -1,9 +1,9 @@
 import { CommandError } from '../../../domain/commands/CommandError';
+import { LIMITS } from '../../../domain/limits';
 import { MS_PER_MINUTE } from '../../../domain/time/kigaliTime';
 import { getDatabase } from '../database/getDatabase';
 
-const MAX_GUESS_COUNT = 5;
-const GUESS_WINDOW_MS = 15 * MS_PER_MINUTE;
+const GUESS_WINDOW_MS = LIMITS.guessWindowMinutes * MS_PER_MINUTE;
 
 /** It has no readScopes, so the rules let no client read it. */
 interface GuessCounter {
@@ -22,7 +22,7 @@ function adjustGuessCount(limitKey: string, delta: 1 | -1): Promise<void> {
         ? storedCounter
         : { guessCount: 0, windowEndsAt: Date.now() + GUESS_WINDOW_MS };
 
-    if (guessCount + delta > MAX_GUESS_COUNT) {
+    if (guessCount + delta > LIMITS.guessCount) {
       const minutes = Math.ceil((windowEndsAt - Date.now()) / MS_PER_MINUTE);
       throw new CommandError('too_many_guesses', { minutes });
     }

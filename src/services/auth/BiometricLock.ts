@@ -14,7 +14,7 @@ const GRACE_PERIOD_MS = MS_PER_MINUTE;
 /** Stored per account, and only while the lock is enabled. */
 const settingsSchema = z.object({ failureCount: z.number() });
 
-export interface LockState {
+interface LockState {
   isEnabled: boolean;
   isLocked: boolean;
   remainingAttemptCount: number;

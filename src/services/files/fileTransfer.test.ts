@@ -46,6 +46,7 @@ async function createUploader(sendChunk) {
   });
   return {
     uploader,
+    device,
     confirmParent: () => database.cache.mergeRecords([outbox.queue.getEntries()[0].write]),
   };
 }
@@ -65,6 +66,22 @@ it('resumes an upload at the chunk that failed', async () => {
   await uploader.uploadNextFile();
 
   expect(chunkIndexes).toEqual([0, 1, 1, 2]);
+});
+
+it('resumes an upload after the process is killed half-way', async () => {
+  const chunks = [];
+  const storeChunk = async (_fileId, _chunkIndex, data) => chunks.push(data);
+  const sendChunk = jest.fn(() => new Promise(() => undefined)).mockImplementationOnce(storeChunk);
+  const { uploader, device, confirmParent } = await createUploader(sendChunk);
+  await confirmParent();
+  uploader.uploadNextFile();
+  await waitUntil(() => sendChunk.mock.calls.length === 2);
+
+  const { files, database } = await createLocalAccount(CUSTOMER, device);
+  const transport = { sendFileRecord: async () => undefined, sendChunk: storeChunk };
+  await new FileUploader({ files, cache: database.cache, device, transport }).uploadNextFile();
+
+  expect(chunks.join('')).toBe(FILE_DATA);
 });
 
 it('resumes a download at the chunk that failed', async () => {

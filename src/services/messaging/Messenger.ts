@@ -1,6 +1,7 @@
 import { Base64 } from 'js-base64';
 import { CommandError } from '../../../domain/commands/CommandError';
-import { MAX_MESSAGE_LENGTH, type Message } from '../../../domain/messaging/message';
+import { LIMITS } from '../../../domain/limits';
+import type { Message } from '../../../domain/messaging/message';
 import { getReadReceiptId } from '../../../domain/messaging/readReceipt';
 import type { Thread } from '../../../domain/messaging/thread';
 import { getThreadId, type ThreadSubject } from '../../../domain/messaging/threadSubject';
@@ -38,8 +39,8 @@ export class Messenger {
   /** Blank text sends nothing. */
   async sendText(subject: ThreadSubject, input: string): Promise<void> {
     const text = input.trim();
-    if (text.length > 2 * MAX_MESSAGE_LENGTH || [...text].length > MAX_MESSAGE_LENGTH) {
-      throw new CommandError('message_too_long', { maximum: MAX_MESSAGE_LENGTH });
+    if (text.length > 2 * LIMITS.messageLength || [...text].length > LIMITS.messageLength) {
+      throw new CommandError('message_too_long', { maximum: LIMITS.messageLength });
     }
     if (text) {
       await this.enqueueMessage(subject, { type: 'text', text });

@@ -1,4 +1,4 @@
-import { NOTIFICATION_BATCH_SIZE } from '../../../domain/notifications/markNotificationsRead';
+import { LIMITS } from '../../../domain/limits';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { Account } from '../account/Account';
 
@@ -7,7 +7,7 @@ export async function dismissNotifications(
   { outbox, device }: Account,
   notificationIds: string[],
 ): Promise<void> {
-  for (const ids of splitIntoBatches(notificationIds, NOTIFICATION_BATCH_SIZE)) {
+  for (const ids of splitIntoBatches(notificationIds, LIMITS.notificationBatchSize)) {
     await outbox.submitCommand('markNotificationsRead', { ids });
     await device.notifier.cancelNotifications(ids);
   }

@@ -1,6 +1,7 @@
 import { Base64 } from 'js-base64';
+import { LIMITS } from '../../../domain/limits';
 import { MAX_CSV_SIZE_BYTES, type CsvError } from '../../../domain/stock/csv/csvError';
-import { IMPORT_BATCH_SIZE, type PartImportRow } from '../../../domain/stock/importParts';
+import type { PartImportRow } from '../../../domain/stock/importParts';
 import { parsePartsCsv, type ParsedPartsCsv } from '../../../domain/stock/parsePartsCsv';
 import { planPartImport, type PartImportPlan } from '../../../domain/stock/planPartImport';
 import type { PickedFile } from '../../platform/files';
@@ -57,7 +58,7 @@ export async function submitPartImport(
   onProgress?: (savedRowCount: number) => void,
 ): Promise<void> {
   let savedRowCount = 0;
-  for (const batch of splitIntoBatches(rows, IMPORT_BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(rows, LIMITS.importBatchSize)) {
     await outbox.submitCommand('importParts', { ...options, rows: batch });
     savedRowCount += batch.length;
     onProgress?.(savedRowCount);
