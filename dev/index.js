@@ -10,8 +10,14 @@ import { SessionManager } from '../src/services/auth/SessionManager';
 import { createEmulatorClient } from './emulators/createEmulatorClient';
 import { getPorts } from './emulators/ports';
 import { FakePushGateway } from './fakes/FakePushGateway';
+import { withSimulatedAdapters } from './obd/withSimulatedAdapters';
 
-const platform = { ...createNativePlatform(), push: new FakePushGateway() };
+const nativePlatform = createNativePlatform();
+const platform = {
+  ...nativePlatform,
+  bluetooth: withSimulatedAdapters(nativePlatform.bluetooth),
+  push: new FakePushGateway(),
+};
 const firebase = createEmulatorClient({
   ports: getPorts(0),
   persistence: getReactNativePersistence(platform.openStorage('auth')),

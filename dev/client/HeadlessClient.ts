@@ -55,7 +55,9 @@ export class HeadlessClient {
   async signUp({ email, password, name, phone, roles }: NewAccount): Promise<void> {
     const account = await this.session.signUp({ email, password });
     // The emulator can miss a write that races a listener's first snapshot.
-    await waitUntil(() => account.sync.downloadStatus.getValue().phase === 'profileMissing');
+    await waitUntil(() =>
+      ['profileMissing', 'stopped'].includes(account.sync.downloadStatus.getValue().phase),
+    );
     await account.callFunction('createProfile', {
       name,
       phone,

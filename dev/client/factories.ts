@@ -67,6 +67,8 @@ export async function addBusiness(
     services: ['servicing', 'brakes', 'engine', 'tyres'],
     ...overrides,
   });
-  await client.waitForDownload();
+  if (client.device.isOnline.getValue()) {
+    await client.waitForDownload();
+  }
   return businessId;
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { AccountErrorCode } from '../registry/account';
 import type { DeliveryErrorCode } from '../registry/delivery';
-import type { DiagnosticsErrorCode } from '../registry/diagnostics';
 import type { GarageErrorCode } from '../registry/garage';
 import type { MessagingErrorCode } from '../registry/messaging';
 import type { StockErrorCode } from '../registry/stock';
@@ -24,8 +23,7 @@ export type CommandErrorCode =
   | VehicleErrorCode
   | StockErrorCode
   | DeliveryErrorCode
-  | MessagingErrorCode
-  | DiagnosticsErrorCode;
+  | MessagingErrorCode;
 
 export type ErrorParameters = Record<string, string | number>;
 

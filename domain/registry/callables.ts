@@ -1,19 +1,15 @@
 import { z } from 'zod';
 import { accountCallables } from './account';
 import { deliveryCallables } from './delivery';
-import { diagnosticsCallables } from './diagnostics';
 import { garageCallables } from './garage';
 import { messagingCallables } from './messaging';
-import { stockCallables } from './stock';
 
 /** Contracts of the actions that need the server's response at once. They are never queued. */
 export const callables = {
   ...accountCallables,
   ...garageCallables,
-  ...stockCallables,
   ...deliveryCallables,
   ...messagingCallables,
-  ...diagnosticsCallables,
 };
 
 export type CallableName = keyof typeof callables;

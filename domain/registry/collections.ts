@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Role } from '../account/roles';
 import type { CollectionDefinition } from '../records/defineCollection';
 import { accountCollections } from './account';
-import { deliveryCollections, type DeliveryPersonalCollectionName } from './delivery';
+import { deliveryCollections } from './delivery';
 import { diagnosticsCollections, type DiagnosticsPersonalCollectionName } from './diagnostics';
 import { garageCollections } from './garage';
 import { messagingCollections, type MessagingPersonalCollectionName } from './messaging';
@@ -30,7 +30,6 @@ export type ViewOf<Name extends CollectionName> = keyof NonNullable<Collections[
 /** Collections that their owner writes through the Outbox. Each has a block in firestore.rules. */
 export type PersonalCollectionName =
   | VehiclePersonalCollectionName
-  | DeliveryPersonalCollectionName
   | MessagingPersonalCollectionName
   | DiagnosticsPersonalCollectionName;
 

@@ -24,8 +24,6 @@ export const deliveryCollections = {
   settlements: settlementsCollection,
 };
 
-export type DeliveryPersonalCollectionName = never;
-
 export const deliveryCommands = {
   declineOffer,
   confirmPickup,

@@ -9,7 +9,3 @@ export const diagnosticsCollections = {
 export type DiagnosticsPersonalCollectionName = 'vehicleScans';
 
 export const diagnosticsCommands = { attachScan };
-
-export const diagnosticsCallables = {};
-
-export type DiagnosticsErrorCode = never;

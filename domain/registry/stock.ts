@@ -51,8 +51,6 @@ export const stockCommands = {
   recordOrderPayment,
 };
 
-export const stockCallables = {};
-
 export type StockErrorCode =
   | 'stock_insufficient'
   | 'stock_limit_exceeded'

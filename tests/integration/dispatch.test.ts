@@ -1,24 +1,29 @@
 import { doc, Timestamp, updateDoc } from 'firebase/firestore/lite';
 import { offerTrip } from '../../dev/client/deliveryFactories';
+import { createVehicleFields } from '../../dev/client/factories';
 import { getTripOfferId } from '../../domain/delivery/tripOffer';
-import { TimeoutError } from '../../src/utils/withTimeout';
 import {
   createAcceptedTrip,
   createOfferedOrder,
   createOnlineDriver,
   createPackedOrder,
 } from '../support/deliveryFixtures';
+import { seedServerRecord } from '../support/rulesActors';
+import { runCallable, seedProfile } from '../support/serverActors';
 import { adminFirestore, fetchServerRecord, fetchServerRecords } from '../support/serverRecords';
 
 const callAccept = (driver, tripId) => driver.account.callFunction('acceptTrip', { tripId });
 const declineTrip = (driver, tripId) =>
   driver.runCommand('declineOffer', { offerId: getTripOfferId(tripId, driver.account.id) });
 
-/** The emulator starts a process per concurrent request, which can outlast the request timeout. */
-function callAcceptWithRetry(driver, tripId) {
-  return callAccept(driver, tripId).catch(error =>
-    error instanceof TimeoutError ? callAcceptWithRetry(driver, tripId) : Promise.reject(error),
-  );
+async function seedOnlineDriver(position) {
+  const id = await seedProfile(['driver']);
+  const vehicleId = await seedServerRecord('vehicles', {
+    ...createVehicleFields(),
+    ownerId: id,
+    readScopes: [`user:${id}`],
+  });
+  return seedServerRecord('driverPositions', { id, vehicleId, ...position });
 }
 
 describe('dispatch', () => {
@@ -82,26 +87,25 @@ describe('dispatch', () => {
 describe('acceptance', () => {
   it('gives the trip to one of 20 racing drivers', async () => {
     const { shop, orderId, position } = await createPackedOrder();
-    const drivers = [];
-    while (drivers.length < 20) {
-      drivers.push(await createOnlineDriver(position));
-    }
+    const driverIds = await Promise.all(
+      Array.from({ length: 20 }, () => seedOnlineDriver(position)),
+    );
     const tripId = await offerTrip(shop, orderId);
 
     const outcomes = await Promise.all(
-      drivers.map(driver =>
-        callAcceptWithRetry(driver, tripId).then(
+      driverIds.map(driverId =>
+        runCallable(driverId, 'acceptTrip', { tripId }).then(
           () => 'accepted',
-          error => error.code,
+          error => error.details.code ?? error.message,
         ),
       ),
     );
 
     expect([...outcomes].sort()).toEqual(['accepted', ...Array(19).fill('trip_taken')]);
     expect(await fetchServerRecord('orders', orderId)).toMatchObject({
-      driverId: drivers[outcomes.indexOf('accepted')].account.id,
+      driverId: driverIds[outcomes.indexOf('accepted')],
     });
-  }, 180_000);
+  });
 
   it('succeeds again when the winner retries', async () => {
     const { driver, tripId } = await createAcceptedTrip();

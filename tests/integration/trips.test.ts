@@ -85,6 +85,17 @@ describe('a released trip', () => {
     });
   });
 
+  it('notifies the driver whom the retailer removed', async () => {
+    const { driver, shop, tripId } = await createAcceptedTrip();
+
+    await shop.owner.runCommand('releaseTrip', { tripId });
+
+    const filter = { type: 'trip_withdrawn', actorId: shop.owner.account.id };
+    expect(await fetchServerRecords('notifications', filter)).toMatchObject([
+      { readScopes: [`user:${driver.account.id}`] },
+    ]);
+  });
+
   it('lets the retailer dispatch a new trip', async () => {
     const { driver, shop, tripId, orderId } = await createAcceptedTrip();
     await driver.runCommand('releaseTrip', { tripId });

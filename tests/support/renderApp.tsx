@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, waitFor, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { FakeDatePicker } from '../../dev/fakes/FakeDatePicker';
@@ -6,6 +7,19 @@ import { App } from '../../src/App';
 import { registerCleanup } from './cleanup';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// An unmounted query starts a five-minute garbage collection timer, which would keep the worker alive.
+const queryTimers = [];
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delayMs) {
+    queryTimers.push(setTimeout(callback, delayMs));
+    return queryTimers.at(-1);
+  },
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+afterAll(() => queryTimers.forEach(timer => clearTimeout(timer)));
 
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 360, height: 800 },

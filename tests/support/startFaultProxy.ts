@@ -5,12 +5,15 @@ import { registerCleanup } from './cleanup';
 
 /**
  * Starts a loopback HTTP proxy in front of an emulator. While lostResponseCount is above 0, a request
- * reaches the emulator and its response is lost.
+ * reaches the emulator and its response is lost. While isStalled, a request is never answered.
  */
 export async function startFaultProxy(targetPort) {
-  const proxy = { port: 0, lostResponseCount: 0 };
-
+  const proxy = { port: 0, lostResponseCount: 0, isStalled: false, stalledRequestCount: 0 };
   const server = createServer((request, response) => {
+    if (proxy.isStalled) {
+      proxy.stalledRequestCount += 1;
+      return;
+    }
     const options = {
       host: LOOPBACK_HOST,
       port: targetPort,
@@ -30,9 +33,9 @@ export async function startFaultProxy(targetPort) {
       }).on('error', () => response.destroy()),
     );
   });
+
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
   registerCleanup(() => server.close().closeAllConnections());
-
   proxy.port = server.address().port;
   return proxy;
 }

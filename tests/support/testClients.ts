@@ -3,6 +3,7 @@ import { addBusiness, addVehicle } from '../../dev/client/factories';
 import { HeadlessClient } from '../../dev/client/HeadlessClient';
 import { runRepair } from '../../dev/client/runRepair';
 import { getPorts } from '../../dev/emulators/ports';
+import { COLLECTION_NAMES } from '../../domain/registry/collections';
 import { createMutationTransport } from '../../src/services/firebase/createMutationTransport';
 import { createId } from '../../src/utils/createId';
 import { registerCleanup } from './cleanup';
@@ -31,13 +32,39 @@ export function createTestLogin(overrides = {}) {
   };
 }
 
-/** Returns a client that is signed in to a new account. client.login holds its credentials. */
-export async function createTestAccount(overrides = {}, ports = getPorts()) {
+async function signUpWithoutSync(overrides, ports = getPorts()) {
   const client = createTestClient(ports);
   const login = createTestLogin(overrides);
+  client.device.isOnline.setValue(false);
   await client.signUp(login);
-  await client.waitForDownload();
   return Object.assign(client, { login });
+}
+
+/** A new account has no older records, so cursors at the present skip one query per collection. */
+async function startSyncWithoutDownload(client) {
+  const { id, database, sync } = client.account;
+  const { grantedScopes: scopes } = await database.findRecord('profiles', id);
+  const cursors = Object.fromEntries(
+    COLLECTION_NAMES.map(name => [name, { time: Date.now(), scopes }]),
+  );
+  await sync.state.updateValues({ cursors });
+  client.device.isOnline.setValue(true);
+  await client.waitForDownload();
+}
+
+/** Returns a client that is signed in to a new account. client.login holds its credentials. */
+export async function createTestAccount(overrides = {}, ports = getPorts()) {
+  const client = await signUpWithoutSync(overrides, ports);
+  await startSyncWithoutDownload(client);
+  return client;
+}
+
+/** Returns the result of addOwnedBusiness. Sync starts afterwards, so the listeners open only once. */
+export async function createTestBusiness(ownerOverrides, addOwnedBusiness) {
+  const owner = await signUpWithoutSync(ownerOverrides);
+  const business = await addOwnedBusiness(owner);
+  await startSyncWithoutDownload(owner);
+  return business;
 }
 
 /** Returns a second phone, signed in to the same account. */
@@ -47,13 +74,11 @@ export async function createSecondDevice(client) {
   return secondClient;
 }
 
-export async function createTestGarage(businessOverrides = {}) {
-  const owner = await createTestAccount({
-    name: 'Claude Habimana',
-    phone: '+250788000002',
-    roles: ['owner'],
-  });
-  return { owner, businessId: await addBusiness(owner, businessOverrides) };
+export function createTestGarage(businessOverrides = {}) {
+  return createTestBusiness(
+    { name: 'Claude Habimana', phone: '+250788000002', roles: ['owner'] },
+    async owner => ({ owner, businessId: await addBusiness(owner, businessOverrides) }),
+  );
 }
 
 /** Returns a new customer, a new garage and a job between them at the given stage. */

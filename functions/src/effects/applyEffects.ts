@@ -2,7 +2,6 @@ import { accountEffects } from '../account/effects';
 import type { ServerContext } from '../commands/ServerContext';
 import { RecordTransaction } from '../database/RecordTransaction';
 import { deliveryEffects } from '../delivery/effects';
-import { diagnosticsEffects } from '../diagnostics/effects';
 import { garageEffects } from '../garage/effects';
 import { messagingEffects } from '../messaging/effects';
 import { stockEffects } from '../stock/effects';
@@ -16,7 +15,6 @@ const EFFECTS: Effect[] = [
   ...stockEffects,
   ...deliveryEffects,
   ...messagingEffects,
-  ...diagnosticsEffects,
 ];
 
 /** Runs each effect once per staged record, including the records that effects stage. */

@@ -1,6 +1,6 @@
 import { isEntryForRecord, type OutboxEntry } from './outboxEntry';
 
-function namesAnyId(entry: OutboxEntry, ids: string[]): boolean {
+function referencesAnyId(entry: OutboxEntry, ids: string[]): boolean {
   if (ids.length === 0) {
     return false;
   }
@@ -16,7 +16,7 @@ export function findDependentEntries(
   const missingIds = [...rootEntry.createdIds];
   const dependentEntries: OutboxEntry[] = [];
   for (const entry of entries) {
-    if (entry.sequence > rootEntry.sequence && namesAnyId(entry, missingIds)) {
+    if (entry.sequence > rootEntry.sequence && referencesAnyId(entry, missingIds)) {
       dependentEntries.push(entry);
       missingIds.push(...entry.createdIds);
     }

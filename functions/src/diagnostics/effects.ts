@@ -1,3 +1,0 @@
-import type { Effect } from '../effects/defineEffect';
-
-export const diagnosticsEffects: Effect[] = [];
