@@ -1,3 +1,4 @@
+import { CommandError } from '../../domain/commands/CommandError';
 import { executeCommand } from '../../domain/commands/executeCommand';
 import { createRecordReader, matchesFilter } from '../../domain/records/RecordReader';
 import { canReadRecord } from '../../domain/records/scopes';
@@ -39,13 +40,18 @@ export class InMemoryRecords {
       findRecords: async (collection, filter) =>
         this.findRecords(collection, filter).filter(isReadable),
     });
-    this.applyWrites(
-      await executeCommand(name, input, {
-        ...reader,
-        actor,
-        commandId: createId(),
-        occurredAt: this.occurredAt,
-      }),
-    );
+    const writes = await executeCommand(name, input, {
+      ...reader,
+      actor,
+      commandId: createId(),
+      occurredAt: this.occurredAt,
+    });
+    // As on the server, a create fails when its id is in use.
+    for (const { collection, record } of writes) {
+      if (record.version === 1 && this.getRecord(collection, record.id)) {
+        throw new CommandError('record_exists', { collection, id: record.id });
+      }
+    }
+    this.applyWrites(writes);
   }
 }

@@ -34,7 +34,11 @@ function createDriver(root) {
     /** Presses the last matching control, which is the one in an open sheet, once it accepts presses. */
     async press(name, role = 'button') {
       const control = await waitFor(() => {
-        const lastControl = queries.getAllByRole(role, { name }).at(-1);
+        // getAllByRole would format the whole element tree on every failed poll.
+        const lastControl = queries.queryAllByRole(role, { name }).at(-1);
+        if (!lastControl) {
+          throw new Error(`No element has role ${role} and name ${name}`);
+        }
         expect(lastControl).not.toBeBusy();
         return lastControl;
       });
