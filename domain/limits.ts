@@ -41,3 +41,9 @@ export const LIMITS = {
   importBatchSize: 100,
   notificationBatchSize: 200,
 } as const;
+
+/** The parts import. Translations interpolate these names. */
+export const CSV_LIMITS = { rowCount: 20_000, columnCount: 256, sizeMegabytes: 5 } as const;
+export const MAX_CSV_SIZE_BYTES = CSV_LIMITS.sizeMegabytes * 1024 * 1024;
+
+export const MIN_PASSWORD_LENGTH = 8;

@@ -16,8 +16,6 @@ import { INSPECTION_CATEGORIES } from './checklists';
 export const INSPECTION_RESULTS = ['ok', 'attention', 'fail'] as const;
 export type InspectionResult = (typeof INSPECTION_RESULTS)[number];
 
-export const MAX_INSPECTION_ITEM_COUNT = 60;
-
 export const inspectionItemSchema = z.object({
   /** A ChecklistKey, which each reader sees in their own language, or a random id for an own item. */
   id: idSchema.max(LIMITS.shortIdLength),

@@ -4,18 +4,15 @@ import { defineCommand } from '../commands/defineCommand';
 import { getJobScopes } from '../jobs/jobAccess';
 import { appendJobEvent } from '../jobs/jobWrites';
 import { loadStaffJob } from '../jobs/loadStaffJob';
+import { LIMITS } from '../limits';
 import { idSchema } from '../records/fieldSchemas';
 import { createRecord } from '../records/recordWrites';
-import {
-  countInspectionResults,
-  inspectionItemSchema,
-  MAX_INSPECTION_ITEM_COUNT,
-} from './inspection';
+import { countInspectionResults, inspectionItemSchema } from './inspection';
 
 const inputSchema = z.object({
   jobId: idSchema,
   inspectionId: idSchema,
-  items: z.array(inspectionItemSchema).min(1).max(MAX_INSPECTION_ITEM_COUNT),
+  items: z.array(inspectionItemSchema).min(1).max(LIMITS.inspectionItemCount),
 });
 
 /** A job has one inspection, and signing freezes it. */

@@ -1,9 +1,6 @@
 import type { NumberErrorCode } from '../../input/parseNumber';
 import type { PartColumn } from './csvLabels';
 
-export const CSV_LIMITS = { rowCount: 20_000, sizeMegabytes: 5 } as const;
-export const MAX_CSV_SIZE_BYTES = CSV_LIMITS.sizeMegabytes * 1024 * 1024;
-
 /** After one of these, no row of the file is imported. */
 const FILE_ERROR_CODES = [
   'file_too_large',

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { CSV_LIMITS, MAX_CSV_SIZE_BYTES, type CsvError } from './csvError';
+import { CSV_LIMITS, MAX_CSV_SIZE_BYTES } from '../../limits';
+import type { CsvError } from './csvError';
 import {
   COLUMN_LABELS,
   normalizeCsvLabel,
@@ -11,8 +12,6 @@ import {
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The number of rows, from the top, in which the header is looked for. */
 const HEADER_SEARCH_ROW_COUNT = 100;
-/** Later columns are ignored, so a file that is one long line is rejected quickly. */
-const MAX_COLUMN_COUNT = 256;
 /** Excel reads this first line as a setting, and does not show it as a row. */
 const SEPARATOR_HINT_PATTERN = /^"?sep=.*\n/i;
 
@@ -27,7 +26,8 @@ export interface PartsTableHeader extends PartsTableRow {
 }
 
 function findCellIndexes(cells: string[]): Map<PartColumn, number> {
-  const labels = cells.slice(0, MAX_COLUMN_COUNT).map(normalizeCsvLabel);
+  // Later columns are ignored, so a file that is one long line is rejected quickly.
+  const labels = cells.slice(0, CSV_LIMITS.columnCount).map(normalizeCsvLabel);
   const cellIndexes = new Map<PartColumn, number>();
   for (const column of PART_COLUMNS) {
     const label = COLUMN_LABELS[column].find(candidate => labels.includes(candidate));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { typography } from '../../constants/theme';
 import { useTheme } from '../theme/ThemeContext';
 
-export type ChartPoint = {
+type ChartPoint = {
   label: string;
   /** null is a period without data. */
   value: number | null;

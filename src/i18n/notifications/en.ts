@@ -59,6 +59,7 @@ export const en = {
     offer_received: 'New delivery offer',
     trip_accepted: 'A driver took the delivery',
     trip_released: 'The driver gave up the delivery',
+    trip_withdrawn: 'The shop took back the delivery',
     trip_failed: 'Delivery failed',
     settlement_requested: 'A driver asks to be paid',
     settlement_paid: 'Your earnings were paid',

@@ -63,6 +63,7 @@ export const fr: Translation<typeof en> = {
     offer_received: 'Nouvelle offre de livraison',
     trip_accepted: 'Un livreur a pris la course',
     trip_released: 'Le livreur a renoncé à la course',
+    trip_withdrawn: 'Le magasin vous a retiré la course',
     trip_failed: 'Échec de la livraison',
     settlement_requested: 'Un livreur demande son paiement',
     settlement_paid: 'Vos gains ont été payés',

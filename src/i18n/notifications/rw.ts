@@ -62,6 +62,7 @@ export const rw: Translation<typeof en> = {
     offer_received: 'Urugendo rushya rwabonetse',
     trip_accepted: 'Umushoferi yemeye urugendo',
     trip_released: 'Umushoferi yaretse urugendo',
+    trip_withdrawn: 'Iduka ryagukuye ku rugendo',
     trip_failed: 'Kugeza komande byanze',
     settlement_requested: 'Umushoferi arasaba kwishyurwa',
     settlement_paid: 'Wishyuwe ayo wakoreye',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { MIN_PASSWORD_LENGTH } from '../../../domain/limits';
 import { Button } from '../../components/controls/Button';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { ListCard } from '../../components/layout/ListCard';
@@ -8,11 +9,7 @@ import { Screen } from '../../components/screen/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useSession } from '../../hooks/useServices';
 import { useZodForm } from '../../hooks/useZodForm';
-import {
-  emailSchema,
-  MIN_PASSWORD_LENGTH,
-  newPasswordSchema,
-} from '../../services/auth/credentials';
+import { emailSchema, newPasswordSchema } from '../../services/auth/credentials';
 
 const formSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 

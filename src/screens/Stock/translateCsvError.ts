@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
-import { CSV_LIMITS, type CsvError } from '../../../domain/stock/csv/csvError';
+import { CSV_LIMITS } from '../../../domain/limits';
+import type { CsvError } from '../../../domain/stock/csv/csvError';
 import { joinDetails } from '../../utils/joinDetails';
 
 const MAX_QUOTED_LENGTH = 30;

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-
-export const MIN_PASSWORD_LENGTH = 8;
+import { MIN_PASSWORD_LENGTH } from '../../../domain/limits';
 
 export const emailSchema = z.string().trim().toLowerCase().min(1).pipe(z.email());
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH);

@@ -1,6 +1,6 @@
 import { Base64 } from 'js-base64';
-import { LIMITS } from '../../../domain/limits';
-import { MAX_CSV_SIZE_BYTES, type CsvError } from '../../../domain/stock/csv/csvError';
+import { LIMITS, MAX_CSV_SIZE_BYTES } from '../../../domain/limits';
+import type { CsvError } from '../../../domain/stock/csv/csvError';
 import type { PartImportRow } from '../../../domain/stock/importParts';
 import { parsePartsCsv, type ParsedPartsCsv } from '../../../domain/stock/parsePartsCsv';
 import { planPartImport, type PartImportPlan } from '../../../domain/stock/planPartImport';

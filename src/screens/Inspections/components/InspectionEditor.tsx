@@ -5,11 +5,9 @@ import {
   INSPECTION_CATEGORIES,
   type InspectionCategory,
 } from '../../../../domain/inspections/checklists';
-import {
-  MAX_INSPECTION_ITEM_COUNT,
-  type InspectionItem,
-} from '../../../../domain/inspections/inspection';
+import type { InspectionItem } from '../../../../domain/inspections/inspection';
 import type { Job } from '../../../../domain/jobs/job';
+import { LIMITS } from '../../../../domain/limits';
 import { Button } from '../../../components/controls/Button';
 import { ButtonPair } from '../../../components/controls/ButtonPair';
 import { ChipRow } from '../../../components/controls/ChipRow';
@@ -127,7 +125,7 @@ export function InspectionEditor({
             onRemove={confirmRemoval}
           />
         ))}
-      {items.length < MAX_INSPECTION_ITEM_COUNT && (
+      {items.length < LIMITS.inspectionItemCount && (
         <Button
           variant="link"
           icon="add"

@@ -14,7 +14,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { Formatters } from '../../../utils/createFormatters';
 import { capitalizeText } from '../../Business/capitalizeText';
 
-export function formatReportPeriod(
+function formatReportPeriod(
   { formatDate, formatDay, formatPattern }: Formatters,
   unit: ReportUnit,
   { start, end }: ReportPeriod,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { MIN_PASSWORD_LENGTH } from '../../../../domain/limits';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useToast } from '../../../components/overlays/ToastProvider';
@@ -7,7 +8,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { changePassword } from '../../../services/auth/accountSecurity';
-import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '../../../services/auth/credentials';
+import { newPasswordSchema } from '../../../services/auth/credentials';
 import { OnlineButton } from '../../Common/OnlineButton';
 
 const formSchema = z.object({ currentPassword: z.string().min(1), newPassword: newPasswordSchema });

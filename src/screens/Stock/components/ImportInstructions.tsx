@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CSV_LIMITS } from '../../../../domain/stock/csv/csvError';
+import { CSV_LIMITS } from '../../../../domain/limits';
 import { PART_COLUMNS, REQUIRED_PART_COLUMNS } from '../../../../domain/stock/csv/csvLabels';
 import { Button } from '../../../components/controls/Button';
 import { ListCard } from '../../../components/layout/ListCard';
