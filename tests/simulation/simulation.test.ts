@@ -16,9 +16,11 @@ beforeAll(async () => {
 
 const sumValues = values => values.reduce((sum, value) => sum + value, 0);
 
-/** A command's response carries an estimate of updatedAt, so the comparison omits it. */
+/** Omits updatedAt, which a command's response estimates, and mutationId, which no schema has. */
 const indexRecords = records =>
-  Object.fromEntries(records.map(record => [record.id, { ...record, updatedAt: 0 }]));
+  Object.fromEntries(
+    records.map(record => [record.id, { ...record, updatedAt: 0, mutationId: null }]),
+  );
 
 async function fetchAppliedIds(phone) {
   const snapshot = await getDatabase()
