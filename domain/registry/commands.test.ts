@@ -48,7 +48,9 @@ it.each(Object.keys(commands).filter(name => !UNRESTRICTED_COMMANDS.includes(nam
     const result = createStoredRecords().runCommand(COMPETITOR, name, commandInputs[name]);
 
     await expect(result).rejects.toMatchObject({
-      code: expect.stringMatching(/^(record_not_found|record_exists|permission_denied|cart_changed)$/),
+      code: expect.stringMatching(
+        /^(record_not_found|record_exists|permission_denied|cart_changed)$/,
+      ),
     });
   },
 );
