@@ -6,6 +6,8 @@ export function useSyncStatus() {
   const { outbox, files } = useAccount();
   const entries = useObservable(outbox.queue.entries);
   const corruptKeys = useObservable(outbox.queue.corruptKeys);
+  const corruptUploadKeys = useObservable(files.uploads.corruptKeys);
+  const corruptCount = corruptKeys.length + corruptUploadKeys.length;
   const uploads = useObservable(files.uploads.entries).filter(upload => upload.parent);
 
   const pendingEntries = entries.filter(entry => !entry.rejection);
@@ -19,8 +21,8 @@ export function useSyncStatus() {
     heldEntries: findHeldEntries(entries),
     pendingUploads,
     rejectedUploads,
-    corruptCount: corruptKeys.length,
+    corruptCount,
     pendingCount: pendingEntries.length + pendingUploads.length,
-    rejectedCount: rejectedEntries.length + rejectedUploads.length + corruptKeys.length,
+    rejectedCount: rejectedEntries.length + rejectedUploads.length + corruptCount,
   };
 }

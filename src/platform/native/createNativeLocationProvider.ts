@@ -40,6 +40,11 @@ export function createNativeLocationProvider(): LocationProvider {
 
     watchPosition({ notice, onPosition, onError }) {
       service?.startService(notice).catch(onError);
+      if (Platform.OS === 'ios') {
+        // The library enables background updates before it creates its location manager, so the setting
+        // takes effect only from the second request on.
+        requestPosition(false).catch(() => undefined);
+      }
       const watchId = Geolocation.watchPosition(
         ({ coords }) => onPosition({ lat: coords.latitude, lng: coords.longitude }),
         undefined,

@@ -61,7 +61,14 @@ export function RejectedChanges({ runAction }: { runAction: RunAction }) {
         <RejectedChangeCard
           title={t('sync.corruptTitle', { corruptCount })}
           reason={t('sync.corruptMessage')}
-          onDiscard={() => runAction(() => outbox.queue.removeCorruptEntries())}
+          onDiscard={() =>
+            runAction(() =>
+              Promise.all([
+                outbox.queue.removeCorruptEntries(),
+                files.uploads.removeCorruptEntries(),
+              ]),
+            )
+          }
         />
       )}
     </>
