@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, waitFor, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { FakeDatePicker } from '../../dev/fakes/FakeDatePicker';
@@ -6,6 +7,19 @@ import { App } from '../../src/App';
 import { registerCleanup } from './cleanup';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// An unmounted query starts a five-minute garbage collection timer, which would keep the worker alive.
+const queryTimers = [];
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delayMs) {
+    queryTimers.push(setTimeout(callback, delayMs));
+    return queryTimers.at(-1);
+  },
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+afterAll(() => queryTimers.forEach(timer => clearTimeout(timer)));
 
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 360, height: 800 },
@@ -20,7 +34,11 @@ function createDriver(root) {
     /** Presses the last matching control, which is the one in an open sheet, once it accepts presses. */
     async press(name, role = 'button') {
       const control = await waitFor(() => {
-        const lastControl = queries.getAllByRole(role, { name }).at(-1);
+        // getAllByRole would format the whole element tree on every failed poll.
+        const lastControl = queries.queryAllByRole(role, { name }).at(-1);
+        if (!lastControl) {
+          throw new Error(`No element has role ${role} and name ${name}`);
+        }
         expect(lastControl).not.toBeBusy();
         return lastControl;
       });
