@@ -58,7 +58,7 @@ export const en = {
     part_low_stock: 'Stock is low',
     offer_received: 'New delivery offer',
     trip_accepted: 'A driver took the delivery',
-    trip_released: 'The driver gave up the delivery',
+    trip_released: 'The delivery needs another driver',
     trip_withdrawn: 'The shop took back the delivery',
     trip_failed: 'Delivery failed',
     settlement_requested: 'A driver asks to be paid',

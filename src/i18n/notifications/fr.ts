@@ -62,7 +62,7 @@ export const fr: Translation<typeof en> = {
     part_low_stock: 'Stock bas',
     offer_received: 'Nouvelle offre de livraison',
     trip_accepted: 'Un livreur a pris la course',
-    trip_released: 'Le livreur a renoncé à la course',
+    trip_released: 'La course attend un autre livreur',
     trip_withdrawn: 'Le magasin vous a retiré la course',
     trip_failed: 'Échec de la livraison',
     settlement_requested: 'Un livreur demande son paiement',

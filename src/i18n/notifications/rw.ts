@@ -61,7 +61,7 @@ export const rw: Translation<typeof en> = {
     part_low_stock: 'Ububiko bwagabanutse',
     offer_received: 'Urugendo rushya rwabonetse',
     trip_accepted: 'Umushoferi yemeye urugendo',
-    trip_released: 'Umushoferi yaretse urugendo',
+    trip_released: 'Urugendo rukeneye undi mushoferi',
     trip_withdrawn: 'Iduka ryagukuye ku rugendo',
     trip_failed: 'Kugeza komande byanze',
     settlement_requested: 'Umushoferi arasaba kwishyurwa',
