@@ -43,7 +43,7 @@ export const rw: Translation<typeof en> = {
     job_extra_declined: 'Akazi k’inyongera kanzwe',
     job_inspected: 'Raporo y’isuzuma yabonetse',
     job_progress: 'Aho akazi kageze',
-    job_waiting_for_parts: 'Hategerejwe ibyuma',
+    job_waiting_for_parts: 'Hategerejwe piyese',
     job_invoiced: 'Fagitire yawe yabonetse',
     job_invoice_reissued: 'Fagitire yawe yakosowe',
     job_assigned: 'Wahawe akazi',

@@ -21,6 +21,7 @@ import { VirtualList } from '../../../components/layout/VirtualList';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { translateError } from '../../../i18n/translateError';
 import { joinDetails } from '../../../utils/joinDetails';
+import { sortDescending } from '../../../utils/sortDescending';
 import { PartThumbnail } from '../../Stock/components/PartThumbnail';
 import { useListingSearch } from '../hooks/useListingSearch';
 import { ListingAvailabilityPill } from './ListingAvailabilityPill';
@@ -87,7 +88,9 @@ export function PartOfferList({
   return (
     <VirtualList
       layout="rows"
-      items={buildPartOffers(query.data ?? [], retailers)}
+      items={sortDescending(buildPartOffers(query.data ?? [], retailers), offer =>
+        Number(offer.availableQty > 0),
+      )}
       renderItem={renderOffer}
       header={
         <Column gap="md">
