@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Row } from '../layout/Row';
 import { AppText } from './AppText';
@@ -8,7 +9,7 @@ interface AmountRowProps {
   isTotal?: boolean;
 }
 
-export function AmountRow({ label, value, isTotal }: AmountRowProps) {
+export const AmountRow = memo(function AmountRowContent({ label, value, isTotal }: AmountRowProps) {
   const variant = isTotal ? 'heading' : 'body';
   return (
     <View accessible aria-label={`${label}: ${value}`}>
@@ -18,4 +19,4 @@ export function AmountRow({ label, value, isTotal }: AmountRowProps) {
       </Row>
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { typography } from '../../constants/theme';
 import { useContentColor, type ContentColor } from '../theme/ThemeContext';
@@ -8,7 +9,7 @@ interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function AppText({
+export const AppText = memo(function AppTextContent({
   variant = 'body',
   color = 'text',
   align,
@@ -17,7 +18,7 @@ export function AppText({
 }: AppTextProps) {
   const textStyle = { color: useContentColor(color), textAlign: align };
   return <Text {...textProps} style={[styles.text, typography[variant], textStyle, style]} />;
-}
+});
 
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'], flexShrink: 1 },

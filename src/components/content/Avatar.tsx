@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, type Tone } from '../../constants/theme';
 import { useTheme } from '../theme/ThemeContext';
@@ -13,7 +14,13 @@ function getInitials(name: string): string {
     .toUpperCase();
 }
 
-export function Avatar({ name, tone = 'info' }: { name: string; tone?: Tone }) {
+export const Avatar = memo(function AvatarContent({
+  name,
+  tone = 'info',
+}: {
+  name: string;
+  tone?: Tone;
+}) {
   const { tones } = useTheme();
   return (
     <View aria-hidden style={[styles.circle, { backgroundColor: tones[tone].fill }]}>
@@ -22,7 +29,7 @@ export function Avatar({ name, tone = 'info' }: { name: string; tone?: Tone }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: {

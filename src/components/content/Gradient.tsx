@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { gradients } from '../../constants/theme';
@@ -9,7 +9,10 @@ interface GradientProps {
 }
 
 /** Fills its parent, behind the siblings that follow it. */
-export function Gradient({ name = 'brand', borderRadius }: GradientProps) {
+export const Gradient = memo(function GradientContent({
+  name = 'brand',
+  borderRadius,
+}: GradientProps) {
   const gradientId = useId();
   const [startColor, endColor] = gradients[name];
 
@@ -26,7 +29,7 @@ export function Gradient({ name = 'brand', borderRadius }: GradientProps) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },

@@ -1,4 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import { memo } from 'react';
 import { useContentColor, type ContentColor } from '../theme/ThemeContext';
 
 export type IconName = IoniconsIconName;
@@ -10,6 +11,6 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+export const Icon = memo(function IconContent({ name, size = 20, color = 'text' }: IconProps) {
   return <Ionicons name={name} size={size} color={useContentColor(color)} aria-hidden />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, type Tone } from '../../constants/theme';
 import { useTheme } from '../theme/ThemeContext';
@@ -12,7 +13,11 @@ interface IconCircleProps {
   size?: keyof typeof DIAMETERS;
 }
 
-export function IconCircle({ icon, tone = 'brand', size = 'medium' }: IconCircleProps) {
+export const IconCircle = memo(function IconCircleContent({
+  icon,
+  tone = 'brand',
+  size = 'medium',
+}: IconCircleProps) {
   const { tones } = useTheme();
   const diameter = DIAMETERS[size];
   const backgroundColor = tone === 'gradient' ? undefined : tones[tone].fill;
@@ -27,7 +32,7 @@ export function IconCircle({ icon, tone = 'brand', size = 'medium' }: IconCircle
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, type Tone } from '../../constants/theme';
 import { useTheme } from '../theme/ThemeContext';
@@ -10,7 +11,7 @@ interface PillProps {
   icon?: IconName;
 }
 
-export function Pill({ label, tone, icon }: PillProps) {
+export const Pill = memo(function PillContent({ label, tone, icon }: PillProps) {
   const { tones } = useTheme();
   return (
     <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
@@ -20,7 +21,7 @@ export function Pill({ label, tone, icon }: PillProps) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { AppText } from './AppText';
 
-export function PlateBadge({ plate }: { plate: string }) {
+export const PlateBadge = memo(function PlateBadgeContent({ plate }: { plate: string }) {
   const styles = useStyles();
   return (
     <View style={styles.plate}>
@@ -11,7 +12,7 @@ export function PlateBadge({ plate }: { plate: string }) {
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   plate: {

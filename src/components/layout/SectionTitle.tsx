@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { AppText } from '../content/AppText';
@@ -9,7 +10,10 @@ interface SectionTitleProps {
   action?: LabelledAction;
 }
 
-export function SectionTitle({ title, action }: SectionTitleProps) {
+export const SectionTitle = memo(function SectionTitleContent({
+  title,
+  action,
+}: SectionTitleProps) {
   return (
     <View style={styles.row}>
       <View style={styles.marker}>
@@ -21,7 +25,7 @@ export function SectionTitle({ title, action }: SectionTitleProps) {
       {action && <Button variant="link" {...action} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The row is as tall as a touch target, and the negative margins restore the visual spacing.

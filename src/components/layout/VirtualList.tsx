@@ -6,7 +6,7 @@ import { createStyles } from '../theme/createStyles';
 import { Divider } from './Divider';
 
 /** FlashList lays out every item whenever its data changes, so it receives them in growing pages. */
-const FIRST_PAGE_SIZE = 30;
+const FIRST_PAGE_SIZE = 14;
 
 interface VirtualListProps<Item> {
   items: readonly Item[];
