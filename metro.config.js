@@ -10,4 +10,13 @@ const cacheInputs = [
   ...Object.entries(process.env).filter(([name]) => /^(FIREBASE|GOOGLE_MAPS)_/.test(name)),
 ];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), { cacheVersion: cacheInputs.join() });
+// Other tools create and remove directories here, and Metro's watcher crashes when one disappears.
+const escapedRoot = __dirname.replace(/[^\w/]/g, '\\$&');
+const generatedPaths = new RegExp(
+  `^${escapedRoot}/(build|screenshots|\\.emulator-data|firebase-export-\\w+)(/|$)`,
+);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  cacheVersion: cacheInputs.join(),
+  resolver: { blockList: [generatedPaths] },
+});
