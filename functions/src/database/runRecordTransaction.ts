@@ -2,11 +2,22 @@ import { CommandError } from '../../../domain/commands/CommandError';
 import { getDatabase } from './getDatabase';
 import { RecordTransaction } from './RecordTransaction';
 
+const GRPC_INVALID_ARGUMENT = 3;
 const GRPC_ALREADY_EXISTS = 6;
+const MAX_RETRY_COUNT = 4;
+
+/** A read in a transaction that contention has just aborted fails this way. The SDK does not retry it. */
+function isClosedTransactionError(error: unknown): boolean {
+  return (
+    (error as { code?: unknown }).code === GRPC_INVALID_ARGUMENT &&
+    /transaction/i.test(String(error))
+  );
+}
 
 /** Runs operation in a Firestore transaction, and commits the writes that it staged. */
 export async function runRecordTransaction<Result>(
   operation: (transaction: RecordTransaction) => Promise<Result>,
+  retryCount = 0,
 ): Promise<Result> {
   try {
     return await getDatabase().runTransaction(async firestoreTransaction => {
@@ -16,6 +27,9 @@ export async function runRecordTransaction<Result>(
       return result;
     });
   } catch (error) {
+    if (isClosedTransactionError(error) && retryCount < MAX_RETRY_COUNT) {
+      return runRecordTransaction(operation, retryCount + 1);
+    }
     const isDuplicateId = (error as { code?: unknown }).code === GRPC_ALREADY_EXISTS;
     throw isDuplicateId ? new CommandError('record_exists') : error;
   }
