@@ -9,6 +9,7 @@ import { Stat } from '../../../components/content/Stat';
 import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { Banner } from '../../../components/feedback/Banner';
 import { ErrorBanner } from '../../../components/feedback/ErrorBanner';
+import { Skeleton } from '../../../components/feedback/Skeleton';
 import { ListCard } from '../../../components/layout/ListCard';
 import { Row } from '../../../components/layout/Row';
 import { OptionSheet } from '../../../components/overlays/OptionSheet';
@@ -58,7 +59,7 @@ export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
   const tracker = useDriverTracker();
   const hasNetwork = useIsOnline();
   const { requestPosition, failure } = useCurrentPosition();
-  const { data: vehicles } = useRecords('vehicles');
+  const { data: vehicles, isPending } = useRecords('vehicles');
   const onlineVehicleId = useObservable(tracker.onlineVehicleId);
   const onlineVehicle = vehicles?.find(vehicle => vehicle.id === onlineVehicleId);
   const hasPosition = useObservable(tracker.position) !== null;
@@ -99,6 +100,10 @@ export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
     return t(step === 'connecting' ? 'delivery.connecting' : 'delivery.offlineHint');
   }
 
+  // The toggle needs the vehicles, so a tap before they load would be lost.
+  if (isPending) {
+    return <Skeleton shape="rows" count={2} />;
+  }
   return (
     <>
       <ListCard>
