@@ -50,5 +50,6 @@ export async function createOfferedOrder() {
 export async function createAcceptedTrip() {
   const trip = await createOfferedOrder();
   await trip.driver.account.callFunction('acceptTrip', { tripId: trip.tripId });
+  await trip.shop.owner.waitForRecord('trips', trip.tripId, { status: 'accepted' });
   return trip;
 }
