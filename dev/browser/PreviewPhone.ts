@@ -8,6 +8,13 @@ type ControlRole = 'button' | 'tab' | 'radio' | 'checkbox' | 'switch';
 
 const ACTION_TIMEOUT_MS = 30_000;
 
+/** Runs in the page. */
+function adoptStyleSheet(css: string): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(css);
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 /** Drives one preview tab as a user would. A string matches a whole label; a RegExp matches a part. */
 export class PreviewPhone {
   readonly consoleErrors: string[] = [];
@@ -53,6 +60,12 @@ export class PreviewPhone {
       options => window.previewControls?.setFault(options.fault, options.isActive),
       { fault, isActive },
     );
+  }
+
+  /** The style sheet also applies after restartApp. */
+  async addStyleSheet(css: string): Promise<void> {
+    await this.page.addInitScript(adoptStyleSheet, css);
+    await this.page.evaluate(adoptStyleSheet, css);
   }
 
   async restartApp(): Promise<void> {

@@ -5,6 +5,7 @@ import { launchBrowser } from '../browser/launchBrowser';
 import { PreviewPhone } from '../browser/PreviewPhone';
 import { runScript } from '../scripts/lib/processes';
 import { TEST_LOGINS } from '../seed/testLogins';
+import { createTextScaleCss } from './createTextScaleCss';
 import { findScreenDefects } from './findScreenDefects';
 import { listRouteNames } from './listRouteNames';
 import type { Scene } from './Scene';
@@ -15,10 +16,11 @@ const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_DELAY_MS = 450;
 
 const VARIANTS = {
-  en: { language: 'en', colorScheme: 'light', width: 360 },
-  dark: { language: 'en', colorScheme: 'dark', width: 360 },
-  fr: { language: 'fr', colorScheme: 'light', width: 320 },
-  rw: { language: 'rw', colorScheme: 'light', width: 360 },
+  en: { language: 'en', colorScheme: 'light', width: 360, textScale: 1 },
+  dark: { language: 'en', colorScheme: 'dark', width: 360, textScale: 1 },
+  fr: { language: 'fr', colorScheme: 'light', width: 320, textScale: 1 },
+  rw: { language: 'rw', colorScheme: 'light', width: 360, textScale: 1 },
+  large: { language: 'en', colorScheme: 'light', width: 360, textScale: 1.3 },
 } as const;
 
 const capturedRouteNames = new Set<string>();
@@ -29,13 +31,14 @@ async function captureScene(
   variantName: keyof typeof VARIANTS,
   scene: Scene,
 ): Promise<string[]> {
-  const { language, colorScheme, width } = VARIANTS[variantName];
+  const { language, colorScheme, width, textScale } = VARIANTS[variantName];
   const phone = await PreviewPhone.open(browser, {
     locale: language,
     colorScheme,
     viewport: { width, height: 800 },
     deviceScaleFactor: 2,
   });
+  await phone.addStyleSheet(createTextScaleCss(textScale));
   const defects: string[] = [];
 
   async function captureScreen(name: string): Promise<void> {
