@@ -7,6 +7,7 @@ import { runScript } from '../scripts/lib/processes';
 import { TEST_LOGINS } from '../seed/testLogins';
 import { createTextScaleCss } from './createTextScaleCss';
 import { findScreenDefects } from './findScreenDefects';
+import { findSplitWords } from './findSplitWords';
 import { listRouteNames } from './listRouteNames';
 import type { Scene } from './Scene';
 import { SCENE_GROUPS } from './scenes';
@@ -48,9 +49,13 @@ async function captureScene(
     });
     // React Navigation sets document.title to the focused route's name.
     capturedRouteNames.add(await phone.page.title());
-    defects.push(
-      ...(await phone.page.evaluate(findScreenDefects)).map(defect => `${name}: ${defect}`),
-    );
+    const screenDefects = [
+      ...(await phone.page.evaluate(findScreenDefects)),
+      ...(await phone.page.evaluate(findSplitWords)).map(
+        word => `word split across lines: ${word}`,
+      ),
+    ];
+    defects.push(...screenDefects.map(defect => `${name}: ${defect}`));
   }
 
   try {

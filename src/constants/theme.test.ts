@@ -31,3 +31,12 @@ it.each([
 ])('has a text contrast of at least 4.5 in the %s theme', (_name, theme) => {
   expect(listColorPairs(theme).filter(pair => calculateContrast(...pair) < 4.5)).toEqual([]);
 });
+
+it.each([
+  ['light', lightTheme],
+  ['dark', darkTheme],
+])('has a chart and rating contrast of at least 3 in the %s theme', (_name, { colors }) => {
+  const graphicColors = [colors.chartSeries, colors.rating];
+
+  expect(graphicColors.filter(color => calculateContrast(color, colors.surface) < 3)).toEqual([]);
+});

@@ -52,6 +52,9 @@ export const lightTheme = {
     inputBorder: '#C4C9D2',
     text: '#111111',
     mutedText: '#5B6270',
+    chartSeries: '#DA1C12',
+    chartSeriesMuted: '#F3B6B3',
+    rating: '#D97706',
   },
   tones: {
     brand: { text: '#C4160D', fill: '#FFF1F0' },
@@ -66,6 +69,7 @@ export const lightTheme = {
     card: '0 2px 8px rgba(181, 20, 12, 0.06)',
     button: '0 4px 10px rgba(218, 28, 18, 0.25)',
     raised: '0 1px 3px rgba(0, 0, 0, 0.2)',
+    panel: '0 -4px 12px rgba(0, 0, 0, 0.12)',
   },
 };
 
@@ -82,6 +86,9 @@ export const darkTheme: Theme = {
     inputBorder: '#4A4C55',
     text: '#F5F5F6',
     mutedText: '#A4A9B4',
+    chartSeries: '#FF6B5E',
+    chartSeriesMuted: '#A05550',
+    rating: '#FFC466',
   },
   tones: {
     brand: { text: '#FF8A80', fill: '#3A1714' },

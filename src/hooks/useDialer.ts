@@ -10,6 +10,6 @@ export function useDialer(): (phone: string) => Promise<void> {
   return function dialPhone(phone) {
     // An unescaped # would start the URL's fragment and truncate a USSD code.
     const dialString = phone.replace(/[^\d+*#]/g, '').replace(/#/g, '%23');
-    return sharing.openUrl(`tel:${dialString}`).catch(() => showToast(formatPhone(phone)));
+    return sharing.openUrl(`tel:${dialString}`).catch(() => showToast(formatPhone(phone), 'call'));
   };
 }

@@ -41,7 +41,7 @@ export function useChartProps({ points, accessibilityLabel, formatValue }: Chart
       axis: colors.border,
       text: colors.mutedText,
       mutedText: colors.mutedText,
-      series: [colors.brand],
+      series: [colors.chartSeries],
       typography: { axisLabelSize: typography.tab.fontSize },
     },
   };

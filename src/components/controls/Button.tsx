@@ -25,9 +25,18 @@ const LABEL_COLORS = {
 interface ButtonProps extends LabelledAction {
   variant?: keyof typeof LABEL_COLORS;
   isDisabled?: boolean;
+  /** Fills the parent's height, to match a taller button beside it. */
+  canGrow?: boolean;
 }
 
-export function Button({ label, icon, onPress, variant = 'primary', isDisabled }: ButtonProps) {
+export function Button({
+  label,
+  icon,
+  onPress,
+  variant = 'primary',
+  isDisabled,
+  canGrow,
+}: ButtonProps) {
   const styles = useStyles();
   const { handlePress, isBusy, isPending } = useGuardedPress(onPress);
   const color = isDisabled ? 'neutral' : LABEL_COLORS[variant];
@@ -40,7 +49,11 @@ export function Button({ label, icon, onPress, variant = 'primary', isDisabled }
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={handlePress}
-      style={[styles.button, isDisabled && !isLink ? styles.disabled : styles[variant]]}
+      style={[
+        styles.button,
+        isDisabled && !isLink ? styles.disabled : styles[variant],
+        canGrow && styles.growing,
+      ]}
     >
       {variant === 'primary' && !isDisabled && <Gradient borderRadius={radius.control} />}
       {isPending ? (
@@ -66,6 +79,7 @@ const useStyles = createStyles(({ colors, tones, shadows }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
+  growing: { flexGrow: 1 },
   primary: { boxShadow: shadows.button },
   secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   danger: { backgroundColor: tones.danger.fill },

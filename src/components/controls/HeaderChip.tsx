@@ -6,8 +6,13 @@ import { createStyles } from '../theme/createStyles';
 import type { LabelledAction } from './Button';
 import { Touchable } from './Touchable';
 
-/** A drop-down trigger on a brand background. */
-export function HeaderChip({ label, icon, onPress }: LabelledAction) {
+interface HeaderChipProps extends LabelledAction {
+  /** Set to false for a chip that opens a screen. */
+  hasOptions?: boolean;
+}
+
+/** A small button on a brand background. */
+export function HeaderChip({ label, icon, hasOptions = true, onPress }: HeaderChipProps) {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.touchTarget}>
@@ -16,7 +21,7 @@ export function HeaderChip({ label, icon, onPress }: LabelledAction) {
         <AppText variant="label" color="onBrand">
           {label}
         </AppText>
-        <Icon name="chevron-down" size={14} color="onBrand" />
+        <Icon name={hasOptions ? 'chevron-down' : 'chevron-forward'} size={14} color="onBrand" />
       </View>
     </Touchable>
   );

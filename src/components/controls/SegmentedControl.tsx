@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { radius, sizes, spacing } from '../../constants/theme';
 import { AppText } from '../content/AppText';
@@ -9,10 +10,11 @@ import { Touchable } from './Touchable';
 interface SegmentProps {
   option: Option<unknown>;
   isSelected: boolean;
+  isCompact: boolean;
   onPress(): void;
 }
 
-function Segment({ option, isSelected, onPress }: SegmentProps) {
+function Segment({ option, isSelected, isCompact, onPress }: SegmentProps) {
   const styles = useStyles();
   const color = isSelected ? (option.tone ?? 'text') : 'neutral';
   return (
@@ -23,9 +25,15 @@ function Segment({ option, isSelected, onPress }: SegmentProps) {
       onPress={onPress}
       style={styles.touchTarget}
     >
-      <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+      <View
+        style={[
+          styles.segment,
+          isCompact && styles.compactSegment,
+          isSelected && styles.selectedSegment,
+        ]}
+      >
         {option.icon && <Icon name={option.icon} size={15} color={color} />}
-        <AppText variant="bodyStrong" color={color}>
+        <AppText variant={isCompact ? 'label' : 'bodyStrong'} color={color}>
           {option.label}
         </AppText>
       </View>
@@ -33,26 +41,36 @@ function Segment({ option, isSelected, onPress }: SegmentProps) {
   );
 }
 
-/** Segments share the width, and scroll sideways when their labels exceed it. */
+/** Segments share the width. Labels that exceed it get smaller, and then scroll sideways. */
 export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
 }: SingleSelectProps<Value>) {
   const styles = useStyles();
+  const [trackWidth, setTrackWidth] = useState(0);
+  const [maxContentWidth, setMaxContentWidth] = useState(0);
+  const isCompact = trackWidth > 0 && maxContentWidth > trackWidth + 1;
+
   return (
-    <View role="radiogroup" style={styles.track}>
+    <View
+      role="radiogroup"
+      style={styles.track}
+      onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
+    >
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.segments}
+        onContentSizeChange={width => setMaxContentWidth(Math.max(maxContentWidth, width))}
       >
         {options.map(option => (
           <Segment
             key={option.value}
             option={option}
             isSelected={option.value === value}
+            isCompact={isCompact}
             onPress={() => onChange(option.value)}
           />
         ))}
@@ -74,5 +92,6 @@ const useStyles = createStyles(({ colors, tones, shadows }) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
   },
+  compactSegment: { paddingHorizontal: spacing.xs },
   selectedSegment: { backgroundColor: colors.raisedSurface, boxShadow: shadows.raised },
 }));

@@ -6,6 +6,9 @@ import { createStyles } from '../theme/createStyles';
 import type { LabelledAction } from './Button';
 import { Touchable } from './Touchable';
 
+/** Above this scale, a word such as "Documents" is wider than a quarter of the screen. */
+const MAX_LABEL_SCALE = 1.1;
+
 export function ShortcutRow({ shortcuts }: { shortcuts: Required<LabelledAction>[] }) {
   const styles = useStyles();
   return (
@@ -15,7 +18,7 @@ export function ShortcutRow({ shortcuts }: { shortcuts: Required<LabelledAction>
           <View style={styles.ring}>
             <IconCircle icon={icon} size="large" />
           </View>
-          <AppText variant="label" align="center">
+          <AppText variant="label" align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
             {label}
           </AppText>
         </Touchable>

@@ -14,7 +14,7 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const styles = useInputStyles();
 
   return (
@@ -24,6 +24,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.mutedText}
         value={value}
         onChangeText={onChangeText}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { AppText } from '../content/AppText';
 import { Icon, type IconName } from '../content/Icon';
 import { Touchable } from '../controls/Touchable';
@@ -24,12 +25,17 @@ export function SelectField({
   const { t } = useTranslation();
   const styles = useInputStyles();
 
+  function openPicker() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <FieldFrame {...frameProps}>
       <Touchable
         aria-label={frameProps.label}
         aria-valuetext={valueText ?? undefined}
-        onPress={onPress}
+        onPress={openPicker}
         style={[styles.box, Boolean(frameProps.errorMessage) && styles.invalidBox]}
       >
         <Column flex={1}>

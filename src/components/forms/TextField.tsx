@@ -13,9 +13,10 @@ const INPUT_PROPS_BY_KIND = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   note: { autoCapitalize: 'sentences', multiline: true },
   code: { autoCapitalize: 'characters', autoCorrect: false },
-  integer: { inputMode: 'numeric' },
-  decimal: { inputMode: 'decimal' },
-  phone: { inputMode: 'tel', autoComplete: 'tel' },
+  // An iOS number pad has no return key; returnKeyType adds one above it.
+  integer: { inputMode: 'numeric', returnKeyType: 'done' },
+  decimal: { inputMode: 'decimal', returnKeyType: 'done' },
+  phone: { inputMode: 'tel', returnKeyType: 'done', autoComplete: 'tel' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },
   password: { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'current-password' },
 } satisfies Record<string, TextInputProps>;
@@ -37,7 +38,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
@@ -56,6 +57,7 @@ export function TextField({
           {...inputProps}
           aria-label={label}
           secureTextEntry={kind === 'password' && !isPasswordVisible}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.mutedText}
           style={[styles.input, kind === 'note' && styles.multilineInput]}
           onFocus={() => setIsFocused(true)}

@@ -1,6 +1,6 @@
-import { useCallback, useContext, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, PanResponder, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../constants/theme';
 import { AppText } from '../content/AppText';
@@ -8,8 +8,7 @@ import { IconButton } from '../controls/IconButton';
 import { Column } from '../layout/Column';
 import { createStyles } from '../theme/createStyles';
 import { OverlayVisibilityContext } from './OverlayVisibilityContext';
-
-const MIN_SWIPE_DISTANCE = 48;
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoViewerProps {
   photoCount: number;
@@ -37,18 +36,6 @@ export function PhotoViewer({
     (delta: number) => setIndex(current => (current + delta + photoCount) % photoCount),
     [photoCount],
   );
-  const { panHandlers } = useMemo(
-    () =>
-      PanResponder.create({
-        onStartShouldSetPanResponder: () => true,
-        onPanResponderRelease(_event, { dx, dy }) {
-          if (Math.abs(dx) > Math.max(MIN_SWIPE_DISTANCE, Math.abs(dy))) {
-            moveIndex(-Math.sign(dx));
-          }
-        },
-      }),
-    [moveIndex],
-  );
 
   return (
     <Modal
@@ -62,7 +49,8 @@ export function PhotoViewer({
           <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
           <Column flex={1}>
             <AppText variant="subheading" color="onBrand">
-              {t('common.photoPosition', { position: index + 1, total: photoCount })}
+              {photoCount > 1 &&
+                t('common.photoPosition', { position: index + 1, total: photoCount })}
             </AppText>
           </Column>
           {onRemove && (
@@ -73,9 +61,9 @@ export function PhotoViewer({
             />
           )}
         </View>
-        <View style={styles.photo} {...panHandlers}>
+        <ZoomablePhoto key={index} onSwipe={moveIndex}>
           {renderPhoto(index)}
-        </View>
+        </ZoomablePhoto>
         {photoCount > 1 && (
           <View style={styles.bar}>
             <IconButton
@@ -97,7 +85,6 @@ export function PhotoViewer({
 
 const useStyles = createStyles(({ colors }) => ({
   viewer: { flex: 1, backgroundColor: colors.viewerBackground },
-  photo: { flex: 1 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, sizes, spacing } from '../../constants/theme';
-import { AppText } from '../content/AppText';
 import { ButtonPair } from '../controls/ButtonPair';
 import { Banner } from '../feedback/Banner';
 import { ErrorBanner } from '../feedback/ErrorBanner';
 import { createStyles } from '../theme/createStyles';
 import { useReducedMotion } from '../theme/ThemeProvider';
 import { OverlayVisibilityContext } from './OverlayVisibilityContext';
+import { SheetHeader } from './SheetHeader';
 
 interface SheetProps {
   title: string;
@@ -36,7 +36,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const requestClose = hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose;
+  const requestClose = hasUnsavedChanges ? () => setIsConfirmingClose(!isConfirmingClose) : onClose;
 
   return (
     <Modal
@@ -47,24 +47,20 @@ export function Sheet({
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={requestClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { paddingTop: insets.top }]}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={requestClose}
-          style={styles.backdrop}
-        />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.overlay, { paddingTop: insets.top }]}
+      >
+        <Pressable aria-hidden accessible={false} onPress={requestClose} style={styles.backdrop} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
-          <View style={styles.handle} />
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
-            <AppText variant="heading" role="heading">
-              {title}
-            </AppText>
+          <SheetHeader title={title} onClose={requestClose} />
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
           {/* iOS presents one modal at a time, so the question replaces the footer. */}
           {isConfirmingClose ? (
-            <View style={styles.section}>
+            <View style={styles.footer}>
               <Banner tone="warning" icon="warning-outline" message={t('common.discardMessage')} />
               <ButtonPair
                 secondary={{ label: t('common.discard'), onPress: onClose }}
@@ -75,7 +71,7 @@ export function Sheet({
               />
             </View>
           ) : (
-            <View style={styles.section}>
+            <View style={styles.footer}>
               <ErrorBanner message={errorMessage} />
               {footer}
             </View>
@@ -91,18 +87,10 @@ const useStyles = createStyles(({ colors }) => ({
   backdrop: { flex: 1, minHeight: sizes.touchTarget },
   sheet: {
     flexShrink: 1,
-    gap: spacing.lg,
-    paddingTop: 10,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    borderRadius: 2,
-    backgroundColor: colors.inputBorder,
-  },
-  section: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 }));

@@ -3,16 +3,16 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../constants/theme';
 import { AppText } from '../content/AppText';
-import { Icon } from '../content/Icon';
+import { Icon, type IconName } from '../content/Icon';
 import { createStyles } from '../theme/createStyles';
 
 const TOAST_DURATION_MS = 2500;
 /** Clears a tab bar or a pinned button. */
 const TOAST_BOTTOM_OFFSET = 96;
 
-const ToastContext = createContext<(message: string) => void>(() => undefined);
+const ToastContext = createContext<(message: string, icon?: IconName) => void>(() => undefined);
 
-/** Returns the function that shows a short success message. */
+/** Returns the function that shows a short message. The default icon marks a success. */
 export function useToast() {
   return useContext(ToastContext);
 }
@@ -20,10 +20,10 @@ export function useToast() {
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ message: string } | null>(null);
+  const [toast, setToast] = useState<{ message: string; icon: IconName } | null>(null);
 
-  const showToast = useCallback((message: string) => {
-    setToast({ message });
+  const showToast = useCallback((message: string, icon: IconName = 'checkmark-circle') => {
+    setToast({ message, icon });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
@@ -38,7 +38,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {toast && (
         <View style={[styles.container, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
           <View style={styles.toast}>
-            <Icon name="checkmark-circle" color="inverse" />
+            <Icon name={toast.icon} color="inverse" />
             <AppText variant="bodyStrong" color="inverse">
               {toast.message}
             </AppText>

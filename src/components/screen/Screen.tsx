@@ -42,7 +42,12 @@ export function Screen({
   const hasFooter = Boolean(footer || errorMessage);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // The keyboard covers the bottom inset, so the negative offset removes that gap above it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
       <StatusBar barStyle="light-content" />
       {title === undefined ? (
         <View style={[styles.statusBar, { height: insets.top }]} />

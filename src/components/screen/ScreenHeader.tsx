@@ -10,6 +10,9 @@ import { IconButton } from '../controls/IconButton';
 import { Column } from '../layout/Column';
 import { useIsTabScreen } from './useIsTabScreen';
 
+/** The header does not scroll, so its height is bounded. */
+const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -35,11 +38,11 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps) {
           />
         )}
         <Column flex={1}>
-          <AppText variant="heading" color="onBrand" role="heading" numberOfLines={2}>
+          <AppText variant="heading" color="onBrand" role="heading" {...TEXT_LIMITS}>
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" color="onBrand" numberOfLines={2}>
+            <AppText variant="caption" color="onBrand" {...TEXT_LIMITS}>
               {subtitle}
             </AppText>
           )}

@@ -7,7 +7,7 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-export type ContentColor = Tone | 'text' | 'muted' | 'inverse' | 'onBrand' | 'onBright';
+export type ContentColor = Tone | 'text' | 'muted' | 'inverse' | 'onBrand' | 'onBright' | 'rating';
 
 export function useContentColor(color: ContentColor): string {
   const { colors, tones } = useTheme();
@@ -15,6 +15,7 @@ export function useContentColor(color: ContentColor): string {
     case 'text':
     case 'onBrand':
     case 'onBright':
+    case 'rating':
       return colors[color];
     case 'muted':
       return colors.mutedText;

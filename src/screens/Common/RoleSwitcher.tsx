@@ -24,6 +24,7 @@ export function RoleSwitcher() {
     return (
       <HeaderChip
         icon="person-outline"
+        hasOptions={false}
         label={t('account.signIn')}
         onPress={() => navigation.navigate('Welcome')}
       />

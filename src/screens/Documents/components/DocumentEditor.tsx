@@ -22,7 +22,7 @@ import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { getDocumentName } from '../../../utils/describeDocument';
 import { allowBlank } from '../../../utils/formFields';
-import { FormDateField } from '../../Vehicles/components/FormDateField';
+import { FormDateField } from '../../Common/FormDateField';
 import { DOCUMENT_ICONS } from '../documentIcons';
 import { DocumentFileField } from './DocumentFileField';
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { useAccount } from '../../../hooks/useAccount';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { RecordFormSheet } from '../../Vehicles/components/RecordFormSheet';
+import { RecordFormSheet } from '../../Common/RecordFormSheet';
 import type { VehicleSheetProps } from '../../Vehicles/components/VehicleTabAction';
 import { createOdometerCheck, odometerField } from '../../Vehicles/createOdometerCheck';
 

@@ -5,7 +5,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useNewId } from '../../../hooks/useNewId';
 import { usePlatform } from '../../../hooks/useServices';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { RecordFormSheet } from '../../Vehicles/components/RecordFormSheet';
+import { RecordFormSheet } from '../../Common/RecordFormSheet';
 import type { VehicleSheetProps } from '../../Vehicles/components/VehicleTabAction';
 
 const formSchema = storedAlertSchema.pick({ description: true });

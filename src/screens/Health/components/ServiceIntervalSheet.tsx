@@ -8,7 +8,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { integerField } from '../../../utils/formFields';
-import { RecordFormSheet } from '../../Vehicles/components/RecordFormSheet';
+import { RecordFormSheet } from '../../Common/RecordFormSheet';
 import type { VehicleSheetProps } from '../../Vehicles/components/VehicleTabAction';
 
 const formSchema = z.object({

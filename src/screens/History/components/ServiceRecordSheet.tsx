@@ -10,8 +10,8 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useNewId } from '../../../hooks/useNewId';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { allowBlank, moneyField } from '../../../utils/formFields';
-import { FormDateField } from '../../Vehicles/components/FormDateField';
-import { RecordFormSheet } from '../../Vehicles/components/RecordFormSheet';
+import { FormDateField } from '../../Common/FormDateField';
+import { RecordFormSheet } from '../../Common/RecordFormSheet';
 import type { VehicleSheetProps } from '../../Vehicles/components/VehicleTabAction';
 import { createOdometerCheck, odometerField } from '../../Vehicles/createOdometerCheck';
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { parseTroubleCode } from '../../../../domain/obd/troubleCode';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { RecordFormSheet } from '../../Vehicles/components/RecordFormSheet';
+import { RecordFormSheet } from '../../Common/RecordFormSheet';
 
 interface ManualCodeSheetProps {
   onAdd(code: string): void;

@@ -7,7 +7,7 @@ import { FormTextField } from '../../../components/forms/FormTextField';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useNewId } from '../../../hooks/useNewId';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { RecordFormSheet } from '../../Vehicles/components/RecordFormSheet';
+import { RecordFormSheet } from '../../Common/RecordFormSheet';
 import { createOdometerCheck, odometerField } from '../../Vehicles/createOdometerCheck';
 import type { ScanTarget } from '../ScanTarget';
 import { VinMismatchBanner } from './VinMismatchBanner';

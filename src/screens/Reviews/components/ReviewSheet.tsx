@@ -5,7 +5,7 @@ import { reviewSchema } from '../../../../domain/reviews/review';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { useAccount } from '../../../hooks/useAccount';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { RecordFormSheet } from '../../Vehicles/components/RecordFormSheet';
+import { RecordFormSheet } from '../../Common/RecordFormSheet';
 import { StarRatingInput } from './StarRating';
 
 const formSchema = reviewSchema.pick({ rating: true, comment: true });

@@ -7,7 +7,7 @@ import { ChipRow } from '../../../components/controls/ChipRow';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { useAccount } from '../../../hooks/useAccount';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { RecordFormSheet } from '../../Vehicles/components/RecordFormSheet';
+import { RecordFormSheet } from '../../Common/RecordFormSheet';
 
 const COMMON_REASONS = ['noAnswer', 'addressNotFound', 'refused', 'breakdown'] as const;
 

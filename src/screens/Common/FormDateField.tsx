@@ -4,10 +4,10 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { getKigaliDate, toKigaliMoment } from '../../../../domain/time/kigaliTime';
-import type { FieldFrameProps } from '../../../components/forms/FieldFrame';
-import { usePlatform } from '../../../hooks/useServices';
-import { DateField } from '../../Common/DateField';
+import { getKigaliDate, toKigaliMoment } from '../../../domain/time/kigaliTime';
+import type { FieldFrameProps } from '../../components/forms/FieldFrame';
+import { usePlatform } from '../../hooks/useServices';
+import { DateField } from './DateField';
 
 interface FormDateFieldProps<Values extends FieldValues, Output> extends FieldFrameProps {
   form: UseFormReturn<Values, unknown, Output>;

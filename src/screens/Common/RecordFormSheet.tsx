@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/controls/Button';
-import { ButtonPair } from '../../../components/controls/ButtonPair';
-import { Banner } from '../../../components/feedback/Banner';
-import { Sheet } from '../../../components/overlays/Sheet';
-import { useToast } from '../../../components/overlays/ToastProvider';
-import { useAction } from '../../../hooks/useAction';
+import { Button } from '../../components/controls/Button';
+import { ButtonPair } from '../../components/controls/ButtonPair';
+import { Banner } from '../../components/feedback/Banner';
+import { Sheet } from '../../components/overlays/Sheet';
+import { useToast } from '../../components/overlays/ToastProvider';
+import { useAction } from '../../hooks/useAction';
 
 interface RecordFormSheetProps<Values extends FieldValues, Output> {
   title: string;

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import type { ContentColor } from '../theme/ThemeContext';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface IconCaptionProps {
+  icon: IconName;
+  text: string;
+  color?: ContentColor;
+}
+
+/** A line of small text after an icon, for a note that does not need a Banner. */
+export function IconCaption({ icon, text, color = 'muted' }: IconCaptionProps) {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={16} color={color} />
+      <AppText variant={color === 'muted' ? 'caption' : 'label'} color={color}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: 6 } });
