@@ -9,10 +9,11 @@ interface SearchFieldProps {
   /** Also the accessibility label. */
   placeholder: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText(text: string): void;
 }
 
-export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ placeholder, value, autoFocus, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useInputStyles();
@@ -28,6 +29,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         placeholderTextColor={colors.mutedText}
         value={value}
         onChangeText={onChangeText}
+        autoFocus={autoFocus}
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}

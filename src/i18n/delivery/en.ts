@@ -96,6 +96,7 @@ export const en = {
     addressNotFound: "Can't find the address",
     refused: 'Buyer refused the parts',
     breakdown: 'My vehicle broke down',
+    other: 'Something else',
   },
   returnTo: 'Take the parts back to {{name}}.',
   noFee: 'A failed delivery earns no fee.',
@@ -130,4 +131,6 @@ export const en = {
   positionSecondsAgo: 'Position updated {{seconds}} s ago',
   positionMinutesAgo: 'Position updated {{minutes}} min ago',
   trackingEnded: "Live tracking has ended. Call the shop if you don't have the parts.",
+  offersPausedTitle: 'No offers while you are offline',
+  offersPausedMessage: 'Go online, and shops within {{radius}} km can send you deliveries.',
 };

@@ -102,6 +102,7 @@ export const fr: Translation<typeof en> = {
     addressNotFound: 'Adresse introuvable',
     refused: 'L’acheteur a refusé les pièces',
     breakdown: 'Mon véhicule est en panne',
+    other: 'Autre raison',
   },
   returnTo: 'Rapportez les pièces à {{name}}.',
   noFee: 'Une livraison échouée n’est pas payée.',
@@ -139,4 +140,7 @@ export const fr: Translation<typeof en> = {
   positionMinutesAgo: 'Position reçue il y a {{minutes}} min',
   trackingEnded:
     'Le suivi en direct est terminé. Appelez la boutique si vous n’avez pas les pièces.',
+  offersPausedTitle: 'Aucune offre hors ligne',
+  offersPausedMessage:
+    'Passez en ligne : les magasins à moins de {{radius}} km pourront vous proposer des livraisons.',
 };

@@ -99,6 +99,7 @@ export const rw: Translation<typeof en> = {
     addressNotFound: 'Sinabonye aho ari',
     refused: 'Umuguzi yanze piyese',
     breakdown: 'Ikinyabiziga cyapfuye',
+    other: 'Indi mpamvu',
   },
   returnTo: 'Subiza piyese kuri {{name}}.',
   noFee: 'Ibitatanzwe ntibyishyurirwa.',
@@ -133,4 +134,6 @@ export const rw: Translation<typeof en> = {
   positionSecondsAgo: 'Aho ari: hashize amasegonda {{seconds}}',
   positionMinutesAgo: 'Aho ari: hashize iminota {{minutes}}',
   trackingEnded: 'Gukurikirana byarangiye. Hamagara iduka niba utarabona piyese.',
+  offersPausedTitle: 'Nta kazi ubona utari ku murongo',
+  offersPausedMessage: 'Jya ku murongo, amaduka ari muri km {{radius}} akoherereze akazi.',
 };

@@ -20,7 +20,6 @@ export const en = {
   deleteTitle: 'Delete this document?',
   deleteMessage: 'You can no longer open its file, and its reminders stop.',
   deleted: 'Document deleted',
-  type: 'Type',
   name: 'Name',
   namePlaceholder: 'Transport permit',
   file: 'File',
@@ -50,4 +49,5 @@ export const en = {
   availableOffline: 'On this phone: opens without a connection.',
   downloading: 'Downloading to this phone…',
   notDownloaded: 'Not on this phone yet. It downloads as soon as it can be reached.',
+  validityMonths: '{{monthCount}} months',
 };

@@ -23,7 +23,6 @@ export const fr: Translation<typeof en> = {
   deleteTitle: 'Supprimer ce document ?',
   deleteMessage: 'Vous ne pourrez plus ouvrir son fichier, et ses rappels cesseront.',
   deleted: 'Document supprimé',
-  type: 'Type',
   name: 'Nom',
   namePlaceholder: 'Autorisation de transport',
   file: 'Fichier',
@@ -55,4 +54,5 @@ export const fr: Translation<typeof en> = {
   availableOffline: 'Sur ce téléphone : s’ouvre sans connexion.',
   downloading: 'Téléchargement en cours…',
   notDownloaded: 'Pas encore sur ce téléphone. Il sera téléchargé dès que possible.',
+  validityMonths: '{{monthCount}} mois',
 };

@@ -23,7 +23,6 @@ export const rw: Translation<typeof en> = {
   deleteTitle: 'Gusiba uru rupapuro?',
   deleteMessage: 'Ntuzongera gufungura dosiye yarwo, kandi ibyibutso byarwo bizahagarara.',
   deleted: 'Urupapuro rwasibwe',
-  type: 'Ubwoko',
   name: 'Izina',
   namePlaceholder: 'Uruhushya rwo gutwara abantu',
   file: 'Dosiye',
@@ -53,4 +52,5 @@ export const rw: Translation<typeof en> = {
   availableOffline: 'Ruri kuri iyi telefoni: rufunguka nta murandasi.',
   downloading: 'Ruri kumanurwa…',
   notDownloaded: 'Ntiruragera kuri iyi telefoni. Ruzamanurwa nibishoboka.',
+  validityMonths: 'Amezi {{monthCount}}',
 };

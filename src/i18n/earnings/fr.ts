@@ -17,7 +17,7 @@ export const fr: Translation<typeof en> = {
   emptyMessage:
     'Aucune livraison sur cette période. Passez en ligne depuis l’accueil pour recevoir des offres.',
   unsettled: 'Pas encore réglé',
-  requestedToast: 'Règlement demandé',
+  settlementRequested: 'Règlement demandé',
   settlement: 'Règlement',
   settlements: 'Règlements',
   driversToPay: 'Livreurs à payer',
@@ -27,10 +27,12 @@ export const fr: Translation<typeof en> = {
     paid: 'Payé',
   },
   reference: 'Référence',
-  paidToast: 'Marqué comme payé',
+  settlementPaid: 'Marqué comme payé',
   smsMismatch: 'Le SMS indique {{smsAmount, money}}, mais ce règlement est de {{amount, money}}.',
   noSettlementsTitle: 'Aucun règlement',
   noSettlementsMessage: 'Les demandes de paiement des livreurs s’affichent ici.',
   awaitingPayment: 'En attente de paiement',
   paidSoFar: 'Déjà payé',
+  payee: 'Paiement au {{phone}}',
+  fromShop: 'Depuis {{name}}',
 };

@@ -36,4 +36,14 @@ export const en = {
   emptyMessage: 'Try a wider area, other filters or another town.',
   clearFilters: 'Clear filters',
   widenSearch: 'Search within {{radiusKm}} km',
+  chooseVehicle: 'Which vehicle?',
+  photosHint: 'A photo helps the garage to quote.',
+  commonProblems: {
+    service: 'Routine service',
+    brakes: 'Brakes',
+    noStart: "Won't start",
+    warningLight: 'Warning light',
+    noise: 'Strange noise',
+    tyres: 'Tyres',
+  },
 };

@@ -39,4 +39,14 @@ export const fr: Translation<typeof en> = {
   emptyMessage: 'Essayez une zone plus large, d’autres filtres ou une autre ville.',
   clearFilters: 'Effacer les filtres',
   widenSearch: 'Chercher à {{radiusKm}} km',
+  chooseVehicle: 'Quel véhicule ?',
+  photosHint: 'Une photo aide le garage à faire le devis.',
+  commonProblems: {
+    service: 'Entretien périodique',
+    brakes: 'Freins',
+    noStart: 'Ne démarre pas',
+    warningLight: 'Voyant allumé',
+    noise: 'Bruit anormal',
+    tyres: 'Pneus',
+  },
 };

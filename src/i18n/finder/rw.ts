@@ -39,4 +39,14 @@ export const rw: Translation<typeof en> = {
   emptyMessage: 'Gerageza intera nini, andi mahitamo cyangwa undi mujyi.',
   clearFilters: 'Kuraho amahitamo',
   widenSearch: 'Shakisha muri km {{radiusKm}}',
+  chooseVehicle: 'Ni ikihe kinyabiziga?',
+  photosHint: 'Ifoto ifasha igaraje gukora proforma.',
+  commonProblems: {
+    service: 'Serivisi isanzwe',
+    brakes: 'Feri',
+    noStart: 'Ntiyaka',
+    warningLight: "Itara ry'umuburo",
+    noise: 'Urusaku rudasanzwe',
+    tyres: 'Amapine',
+  },
 };

@@ -34,7 +34,6 @@ export const en = {
   updateOdometer: 'Update odometer',
   odometerSaved: 'Odometer updated',
   recordServiceHint: 'For work done outside Dukanike',
-  routineService: 'Routine service',
   reportProblem: 'Report a problem',
   problemHint: 'It stays under Health, where you can send it to a garage.',
   problemSaved: 'Problem saved',
@@ -46,5 +45,5 @@ export const en = {
   emptyTitle: 'Nothing needs attention',
   emptyMessage: 'No service, document or fault is waiting for you.',
   notificationsDenied: 'Notifications are off, so reminders only appear in the app.',
-  intervalRemaining: 'Service interval remaining',
+  intervalUsed: 'Service interval used',
 };

@@ -38,7 +38,6 @@ export const fr: Translation<typeof en> = {
   updateOdometer: 'Mettre à jour le compteur',
   odometerSaved: 'Compteur mis à jour',
   recordServiceHint: 'Pour les travaux faits hors Dukanike',
-  routineService: 'Entretien périodique',
   reportProblem: 'Signaler un problème',
   problemHint: 'Il reste dans État, d’où vous pouvez l’envoyer à un garage.',
   problemSaved: 'Problème enregistré',
@@ -51,5 +50,5 @@ export const fr: Translation<typeof en> = {
   emptyMessage: 'Aucun entretien, document ou défaut en attente.',
   notificationsDenied:
     'Les notifications sont désactivées : les rappels ne s’affichent que dans l’application.',
-  intervalRemaining: 'Part de l’intervalle restante',
+  intervalUsed: 'Part de l’intervalle écoulée',
 };

@@ -37,7 +37,6 @@ export const rw: Translation<typeof en> = {
   updateOdometer: 'Vugurura kilometero',
   odometerSaved: 'Kilometero zavuguruwe',
   recordServiceHint: 'Ku byakorewe hanze ya Dukanike',
-  routineService: 'Serivisi isanzwe',
   reportProblem: 'Andika ikibazo',
   problemHint: 'Kiguma muri Imiterere, aho ushobora kucyoherereza igaraje.',
   problemSaved: 'Ikibazo cyabitswe',
@@ -49,5 +48,5 @@ export const rw: Translation<typeof en> = {
   emptyTitle: 'Nta kibazo gihari',
   emptyMessage: 'Nta serivisi, urupapuro cyangwa ikibazo bigutegereje.',
   notificationsDenied: 'Imenyesha rirafunze, ibyibutso bigaragara muri porogaramu gusa.',
-  intervalRemaining: 'Intera ya serivisi isigaye',
+  intervalUsed: 'Intera ya serivisi yakoreshejwe',
 };

@@ -35,6 +35,7 @@ export const en = {
     ignitionHint: 'Stay parked, with the handbrake on',
     bluetooth: 'Turn on Bluetooth',
     bluetoothHint: "No need to pair in the phone's settings",
+    socket: 'The socket looks like this',
   },
   scanning: 'Scanning',
   scanningHint: 'Keep the ignition on and stay close. Older vehicles can take a minute.',
@@ -105,7 +106,6 @@ export const en = {
   readiness: 'Readiness checks',
   readinessHint:
     'Checks restart when codes are cleared or the battery is disconnected. A fault can stay hidden until its check has run.',
-  monitorComplete: 'Complete',
   monitorIncomplete: 'Not complete',
   monitors: {
     misfire: 'Misfire',
@@ -197,4 +197,5 @@ export const en = {
     },
   },
   savedBeforeClearing: 'Codes saved before clearing',
+  readinessSummary: '{{completeCount}} of {{total}} complete',
 };

@@ -39,6 +39,7 @@ export const fr: Translation<typeof en> = {
     ignitionHint: 'Restez à l’arrêt, frein à main serré',
     bluetooth: 'Activez le Bluetooth',
     bluetoothHint: 'Inutile de l’associer dans les réglages',
+    socket: 'La prise ressemble à ceci',
   },
   scanning: 'Scan en cours',
   scanningHint:
@@ -111,7 +112,6 @@ export const fr: Translation<typeof en> = {
   readiness: 'Autocontrôles',
   readinessHint:
     'Les contrôles repartent de zéro après un effacement ou un débranchement de la batterie. Un défaut peut rester caché jusqu’à la fin de son contrôle.',
-  monitorComplete: 'Terminé',
   monitorIncomplete: 'Non terminé',
   monitors: {
     misfire: 'Ratés de combustion',
@@ -205,4 +205,5 @@ export const fr: Translation<typeof en> = {
     },
   },
   savedBeforeClearing: 'Codes enregistrés avant l’effacement',
+  readinessSummary: 'Terminés : {{completeCount}} sur {{total}}',
 };

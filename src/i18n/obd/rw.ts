@@ -38,6 +38,7 @@ export const rw: Translation<typeof en> = {
     ignitionHint: "Guma uparitse, feri y'intoki ifashe",
     bluetooth: 'Fungura Bluetooth',
     bluetoothHint: 'Si ngombwa kuyihuza mu igenamiterere',
+    socket: 'Aho icomekwa hasa hatya',
   },
   scanning: 'Turasuzuma',
   scanningHint:
@@ -108,7 +109,6 @@ export const rw: Translation<typeof en> = {
   readiness: "Kwisuzuma kw'ikinyabiziga",
   readinessHint:
     'Kwisuzuma bitangira bushya iyo kode zisibwe cyangwa batiri icomowe. Ikibazo gishobora kutagaragara bitararangira.',
-  monitorComplete: 'Byarangiye',
   monitorIncomplete: 'Ntibirarangira',
   monitors: {
     misfire: 'Kutaka neza',
@@ -199,4 +199,5 @@ export const rw: Translation<typeof en> = {
     },
   },
   savedBeforeClearing: 'Kode zabitswe mbere yo gusibwa',
+  readinessSummary: 'Ibyarangiye: {{completeCount}} kuri {{total}}',
 };

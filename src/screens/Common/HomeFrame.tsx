@@ -6,9 +6,9 @@ import { Gradient } from '../../components/content/Gradient';
 import { Column } from '../../components/layout/Column';
 import { Screen, type ScreenProps } from '../../components/screen/Screen';
 import { radius, spacing } from '../../constants/theme';
-import { useAccount } from '../../hooks/useAccount';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIdentity } from '../../hooks/useIdentity';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { NotificationBell } from '../Notifications/components/NotificationBell';
 import { RejectedChangesNotice } from './RejectedChangesNotice';
 import { RoleSwitcher } from './RoleSwitcher';
@@ -50,14 +50,10 @@ export function HomeFrame({
   errorMessage,
   children,
 }: Pick<ScreenProps, 'errorMessage' | 'children'>) {
-  const { sync } = useAccount();
+  const refreshRecords = useSyncRefresh();
   return (
     <>
-      <Screen
-        hero={<GreetingHeader />}
-        errorMessage={errorMessage}
-        onRefresh={() => sync.restartTransfers()}
-      >
+      <Screen hero={<GreetingHeader />} errorMessage={errorMessage} onRefresh={refreshRecords}>
         {children}
       </Screen>
       <RejectedChangesNotice />

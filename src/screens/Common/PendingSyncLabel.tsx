@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/content/AppText';
-import { Icon } from '../../components/content/Icon';
-import { Row } from '../../components/layout/Row';
+import { IconCaption } from '../../components/content/IconCaption';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsPendingSync } from '../../hooks/useIsPendingSync';
 import { useObservable } from '../../hooks/useObservable';
@@ -15,12 +13,5 @@ export function PendingSyncLabel({ recordId }: { recordId: string }) {
   if (!isPending || phase === 'upToDate') {
     return null;
   }
-  return (
-    <Row gap="xs">
-      <Icon name="time-outline" size={14} color="muted" />
-      <AppText variant="caption" color="muted">
-        {t('sync.savedOnPhone')}
-      </AppText>
-    </Row>
-  );
+  return <IconCaption icon="time-outline" text={t('sync.savedOnPhone')} />;
 }

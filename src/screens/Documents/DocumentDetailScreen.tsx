@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { isDocumentRenewed } from '../../../domain/documents/documentStatus';
 import type { VehicleDocument } from '../../../domain/documents/vehicleDocument';
 import { getVehicleName } from '../../../domain/vehicles/vehicle';
 import { Button } from '../../components/controls/Button';
 import { ButtonPair } from '../../components/controls/ButtonPair';
 import { IconButton } from '../../components/controls/IconButton';
 import { Touchable } from '../../components/controls/Touchable';
-import { Banner } from '../../components/feedback/Banner';
-import { ListCard } from '../../components/layout/ListCard';
+import { Card } from '../../components/layout/Card';
 import { useConfirmation } from '../../components/overlays/ConfirmProvider';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
-import { useFileUri } from '../../hooks/useFileUri';
 import { useRecord } from '../../hooks/useRecords';
 import { useVehicleOverview } from '../../hooks/useVehicleOverview';
 import type { RouteProps } from '../../navigation/routes';
@@ -23,39 +20,12 @@ import { removeLocalFile } from '../../services/vehicles/removeLocalFile';
 import { viewStoredFile } from '../../services/vehicles/viewStoredFile';
 import { getDocumentName } from '../../utils/describeDocument';
 import { joinDetails } from '../../utils/joinDetails';
+import { DocumentAvailability } from './components/DocumentAvailability';
 import { DocumentPreview } from './components/DocumentPreview';
-import { DocumentRow } from './components/DocumentRow';
+import { DocumentValidityCard } from './components/DocumentValidityCard';
+import { describeValidity } from './describeValidity';
 
 const PREVIEW_HEIGHT = 260;
-
-/** Downloads the file, so that a document that was opened once is available offline. */
-function AvailabilityBanner({ fileId }: { fileId: string }) {
-  const { t } = useTranslation();
-  const { status } = useFileUri(fileId);
-
-  switch (status) {
-    case 'success':
-      return (
-        <Banner
-          tone="success"
-          icon="checkmark-circle-outline"
-          message={t('documents.availableOffline')}
-        />
-      );
-    case 'pending':
-      return (
-        <Banner tone="neutral" icon="cloud-download-outline" message={t('documents.downloading')} />
-      );
-    case 'error':
-      return (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          message={t('documents.notDownloaded')}
-        />
-      );
-  }
-}
 
 function DocumentDetail({ document }: { document: VehicleDocument }) {
   const { t } = useTranslation();
@@ -65,8 +35,7 @@ function DocumentDetail({ document }: { document: VehicleDocument }) {
   const showToast = useToast();
   const { runAction, errorMessage } = useAction();
   const { data: overview } = useVehicleOverview(document.vehicleId);
-  const canRenew =
-    overview && document.expiresOn !== null && !isDocumentRenewed(document, overview.documents);
+  const validity = overview && describeValidity(t, overview, document);
   const openAction = {
     label: t('documents.open'),
     onPress: () => runAction(() => viewStoredFile(account, document.fileId)),
@@ -88,6 +57,18 @@ function DocumentDetail({ document }: { document: VehicleDocument }) {
     }
   }
 
+  function renderFooter() {
+    if (!validity || validity.isRenewed) {
+      return <Button {...openAction} />;
+    }
+    const renewAction = { label: t('documents.renew'), onPress: () => openForm(true) };
+    return validity.isRenewalDue ? (
+      <ButtonPair secondary={openAction} primary={renewAction} />
+    ) : (
+      <ButtonPair secondary={renewAction} primary={openAction} />
+    );
+  }
+
   return (
     <Screen
       title={getDocumentName(t, document)}
@@ -102,28 +83,17 @@ function DocumentDetail({ document }: { document: VehicleDocument }) {
         />
       }
       errorMessage={errorMessage}
-      footer={
-        canRenew ? (
-          <ButtonPair
-            secondary={{ label: t('documents.renew'), onPress: () => openForm(true) }}
-            primary={openAction}
-          />
-        ) : (
-          <Button {...openAction} />
-        )
-      }
+      footer={renderFooter()}
     >
-      {overview && (
-        <ListCard>
-          <DocumentRow overview={overview} document={document} />
-        </ListCard>
-      )}
-      <Touchable aria-label={t('documents.openFullScreen')} onPress={openAction.onPress}>
-        <DocumentPreview fileId={document.fileId} height={PREVIEW_HEIGHT} />
-      </Touchable>
-      <AvailabilityBanner fileId={document.fileId} />
+      {overview && <DocumentValidityCard overview={overview} document={document} />}
+      <Card>
+        <Touchable aria-label={t('documents.openFullScreen')} onPress={openAction.onPress}>
+          <DocumentPreview fileId={document.fileId} height={PREVIEW_HEIGHT} />
+        </Touchable>
+        <DocumentAvailability fileId={document.fileId} />
+      </Card>
       <Button
-        variant="danger"
+        variant="link"
         icon="trash-outline"
         label={t('documents.delete')}
         onPress={() => runAction(confirmDeletion)}

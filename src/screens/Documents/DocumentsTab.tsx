@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { findExpiringDocuments } from '../../../domain/documents/documentStatus';
-import { Banner } from '../../components/feedback/Banner';
+import { IconCaption } from '../../components/content/IconCaption';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Column } from '../../components/layout/Column';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { useAccount } from '../../hooks/useAccount';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { sortDescending } from '../../utils/sortDescending';
 import { ReminderPermissionBanner } from '../Health/components/ReminderPermissionBanner';
 import type { VehicleTabProps } from '../Vehicles/VehicleDetailScreen';
@@ -13,6 +14,7 @@ import { DocumentRow } from './components/DocumentRow';
 
 export function DocumentsTab({ overview }: VehicleTabProps) {
   const { t } = useTranslation();
+  const refreshRecords = useSyncRefresh();
   const navigation = useNavigation();
   const { isGuest } = useAccount();
   const expiringDocuments = findExpiringDocuments(overview.documents);
@@ -26,10 +28,9 @@ export function DocumentsTab({ overview }: VehicleTabProps) {
   const footer = (
     <Column gap="md">
       {expiringDocuments.length > 0 && <ReminderPermissionBanner />}
-      <Banner
-        tone="neutral"
+      <IconCaption
         icon="lock-closed-outline"
-        message={t(isGuest ? 'documents.guestNotice' : 'documents.privacyNotice')}
+        text={t(isGuest ? 'documents.guestNotice' : 'documents.privacyNotice')}
       />
     </Column>
   );
@@ -38,6 +39,7 @@ export function DocumentsTab({ overview }: VehicleTabProps) {
     <VirtualList
       layout="rows"
       items={documents}
+      onRefresh={refreshRecords}
       renderItem={document => (
         <DocumentRow
           overview={overview}

@@ -14,6 +14,7 @@ import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { PeriodStepper } from '../Reports/components/PeriodStepper';
 import { SettlementsSection } from '../Settlements/components/SettlementsSection';
 import { DeliveredTripRow } from './components/DeliveredTripRow';
@@ -23,6 +24,7 @@ import { useDeliveredTrips } from './hooks/useDeliveredTrips';
 
 export function EarningsScreen() {
   const { t } = useTranslation();
+  const refreshRecords = useSyncRefresh();
   const { runAction, errorMessage } = useAction();
   const [unit, setUnit] = useState<ReportUnit>('week');
   const [offset, setOffset] = useState(0);
@@ -56,6 +58,7 @@ export function EarningsScreen() {
         layout="rows"
         header={header}
         items={trips}
+        onRefresh={refreshRecords}
         renderItem={trip => <DeliveredTripRow trip={trip} />}
       />
     </Screen>

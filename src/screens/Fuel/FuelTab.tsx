@@ -4,6 +4,7 @@ import type { FuelEntry } from '../../../domain/fuel/fuelEntry';
 import { compareReadings } from '../../../domain/vehicles/odometerReadings';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { VirtualList } from '../../components/layout/VirtualList';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import type { VehicleTabProps } from '../Vehicles/VehicleDetailScreen';
 import { FuelCharts } from './components/FuelCharts';
 import { FuelEntryRow } from './components/FuelEntryRow';
@@ -13,6 +14,7 @@ import { getFuelEntryKind } from './getFuelEntryKind';
 export function FuelTab({ overview }: VehicleTabProps) {
   const { fuelEntries, fuelLog } = overview;
   const { t } = useTranslation();
+  const refreshRecords = useSyncRefresh();
   const [editedEntry, setEditedEntry] = useState<FuelEntry | null>(null);
   const kind = getFuelEntryKind(fuelLog);
   const entries = useMemo(() => [...fuelEntries].sort(compareReadings).reverse(), [fuelEntries]);
@@ -27,6 +29,7 @@ export function FuelTab({ overview }: VehicleTabProps) {
         layout="rows"
         items={entries}
         header={entries.length > 0 ? <FuelCharts log={fuelLog} /> : undefined}
+        onRefresh={refreshRecords}
         renderItem={entry => (
           <FuelEntryRow
             entry={entry}

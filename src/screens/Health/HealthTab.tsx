@@ -5,6 +5,7 @@ import { Column } from '../../components/layout/Column';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/layout/ListRow';
 import { VirtualList } from '../../components/layout/VirtualList';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { ServiceRecordSheet } from '../History/components/ServiceRecordSheet';
 import { VehicleScanRow } from '../Obd/components/VehicleScanRow';
 import type { VehicleTabProps } from '../Vehicles/VehicleDetailScreen';
@@ -17,12 +18,15 @@ import { ServiceStatusCard } from './components/ServiceStatusCard';
 export function HealthTab({ overview }: VehicleTabProps) {
   const { vehicle } = overview;
   const { t } = useTranslation();
+  const refreshRecords = useSyncRefresh();
   const [openSheet, setOpenSheet] = useState<'odometer' | 'interval' | 'service' | null>(null);
   const sheetProps = { overview, onClose: () => setOpenSheet(null) };
+  const hasServiceAlert = overview.alerts.some(alert => alert.kind === 'service_due');
+  const serviceCard = <ServiceStatusCard overview={overview} />;
 
   const footer = (
     <Column gap="md">
-      <ServiceStatusCard overview={overview} />
+      {!hasServiceAlert && serviceCard}
       <ListCard>
         <VehicleScanRow overview={overview} />
         <ListRow
@@ -57,7 +61,10 @@ export function HealthTab({ overview }: VehicleTabProps) {
         // FlashList can measure a removed row when the list shrinks behind another screen.
         key={overview.alerts.length}
         items={overview.alerts}
-        renderItem={alert => <HealthAlertCard alert={alert} />}
+        onRefresh={refreshRecords}
+        renderItem={alert =>
+          alert.kind === 'service_due' ? serviceCard : <HealthAlertCard alert={alert} />
+        }
         emptyState={
           <Banner
             tone="success"

@@ -12,6 +12,7 @@ import { SearchField } from '../../components/forms/SearchField';
 import { Column } from '../../components/layout/Column';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import type { VehicleTabProps } from '../Vehicles/VehicleDetailScreen';
 import { HistoryRow } from './components/HistoryRow';
 import { HistorySummaryCard } from './components/HistorySummaryCard';
@@ -36,6 +37,7 @@ const searchHistory = createSearchFilter(({ description }: HistoryItem) => [
 function HistoryList({ overview, history }: VehicleTabProps & { history: VehicleHistory }) {
   const { today } = overview;
   const { t } = useTranslation();
+  const refreshRecords = useSyncRefresh();
   const navigation = useNavigation();
   const formatters = useFormatters();
   const [searchText, setSearchText] = useState('');
@@ -83,6 +85,7 @@ function HistoryList({ overview, history }: VehicleTabProps & { history: Vehicle
         layout="rows"
         items={searchHistory(items, searchText)}
         header={items.length > 0 ? header : undefined}
+        onRefresh={refreshRecords}
         renderItem={({ entry, description }) => (
           <HistoryRow entry={entry} description={description} onPress={getOpenAction(entry)} />
         )}

@@ -92,6 +92,7 @@ export function ThreadScreen({ route }: RouteProps<'Thread'>) {
               onEndReached={loadOlderMessages}
               onEndReachedThreshold={0.5}
               keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
               contentContainerStyle={styles.list}
               ListFooterComponent={
                 hasOlderMessages ? null : (

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ROLES, VEHICLE_OWNER_ROLES, type Role } from '../../../domain/account/roles';
 import {
@@ -10,9 +10,8 @@ import { SwitchRow } from '../../components/controls/SwitchRow';
 import { ListCard } from '../../components/layout/ListCard';
 import { Screen } from '../../components/screen/Screen';
 import { useIdentity } from '../../hooks/useIdentity';
-import { useObservable } from '../../hooks/useObservable';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { usePreferences } from '../../hooks/usePreferences';
-import { usePlatform } from '../../hooks/useServices';
 import { toggleItem } from '../../utils/toggleItem';
 import { PermissionBanner } from '../Common/PermissionBanner';
 import { CATEGORY_APPEARANCES } from './categoryAppearances';
@@ -30,25 +29,16 @@ const ROLES_BY_CATEGORY: Record<NotificationCategory, readonly Role[]> = {
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const { profile } = useIdentity();
-  const { permissions, reportError, isForeground: appState } = usePlatform();
   const { preferences, updatePreferences } = usePreferences();
   const { mutedCategories } = preferences;
-  const isForeground = useObservable(appState);
-  const [hasPermission, setHasPermission] = useState(true);
+  const { hasPermission, requestPermission } = useNotificationPermission();
   const categories = NOTIFICATION_CATEGORIES.filter(category =>
     profile
       ? profile.roles.some(role => ROLES_BY_CATEGORY[category].includes(role))
       : category === 'reminders',
   );
 
-  useEffect(() => {
-    permissions.requestPermission('notifications').then(setHasPermission, reportError);
-  }, [permissions, reportError]);
-
-  // The user can return from the system settings with a different answer.
-  useEffect(() => {
-    permissions.hasPermission('notifications').then(setHasPermission, reportError);
-  }, [isForeground, permissions, reportError]);
+  useEffect(requestPermission, [requestPermission]);
 
   return (
     <Screen title={t('notifications.title')}>

@@ -4,12 +4,14 @@ import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { SettlementRow } from './components/SettlementRow';
 import { SettlementTotalsCard } from './components/SettlementTotalsCard';
 import { useSettlements } from './hooks/useSettlements';
 
 export function SettlementsScreen() {
   const { t } = useTranslation();
+  const refreshRecords = useSyncRefresh();
   const query = useSettlements();
 
   return (
@@ -24,6 +26,7 @@ export function SettlementsScreen() {
                 <SettlementTotalsCard settlements={settlements} />
               ) : undefined
             }
+            onRefresh={refreshRecords}
             renderItem={settlement => <SettlementRow settlement={settlement} />}
             emptyState={
               <EmptyState

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/content/AppText';
-import { IconCircle } from '../../components/content/IconCircle';
+import { CardHeading } from '../../components/content/CardHeading';
 import { Banner } from '../../components/feedback/Banner';
 import { Card } from '../../components/layout/Card';
 import { Column } from '../../components/layout/Column';
-import { Row } from '../../components/layout/Row';
 import { SectionTitle } from '../../components/layout/SectionTitle';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
@@ -32,17 +30,15 @@ export function SyncStatusScreen() {
   const header = (
     <Column gap="md">
       <Card>
-        <Row>
-          <IconCircle icon={summary.icon} tone={summary.tone} size="large" />
-          <Column flex={1}>
-            <AppText variant="heading">{summary.title}</AppText>
-            <AppText variant="caption" color="muted">
-              {lastSyncedAt
-                ? t('sync.lastSynced', { time: formatDateTime(lastSyncedAt) })
-                : t('sync.neverSynced')}
-            </AppText>
-          </Column>
-        </Row>
+        <CardHeading
+          {...summary}
+          size="large"
+          subtitle={
+            lastSyncedAt
+              ? t('sync.lastSynced', { time: formatDateTime(lastSyncedAt) })
+              : t('sync.neverSynced')
+          }
+        />
       </Card>
       {rejectedCount > 0 && <RejectedChanges runAction={runAction} />}
       {pendingCount > 0 && <SectionTitle title={t('sync.waitingForNetwork')} />}

@@ -1,23 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { PlannedStop } from '../../../domain/delivery/planRoute';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { Screen } from '../../components/screen/Screen';
-import { spacing } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RouteProps } from '../../navigation/routes';
 import { joinDetails } from '../../utils/joinDetails';
+import { MessageButton } from '../Messages/components/MessageButton';
 import { DropoffSheet } from './components/DropoffSheet';
-import { RouteMap } from './components/RouteMap';
-import { StopDetails } from './components/StopDetails';
-import { StopList } from './components/StopList';
-import { TripLocationBanner } from './components/TripLocationBanner';
-import { TripProblemButton } from './components/TripProblemButton';
+import { TripRouteView } from './components/TripRouteView';
 import { useDriverRoute } from './hooks/useDriverRoute';
 
 export function TripScreen({ navigation }: RouteProps<'Trip'>) {
@@ -41,11 +36,13 @@ export function TripScreen({ navigation }: RouteProps<'Trip'>) {
   }
 
   function renderFooter(stop: PlannedStop) {
-    const needsPickup = stop.purpose === 'dropoff' && stop.trip.status === 'accepted';
+    const isPickupPending = stop.purpose === 'dropoff' && stop.trip.status === 'accepted';
     return (
       <Button
-        label={t(needsPickup ? 'delivery.pickUpFirst' : `delivery.confirmations.${stop.purpose}`)}
-        isDisabled={needsPickup}
+        label={t(
+          isPickupPending ? 'delivery.pickUpFirst' : `delivery.confirmations.${stop.purpose}`,
+        )}
+        isDisabled={isPickupPending}
         onPress={() => confirmStop(stop)}
       />
     );
@@ -61,6 +58,8 @@ export function TripScreen({ navigation }: RouteProps<'Trip'>) {
           position && t('delivery.straightLine', { distance: formatDistance(totalDistanceKm) }),
         )
       }
+      actions={selectedStop && <MessageButton subject={{ orderId: selectedStop.trip.orderId }} />}
+      isScrollable={!selectedStop}
       hasPadding={!selectedStop}
       errorMessage={errorMessage}
       footer={selectedStop && renderFooter(selectedStop)}
@@ -68,31 +67,13 @@ export function TripScreen({ navigation }: RouteProps<'Trip'>) {
       <QueryBoundary query={query}>
         {() =>
           selectedStop ? (
-            <>
-              <RouteMap
-                markers={stops.map(({ id, lat, lng, label }, index) => ({
-                  id,
-                  lat,
-                  lng,
-                  label: String(index + 1),
-                  accessibilityLabel: label,
-                  isHighlighted: id === selectedStop.id,
-                }))}
-                route={position ? [position, ...stops] : stops}
-                userPosition={position}
-                onPressMarker={setSelectedStopId}
-              />
-              <View style={styles.details}>
-                <StopDetails stop={selectedStop} />
-                {!position && <TripLocationBanner />}
-                <StopList
-                  stops={stops}
-                  selectedStopId={selectedStop.id}
-                  onSelect={setSelectedStopId}
-                />
-                <TripProblemButton trip={selectedStop.trip} runAction={runAction} />
-              </View>
-            </>
+            <TripRouteView
+              stops={stops}
+              selectedStop={selectedStop}
+              position={position}
+              runAction={runAction}
+              onSelect={setSelectedStopId}
+            />
           ) : (
             <EmptyState
               icon="checkmark-done"
@@ -107,7 +88,3 @@ export function TripScreen({ navigation }: RouteProps<'Trip'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
-});

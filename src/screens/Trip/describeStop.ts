@@ -10,7 +10,6 @@ export function describeStop(
 ): string {
   return joinDetails(
     t(`delivery.purposes.${stop.purpose}`),
-    stop.distanceKm !== null &&
-      t('delivery.straightLine', { distance: formatDistance(stop.distanceKm) }),
+    stop.distanceKm !== null && formatDistance(stop.distanceKm),
   );
 }

@@ -12,6 +12,7 @@ import { SearchField } from '../../components/forms/SearchField';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { useVehicleOverviews } from '../../hooks/useVehicleOverview';
 import { AddVehiclePrompt } from './components/AddVehiclePrompt';
 import { VehicleSummaryCard } from './components/VehicleSummaryCard';
@@ -42,6 +43,7 @@ function ClaimVehicleButton() {
 
 function VehicleList({ overviews }: { overviews: VehicleOverview[] }) {
   const { t } = useTranslation();
+  const refreshRecords = useSyncRefresh();
   const [searchText, setSearchText] = useState('');
 
   return (
@@ -55,6 +57,7 @@ function VehicleList({ overviews }: { overviews: VehicleOverview[] }) {
       )}
       <VirtualList
         items={searchVehicles(overviews, searchText)}
+        onRefresh={refreshRecords}
         renderItem={overview => <VehicleSummaryCard overview={overview} />}
         emptyState={<NoResultsState />}
         footer={<ClaimVehicleButton />}

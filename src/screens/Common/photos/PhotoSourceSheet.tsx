@@ -35,15 +35,9 @@ export function PhotoSourceSheet({ onPick, onClose }: PhotoSourceSheetProps) {
 
   return (
     <Sheet title={t('common.addPhoto')} errorMessage={errorMessage} onClose={onClose}>
-      {isCameraDenied ? (
-        <PermissionBanner message={t('common.cameraDenied')} />
-      ) : (
-        <Button
-          variant="secondary"
-          icon="camera-outline"
-          label={t('common.takePhoto')}
-          onPress={() => pickPhoto('camera')}
-        />
+      {isCameraDenied && <PermissionBanner message={t('common.cameraDenied')} />}
+      {!isCameraDenied && (
+        <Button icon="camera" label={t('common.takePhoto')} onPress={() => pickPhoto('camera')} />
       )}
       <Button
         variant="secondary"

@@ -1,58 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import {
-  DOCUMENT_TYPES,
-  vehicleDocumentSchema,
-  type VehicleDocument,
-} from '../../../../domain/documents/vehicleDocument';
-import { nameSchema } from '../../../../domain/records/fieldSchemas';
+import { DOCUMENT_TYPES } from '../../../../domain/documents/vehicleDocument';
+import { getKigaliDate } from '../../../../domain/time/kigaliTime';
+import { IconCaption } from '../../../components/content/IconCaption';
 import { Button } from '../../../components/controls/Button';
+import { OptionTiles } from '../../../components/controls/OptionTiles';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { OptionField } from '../../../components/forms/OptionField';
-import { useToast } from '../../../components/overlays/ToastProvider';
 import { Screen } from '../../../components/screen/Screen';
 import { useAccount } from '../../../hooks/useAccount';
-import { useAction } from '../../../hooks/useAction';
+import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { useNewId } from '../../../hooks/useNewId';
 import { usePlatform } from '../../../hooks/useServices';
-import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { useZodForm } from '../../../hooks/useZodForm';
 import { getDocumentName } from '../../../utils/describeDocument';
-import { allowBlank } from '../../../utils/formFields';
 import { FormDateField } from '../../Common/FormDateField';
 import { DOCUMENT_ICONS } from '../documentIcons';
+import { useDocumentForm, type DocumentFormSources } from '../hooks/useDocumentForm';
 import { DocumentFileField } from './DocumentFileField';
+import { ExpiryPresetChips } from './ExpiryPresetChips';
 
-/** previousExpiry is the expiry date of the document being renewed. */
-function createFormSchema(t: TFunction, previousExpiry: string | null) {
-  return vehicleDocumentSchema
-    .pick({ type: true, expiresOn: true })
-    .extend({
-      title: allowBlank(nameSchema),
-      fileId: z.string().min(1, t('documents.fileRequired')),
-    })
-    .refine(({ type, title }) => type !== 'other' || title !== null, {
-      path: ['title'],
-      error: t('common.validation.required'),
-    })
-    .refine(
-      ({ expiresOn }) => !previousExpiry || (expiresOn !== null && expiresOn > previousExpiry),
-      {
-        path: ['expiresOn'],
-        error: () => t('documents.renewalTooEarly', { date: previousExpiry }),
-      },
-    )
-    .transform(values => ({ ...values, title: values.type === 'other' ? values.title : null }));
-}
-
-interface DocumentEditorProps {
+interface DocumentEditorProps extends DocumentFormSources {
   vehicleId: string;
-  editedDocument?: VehicleDocument;
-  /** A renewal is a new document of the same type, so the earlier one stays viewable. */
-  renewedDocument?: VehicleDocument;
 }
 
 export function DocumentEditor({
@@ -61,39 +28,28 @@ export function DocumentEditor({
   renewedDocument,
 }: DocumentEditorProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { outbox } = useAccount();
   const { getCurrentTime } = usePlatform();
-  const showToast = useToast();
-  const { runAction, errorMessage } = useAction();
   const newId = useNewId();
-  const template = editedDocument ?? renewedDocument;
-  const form = useZodForm(createFormSchema(t, renewedDocument?.expiresOn ?? null), {
-    type: template?.type ?? 'insurance',
-    title: template?.title ?? '',
-    fileId: editedDocument?.fileId ?? '',
-    expiresOn: editedDocument?.expiresOn ?? null,
-  });
+  const form = useDocumentForm({ editedDocument, renewedDocument });
   const type = useController({ control: form.control, name: 'type' }).field;
   const expiresOn = useController({ control: form.control, name: 'expiresOn' }).field;
   const fileId = useController({ control: form.control, name: 'fileId' });
-  const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
+  const today = getKigaliDate(getCurrentTime());
+  const previousExpiry = renewedDocument?.expiresOn ?? today;
   const newDocumentTitle = t(renewedDocument ? 'documents.renew' : 'documents.add');
 
-  const submitForm = form.handleSubmit(values =>
-    runAction(async () => {
-      await outbox.saveRecord('documents', {
+  const { submitForm, errorMessage } = useFormSubmission(form, {
+    saveValues: values =>
+      outbox.saveRecord('documents', {
         id: newId,
         vehicleId,
         createdAt: getCurrentTime(),
         ...editedDocument,
         ...values,
-      });
-      showToast(t('documents.saved'));
-      allowExit();
-      navigation.goBack();
-    }),
-  );
+      }),
+    successMessage: t('documents.saved'),
+  });
 
   return (
     <Screen
@@ -104,8 +60,7 @@ export function DocumentEditor({
     >
       {!renewedDocument && (
         <>
-          <OptionField
-            label={t('documents.type')}
+          <OptionTiles
             options={DOCUMENT_TYPES.map(value => ({
               value,
               label: t(`documents.types.${value}`),
@@ -135,8 +90,13 @@ export function DocumentEditor({
         canBeFuture
         label={t('documents.expiryDate')}
         placeholder={renewedDocument ? undefined : t('documents.noExpiry')}
-        hint={t('documents.expiryHint')}
       />
+      <ExpiryPresetChips
+        startDate={previousExpiry > today ? previousExpiry : today}
+        value={expiresOn.value}
+        onChange={expiresOn.onChange}
+      />
+      <IconCaption icon="alarm-outline" text={t('documents.expiryHint')} />
       {expiresOn.value !== null && !renewedDocument && (
         <Button
           variant="link"

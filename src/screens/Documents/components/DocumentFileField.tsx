@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/controls/Button';
+import { AttachmentTile } from '../../../components/controls/AttachmentTile';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { useAccount } from '../../../hooks/useAccount';
@@ -42,18 +42,12 @@ export function DocumentFileField({ fileId, errorMessage, onChange }: DocumentFi
     >
       {fileId !== '' && <DocumentPreview fileId={fileId} height={PREVIEW_HEIGHT} />}
       <FieldRow>
-        <Button
-          variant="secondary"
+        <AttachmentTile
           icon="camera-outline"
           label={t('vehicles.photo')}
           onPress={() => setIsPickingPhoto(true)}
         />
-        <Button
-          variant="secondary"
-          icon="document-outline"
-          label={t('documents.pdf')}
-          onPress={pickPdf}
-        />
+        <AttachmentTile icon="document-outline" label={t('documents.pdf')} onPress={pickPdf} />
       </FieldRow>
       {isPickingPhoto && (
         <PhotoSourceSheet onPick={importFile} onClose={() => setIsPickingPhoto(false)} />

@@ -1,56 +1,39 @@
 import { useTranslation } from 'react-i18next';
-import { getExpiryStatus, isDocumentRenewed } from '../../../../domain/documents/documentStatus';
 import type { VehicleDocument } from '../../../../domain/documents/vehicleDocument';
+import { AppText } from '../../../components/content/AppText';
 import { Pill } from '../../../components/content/Pill';
 import { ListRow } from '../../../components/layout/ListRow';
-import { describeRemainingValidity, getDocumentName } from '../../../utils/describeDocument';
+import { Row } from '../../../components/layout/Row';
+import { getDocumentName } from '../../../utils/describeDocument';
 import { PendingSyncLabel } from '../../Common/PendingSyncLabel';
-import { EXPIRY_STATUS_TONES } from '../../Health/expiryStatusTones';
 import type { VehicleTabProps } from '../../Vehicles/VehicleDetailScreen';
+import { describeValidity } from '../describeValidity';
 import { DOCUMENT_ICONS } from '../documentIcons';
 
 interface DocumentRowProps extends VehicleTabProps {
   document: VehicleDocument;
-  onPress?(): void;
-}
-
-function ValidityPill({ overview: { documents, today }, document }: DocumentRowProps) {
-  const { t } = useTranslation();
-
-  if (!document.expiresOn) {
-    return null;
-  }
-  if (isDocumentRenewed(document, documents)) {
-    return <Pill tone="neutral" label={t('documents.renewed')} />;
-  }
-  const status = getExpiryStatus(document.expiresOn, today);
-  return (
-    <Pill
-      tone={EXPIRY_STATUS_TONES[status]}
-      label={
-        status === 'valid'
-          ? t('documents.valid')
-          : describeRemainingValidity(t, document.expiresOn, today)
-      }
-    />
-  );
+  onPress(): void;
 }
 
 export function DocumentRow({ overview, document, onPress }: DocumentRowProps) {
   const { t } = useTranslation();
+  const validity = describeValidity(t, overview, document);
 
   return (
     <ListRow
       icon={DOCUMENT_ICONS[document.type]}
+      tone={validity?.isRenewed ? 'neutral' : 'brand'}
       title={getDocumentName(t, document)}
-      subtitle={
-        document.expiresOn
-          ? t('documents.until', { date: document.expiresOn })
-          : t('documents.noExpiry')
-      }
-      trailing={<ValidityPill overview={overview} document={document} />}
       onPress={onPress}
     >
+      <Row gap="sm" canWrap>
+        {validity && <Pill tone={validity.tone} label={validity.label} />}
+        <AppText variant="caption" color="muted">
+          {document.expiresOn
+            ? t('documents.until', { date: document.expiresOn })
+            : t('documents.noExpiry')}
+        </AppText>
+      </Row>
       <PendingSyncLabel recordId={document.id} />
     </ListRow>
   );

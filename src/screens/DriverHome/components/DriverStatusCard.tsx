@@ -1,55 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { sumTripFees } from '../../../../domain/earnings/retailerBalances';
-import { getReportPeriod } from '../../../../domain/reports/reportPeriod';
 import { getVehicleName } from '../../../../domain/vehicles/vehicle';
-import { Stat } from '../../../components/content/Stat';
 import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { Banner } from '../../../components/feedback/Banner';
 import { ErrorBanner } from '../../../components/feedback/ErrorBanner';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { ListCard } from '../../../components/layout/ListCard';
-import { Row } from '../../../components/layout/Row';
 import { OptionSheet } from '../../../components/overlays/OptionSheet';
-import { spacing } from '../../../constants/theme';
 import type { RunAction } from '../../../hooks/useAction';
 import { useCurrentPosition } from '../../../hooks/useCurrentPosition';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDriverTracker } from '../../../hooks/useDriverTracker';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useObservable } from '../../../hooks/useObservable';
 import { useRecords } from '../../../hooks/useRecords';
 import { usePlatform } from '../../../hooks/useServices';
 import { joinDetails } from '../../../utils/joinDetails';
 import { PermissionBanner } from '../../Common/PermissionBanner';
-import { useDeliveredTrips } from '../../Earnings/hooks/useDeliveredTrips';
-
-function TodayEarningsRow() {
-  const { t } = useTranslation();
-  const { formatMoney, formatNumber } = useFormatters();
-  const { data: trips = [] } = useDeliveredTrips(getReportPeriod('day', useCurrentTime()));
-
-  return (
-    <View style={styles.earnings}>
-      <Row justify="space-between" canWrap>
-        <Stat
-          size="title"
-          label={t('earnings.earnedToday')}
-          value={formatMoney(sumTripFees(trips))}
-        />
-        <Stat
-          size="title"
-          align="right"
-          label={t('earnings.trips')}
-          value={formatNumber(trips.length)}
-        />
-      </Row>
-    </View>
-  );
-}
+import { getVehicleOption } from '../../Vehicles/getVehicleOption';
+import { TodayEarningsRow } from './TodayEarningsRow';
 
 /** The online toggle, what prevents going online, and today's earnings. */
 export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
@@ -59,9 +28,9 @@ export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
   const tracker = useDriverTracker();
   const hasNetwork = useIsOnline();
   const { requestPosition, failure } = useCurrentPosition();
-  const { data: vehicles, isPending } = useRecords('vehicles');
+  const { data: vehicles = [], isPending } = useRecords('vehicles');
   const onlineVehicleId = useObservable(tracker.onlineVehicleId);
-  const onlineVehicle = vehicles?.find(vehicle => vehicle.id === onlineVehicleId);
+  const onlineVehicle = vehicles.find(vehicle => vehicle.id === onlineVehicleId);
   const hasPosition = useObservable(tracker.position) !== null;
   const isPositionMissing = onlineVehicle ? !hasPosition : failure === 'unavailable';
   const [step, setStep] = useState<'idle' | 'selectingVehicle' | 'connecting'>('idle');
@@ -80,12 +49,14 @@ export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
   }
 
   function changeStatus(isOn: boolean) {
-    const [vehicle, ...otherVehicles] = vehicles ?? [];
+    const [vehicle, ...otherVehicles] = vehicles;
     if (!isOn) {
       tracker.goOffline();
+    } else if (!vehicle) {
+      navigation.navigate('VehicleForm');
     } else if (otherVehicles.length > 0) {
       setStep('selectingVehicle');
-    } else if (vehicle && step === 'idle') {
+    } else if (step === 'idle') {
       goOnline(vehicle.id);
     }
   }
@@ -117,7 +88,7 @@ export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
         />
         <TodayEarningsRow />
       </ListCard>
-      {vehicles?.length === 0 && (
+      {vehicles.length === 0 && (
         <Banner
           tone="warning"
           icon="bicycle-outline"
@@ -130,11 +101,7 @@ export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
       {step === 'selectingVehicle' && (
         <OptionSheet
           title={t('delivery.chooseVehicle')}
-          options={(vehicles ?? []).map(vehicle => ({
-            value: vehicle.id,
-            label: getVehicleName(vehicle),
-            description: vehicle.plate,
-          }))}
+          options={vehicles.map(getVehicleOption)}
           value={onlineVehicleId}
           onChange={goOnline}
           onClose={() => setStep('idle')}
@@ -143,5 +110,3 @@ export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ earnings: { paddingVertical: spacing.md } });

@@ -1,15 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { DISPATCH_RADIUS_KM } from '../../../../domain/delivery/dispatch';
 import type { TripOffer } from '../../../../domain/delivery/tripOffer';
-import { ListCard } from '../../../components/layout/ListCard';
-import { ListRow } from '../../../components/layout/ListRow';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
-import { useDriverTracker } from '../../../hooks/useDriverTracker';
-import { useObservable } from '../../../hooks/useObservable';
 import { useRecords } from '../../../hooks/useRecords';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { sortDescending } from '../../../utils/sortDescending';
-import { useDriverRoute } from '../../Trip/hooks/useDriverRoute';
+import { NoOffersSection } from './NoOffersSection';
 import { TripOfferCard } from './TripOfferCard';
 
 /** A separate component, so that its one-second timer runs only while there are offers. */
@@ -22,7 +17,7 @@ function TripOfferList({ offers }: { offers: TripOffer[] }) {
   );
 
   if (currentOffers.length === 0) {
-    return <WaitingForOffers />;
+    return <NoOffersSection />;
   }
   return (
     <>
@@ -34,30 +29,7 @@ function TripOfferList({ offers }: { offers: TripOffer[] }) {
   );
 }
 
-function WaitingForOffers() {
-  const { t } = useTranslation();
-  const isOnline = useObservable(useDriverTracker().onlineVehicleId) !== null;
-  const { stops } = useDriverRoute();
-
-  return (
-    isOnline &&
-    stops.length === 0 && (
-      <>
-        <SectionTitle title={t('delivery.offers')} />
-        <ListCard>
-          <ListRow
-            icon="hourglass-outline"
-            tone="neutral"
-            title={t('delivery.noOffersTitle')}
-            subtitle={t('delivery.noOffersMessage', { radius: DISPATCH_RADIUS_KM })}
-          />
-        </ListCard>
-      </>
-    )
-  );
-}
-
 export function TripOffersSection() {
   const { data: offers = [] } = useRecords('offers', { view: 'unanswered' });
-  return offers.length > 0 ? <TripOfferList offers={offers} /> : <WaitingForOffers />;
+  return offers.length > 0 ? <TripOfferList offers={offers} /> : <NoOffersSection />;
 }

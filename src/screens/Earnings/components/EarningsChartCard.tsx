@@ -44,9 +44,7 @@ export function EarningsChartCard({ trips, unit, period }: EarningsChartCardProp
           points={points}
           highlightedIndex={amounts.indexOf(Math.max(...amounts))}
           formatValue={value => formatNumber(value)}
-          accessibilityLabel={points
-            .map(({ label, value }) => `${label}: ${formatMoney(value)}`)
-            .join(', ')}
+          accessibilityLabel={t('common.tabs.Earnings')}
         />
       ) : (
         <AppText color="muted">{t('earnings.emptyMessage')}</AppText>

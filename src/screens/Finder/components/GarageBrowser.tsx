@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { SearchField } from '../../../components/forms/SearchField';
-import { createStyles } from '../../../components/theme/createStyles';
-import { radius, spacing } from '../../../constants/theme';
+import { MapPanelLayout } from '../../../components/layout/MapPanelLayout';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePlatform } from '../../../hooks/useServices';
@@ -29,7 +27,6 @@ interface GarageBrowserProps {
 
 export function GarageBrowser({ origin, draft, isSearching, segmentControl }: GarageBrowserProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { MapView } = usePlatform();
   const { formatNumber } = useFormatters();
   const isOnline = useIsOnline();
@@ -50,51 +47,30 @@ export function GarageBrowser({ origin, draft, isSearching, segmentControl }: Ga
     isHighlighted: garage.id === selectedResult?.id,
   }));
   // Map tiles need a network.
-  const hasMap = MapView !== null && isOnline && !isSearching;
+  const map = MapView && isOnline && !isSearching && (
+    <MapView
+      center={origin.position}
+      radiusKm={Math.max(MIN_MAP_RADIUS_KM, farthestKm * MAP_MARGIN_FACTOR)}
+      markers={markers}
+      userPosition={origin.townName ? null : origin.position}
+      onPressMarker={setSelectedId}
+    />
+  );
 
   return (
-    <>
-      {hasMap && (
-        <View style={styles.map}>
-          <MapView
-            center={origin.position}
-            radiusKm={Math.max(MIN_MAP_RADIUS_KM, farthestKm * MAP_MARGIN_FACTOR)}
-            markers={markers}
-            userPosition={origin.townName ? null : origin.position}
-            onPressMarker={setSelectedId}
-          />
-        </View>
+    <MapPanelLayout map={map}>
+      {isSearching ? (
+        <SearchField
+          autoFocus
+          placeholder={t('finder.searchPlaceholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      ) : (
+        segmentControl
       )}
-      <View style={[styles.panel, hasMap && styles.overlappingPanel]}>
-        {isSearching ? (
-          <SearchField
-            placeholder={t('finder.searchPlaceholder')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        ) : (
-          segmentControl
-        )}
-        <GarageFilterChips search={search} />
-        <GarageResultList search={search} selectedResult={selectedResult} draft={draft} />
-      </View>
-    </>
+      <GarageFilterChips search={search} />
+      <GarageResultList search={search} selectedResult={selectedResult} draft={draft} />
+    </MapPanelLayout>
   );
 }
-
-const useStyles = createStyles(({ colors, shadows }) => ({
-  map: { height: '36%' },
-  panel: {
-    flex: 1,
-    gap: spacing.xs,
-    paddingTop: spacing.lg,
-    paddingHorizontal: spacing.gutter,
-    backgroundColor: colors.background,
-  },
-  overlappingPanel: {
-    marginTop: -spacing.lg,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    boxShadow: shadows.raised,
-  },
-}));

@@ -5,6 +5,7 @@ import { SegmentedControl } from '../../../components/controls/SegmentedControl'
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { Row } from '../../../components/layout/Row';
 import { Screen } from '../../../components/screen/Screen';
+import { useBackButton } from '../../../hooks/useBackButton';
 import type { ServiceRequestDraft } from '../../../navigation/vehicleRoutes';
 import { MarketplaceBrowser } from '../../Marketplace/components/MarketplaceBrowser';
 import { useSearchOrigin } from '../hooks/useSearchOrigin';
@@ -19,6 +20,10 @@ export function NearbySearch({ title, draft }: { title: string; draft?: ServiceR
   const [isSearching, setIsSearching] = useState(false);
   const [segment, setSegment] = useState<'garages' | 'parts'>('garages');
 
+  const closeTownPicker = () => setIsChoosingTown(false);
+  useBackButton(isChoosingTown ? closeTownPicker : null);
+  useBackButton(isSearching && !isChoosingTown ? () => setIsSearching(false) : null);
+
   if (origin === null || isChoosingTown) {
     return (
       <Screen
@@ -30,7 +35,7 @@ export function NearbySearch({ title, draft }: { title: string; draft?: ServiceR
             <IconButton
               icon="close"
               accessibilityLabel={t('common.close')}
-              onPress={() => setIsChoosingTown(false)}
+              onPress={closeTownPicker}
             />
           )
         }
@@ -38,11 +43,11 @@ export function NearbySearch({ title, draft }: { title: string; draft?: ServiceR
         <TownPicker
           failure={failure}
           onSelectTown={town => {
-            setIsChoosingTown(false);
+            closeTownPicker();
             selectTown(town);
           }}
           onUsePosition={() => {
-            setIsChoosingTown(false);
+            closeTownPicker();
             detectOrigin();
           }}
         />

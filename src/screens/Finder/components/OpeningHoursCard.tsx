@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { OpeningHours } from '../../../../domain/business/business';
+import { groupOpeningHours } from '../../../../domain/finder/groupOpeningHours';
 import { MS_PER_DAY, toKigaliMoment } from '../../../../domain/time/kigaliTime';
 import { AppText } from '../../../components/content/AppText';
 import { Card } from '../../../components/layout/Card';
+import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -15,16 +17,21 @@ export function OpeningHoursCard({ openingHours }: { openingHours: OpeningHours 
   const currentTime = useCurrentTime();
   const weekStart = toKigaliMoment(currentTime).startOf('isoWeek').valueOf();
   const todayIndex = toKigaliMoment(currentTime).isoWeekday() - 1;
-  const getVariant = (dayIndex: number) => (dayIndex === todayIndex ? 'subheading' : 'body');
+  const formatWeekday = (dayIndex: number) =>
+    capitalizeText(formatPattern(weekStart + dayIndex * MS_PER_DAY, 'dddd'));
 
   return (
     <Card>
-      {openingHours.map((hours, dayIndex) => {
-        const dayStart = weekStart + dayIndex * MS_PER_DAY;
-        const variant = getVariant(dayIndex);
+      {groupOpeningHours(openingHours).map(({ firstDayIndex, lastDayIndex, hours }) => {
+        const hasToday = firstDayIndex <= todayIndex && todayIndex <= lastDayIndex;
+        const variant = hasToday ? 'subheading' : 'body';
         return (
-          <Row key={dayIndex} justify="space-between">
-            <AppText variant={variant}>{capitalizeText(formatPattern(dayStart, 'dddd'))}</AppText>
+          <Row key={firstDayIndex}>
+            <Column flex={1}>
+              <AppText variant={variant}>
+                {[...new Set([firstDayIndex, lastDayIndex])].map(formatWeekday).join(' – ')}
+              </AppText>
+            </Column>
             <AppText variant={variant} color={hours ? 'text' : 'muted'}>
               {hours ? formatDayHours(hours) : t('finder.closed')}
             </AppText>

@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Language } from '../../../../domain/account/profile';
 import type { HealthAlert } from '../../../../domain/health/deriveHealthAlerts';
 import type { AlertFields } from '../../../../domain/health/storedAlert';
-import { AppText } from '../../../components/content/AppText';
-import { IconCircle } from '../../../components/content/IconCircle';
+import { CardHeading } from '../../../components/content/CardHeading';
 import { Button } from '../../../components/controls/Button';
 import { ButtonPair } from '../../../components/controls/ButtonPair';
 import { ErrorBanner } from '../../../components/feedback/ErrorBanner';
 import { Card } from '../../../components/layout/Card';
-import { Column } from '../../../components/layout/Column';
-import { Row } from '../../../components/layout/Row';
 import { useConfirmation } from '../../../components/overlays/ConfirmProvider';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
@@ -21,6 +18,9 @@ import { CodeAdviceRow } from '../../Obd/components/CodeAdviceRow';
 import { describeTroubleCode } from '../../Obd/describeTroubleCode';
 import { describeHealthAlert } from '../describeHealthAlert';
 import { useAlertServiceRequest } from '../hooks/useAlertServiceRequest';
+
+/** ServiceStatusCard shows a due service. */
+type ListedAlert = Exclude<HealthAlert, { kind: 'service_due' }>;
 
 function StoredAlertActions({ record, description }: { record: AlertFields; description: string }) {
   const { t } = useTranslation();
@@ -55,19 +55,10 @@ function StoredAlertActions({ record, description }: { record: AlertFields; desc
   );
 }
 
-function AlertActions({ alert, title }: { alert: HealthAlert; title: string }) {
+function AlertActions({ alert, title }: { alert: ListedAlert; title: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  if (alert.kind === 'service_due') {
-    const draft = { vehicleId: alert.vehicle.id, description: t('health.routineService') };
-    return (
-      <Button
-        label={t('vehicles.bookService')}
-        onPress={() => navigation.navigate('GarageFinder', { draft })}
-      />
-    );
-  }
   if (alert.kind === 'document_expiry') {
     const documentId = alert.document.id;
     return (
@@ -91,31 +82,26 @@ function AlertActions({ alert, title }: { alert: HealthAlert; title: string }) {
   return <StoredAlertActions key={alert.id} record={alert.record} description={title} />;
 }
 
-export function HealthAlertCard({ alert }: { alert: HealthAlert }) {
+export function HealthAlertCard({ alert }: { alert: ListedAlert }) {
   const { t, i18n } = useTranslation();
   const language = i18n.language as Language;
   const { formatDay } = useFormatters();
   const { icon, tone, title } = describeHealthAlert(t, language, alert);
   const code = 'record' in alert ? alert.record.code : null;
+  const subtitle =
+    'record' in alert
+      ? joinDetails(
+          t(`health.kinds.${alert.kind}`),
+          formatDay(alert.record.createdAt),
+          alert.openJob?.businessName,
+        )
+      : undefined;
 
   return (
     <Card>
-      <Row>
-        <IconCircle icon={icon} tone={tone} />
-        <Column flex={1}>
-          <AppText variant="subheading">{title}</AppText>
-          {'record' in alert && (
-            <AppText variant="caption" color="muted">
-              {joinDetails(
-                t(`health.kinds.${alert.kind}`),
-                formatDay(alert.record.createdAt),
-                alert.openJob?.businessName,
-              )}
-            </AppText>
-          )}
-          <PendingSyncLabel recordId={alert.id} />
-        </Column>
-      </Row>
+      <CardHeading icon={icon} tone={tone} title={title} subtitle={subtitle}>
+        <PendingSyncLabel recordId={alert.id} />
+      </CardHeading>
       {code !== null && <CodeAdviceRow advice={describeTroubleCode(t, language, code).advice} />}
       <AlertActions alert={alert} title={title} />
     </Card>

@@ -1,11 +1,12 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { storedAlertSchema } from '../../../../domain/health/storedAlert';
-import { FormTextField } from '../../../components/forms/FormTextField';
 import { useAccount } from '../../../hooks/useAccount';
 import { useNewId } from '../../../hooks/useNewId';
 import { usePlatform } from '../../../hooks/useServices';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { RecordFormSheet } from '../../Common/RecordFormSheet';
+import { ProblemField } from '../../Finder/components/ProblemField';
 import type { VehicleSheetProps } from '../../Vehicles/components/VehicleTabAction';
 
 const formSchema = storedAlertSchema.pick({ description: true });
@@ -16,6 +17,7 @@ export function ProblemReportSheet({ overview, onClose }: VehicleSheetProps) {
   const { getCurrentTime } = usePlatform();
   const id = useNewId();
   const form = useZodForm(formSchema, { description: '' });
+  const { field, fieldState } = useController({ control: form.control, name: 'description' });
 
   return (
     <RecordFormSheet
@@ -37,13 +39,11 @@ export function ProblemReportSheet({ overview, onClose }: VehicleSheetProps) {
       }
       onClose={onClose}
     >
-      <FormTextField
-        form={form}
-        name="description"
-        kind="note"
-        label={t('finder.problem')}
-        placeholder={t('finder.problemPlaceholder')}
+      <ProblemField
+        value={field.value}
         hint={t('health.problemHint')}
+        errorMessage={fieldState.error?.message}
+        onChange={field.onChange}
       />
     </RecordFormSheet>
   );

@@ -1,24 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
-import { usePlatform } from '../../../hooks/useServices';
+import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { PermissionBanner } from '../../Common/PermissionBanner';
 
 export function ReminderPermissionBanner() {
   const { t } = useTranslation();
-  const { permissions } = usePlatform();
-  const { data: isGranted, refetch } = useQuery({
-    queryKey: ['permission', 'notifications'],
-    queryFn: () => permissions.hasPermission('notifications'),
-  });
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => refetch());
-    return () => subscription.remove();
-  }, [refetch]);
-
-  return isGranted === false ? (
-    <PermissionBanner message={t('health.notificationsDenied')} />
-  ) : null;
+  const { hasPermission } = useNotificationPermission();
+  return hasPermission ? null : <PermissionBanner message={t('health.notificationsDenied')} />;
 }

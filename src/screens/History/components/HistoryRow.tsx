@@ -40,9 +40,11 @@ export function HistoryRow({ entry, description, onPress }: HistoryRowProps) {
           {joinDetails(
             formatDate(entry.date),
             entry.odometerKm !== null && formatDistance(entry.odometerKm),
-            description.providerName,
           )}
         </AppText>
+        {description.providerName !== '' && (
+          <AppText variant="caption">{description.providerName}</AppText>
+        )}
         {entry.kind === 'job' && isOpenJobStatus(entry.job.status) ? (
           <View style={styles.status}>
             <JobStatusPill status={entry.job.status} />

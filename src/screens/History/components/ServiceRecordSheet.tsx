@@ -94,16 +94,14 @@ export function ServiceRecordSheet({
           placeholder={t('common.optional')}
         />
       </FieldRow>
-      <FieldRow>
-        <FormTextField
-          form={form}
-          name="providerName"
-          kind="name"
-          label={t('history.provider')}
-          placeholder={t('common.optional')}
-        />
-        <FormDateField form={form} name="date" label={t('vehicles.date')} />
-      </FieldRow>
+      <FormTextField
+        form={form}
+        name="providerName"
+        kind="name"
+        label={t('history.provider')}
+        placeholder={t('common.optional')}
+      />
+      <FormDateField form={form} name="date" label={t('vehicles.date')} />
       <SwitchRow
         title={t('history.countsAsService')}
         subtitle={t('history.countsAsServiceHint')}

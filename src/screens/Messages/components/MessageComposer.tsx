@@ -20,7 +20,7 @@ const MAX_INPUT_HEIGHT = 132;
 
 export function MessageComposer({ subject }: { subject: ThreadSubject }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const inputStyles = useInputStyles();
   const { messenger } = useAccount();
   const { permissions, reportError } = usePlatform();
@@ -66,6 +66,7 @@ export function MessageComposer({ subject }: { subject: ThreadSubject }) {
             numberOfLines={hasText ? undefined : 1}
             aria-label={t('messages.message')}
             placeholder={t('messages.message')}
+            keyboardAppearance={isDark ? 'dark' : 'light'}
             placeholderTextColor={colors.mutedText}
             value={text}
             onChangeText={setText}

@@ -1,53 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { formatPhone } from '../../../../domain/input/phoneNumber';
 import {
-  getMemberKey,
   getOtherMembers,
   getThreadContact,
   type Thread,
-  type ThreadMember,
 } from '../../../../domain/messaging/thread';
 import { AppText } from '../../../components/content/AppText';
-import { Avatar } from '../../../components/content/Avatar';
-import { Button } from '../../../components/controls/Button';
-import { Card } from '../../../components/layout/Card';
-import { Row } from '../../../components/layout/Row';
+import { Column } from '../../../components/layout/Column';
+import { ListRow } from '../../../components/layout/ListRow';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDialer } from '../../../hooks/useDialer';
 import { useRecord } from '../../../hooks/useRecords';
-import { calculateSafetyCode } from '../../../services/messaging/calculateSafetyCode';
-import { splitIntoBatches } from '../../../utils/splitIntoBatches';
-import { useDeviceKey } from '../hooks/useDeviceKey';
-
-const GROUPS_PER_LINE = 4;
-
-function MemberSafetyCode({ member }: { member: ThreadMember }) {
-  const { t } = useTranslation();
-  // The own key comes from the keychain, because the server could substitute the thread's copy.
-  const ownKey = useDeviceKey().data?.publicKey;
-  const peerKey = getMemberKey(member);
-
-  return (
-    <Card>
-      <Row>
-        <Avatar name={member.name} />
-        <AppText variant="subheading">{member.name}</AppText>
-      </Row>
-      {ownKey && peerKey ? (
-        <AppText selectable variant="subheading" align="center" style={styles.code}>
-          {splitIntoBatches(calculateSafetyCode(ownKey, peerKey), GROUPS_PER_LINE)
-            .map(groups => groups.join('  '))
-            .join('\n')}
-        </AppText>
-      ) : (
-        <AppText color="muted">{t('messages.noKey')}</AppText>
-      )}
-    </Card>
-  );
-}
+import { MemberSafetyCode } from './MemberSafetyCode';
 
 export function ThreadDetailsSheet({ thread, onClose }: { thread: Thread; onClose(): void }) {
   const { t } = useTranslation();
@@ -71,22 +38,24 @@ export function ThreadDetailsSheet({ thread, onClose }: { thread: Thread; onClos
 
   return (
     <Sheet title={t('messages.details')} onClose={onClose}>
-      {phone !== '' && (
-        <Button
-          variant="secondary"
-          icon="call-outline"
-          label={t('common.callName', { name })}
-          onPress={() => dialPhone(phone)}
-        />
-      )}
-      {('jobId' in subject || order) && (
-        <Button
-          variant="secondary"
-          icon={order ? 'receipt-outline' : 'construct-outline'}
-          label={t(order ? 'messages.viewOrder' : 'messages.viewJob')}
-          onPress={openSubject}
-        />
-      )}
+      <Column>
+        {phone !== '' && (
+          <ListRow
+            icon="call-outline"
+            title={t('common.callName', { name })}
+            subtitle={formatPhone(phone)}
+            onPress={() => dialPhone(phone)}
+          />
+        )}
+        {('jobId' in subject || order) && (
+          <ListRow
+            icon={order ? 'receipt-outline' : 'construct-outline'}
+            title={t(order ? 'messages.viewOrder' : 'messages.viewJob')}
+            subtitle={thread.topic}
+            onPress={openSubject}
+          />
+        )}
+      </Column>
       <SectionTitle title={t('messages.safetyCode')} />
       <AppText color="muted">
         {t(members.length > 0 ? 'messages.safetyCodeHint' : 'messages.safetyCodePending')}
@@ -97,7 +66,3 @@ export function ThreadDetailsSheet({ thread, onClose }: { thread: Thread; onClos
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontVariant: ['tabular-nums'], letterSpacing: 1, lineHeight: 28 },
-});

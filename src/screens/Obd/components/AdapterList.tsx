@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { AppText } from '../../../components/content/AppText';
-import { Banner } from '../../../components/feedback/Banner';
+import { CardHeading } from '../../../components/content/CardHeading';
 import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Column';
 import { ListCard } from '../../../components/layout/ListCard';
@@ -55,12 +55,10 @@ export function AdapterList({ devices, isSearching, onSelect, onSearch }: Adapte
           ))}
         </ListCard>
       )}
-      <Banner
-        tone="info"
-        icon="information-circle-outline"
-        title={t('obd.adapterMissing')}
-        message={t('obd.failures.no_adapter.message')}
-      />
+      <Card>
+        <CardHeading icon="help" tone="info" title={t('obd.adapterMissing')} />
+        <AppText color="muted">{t('obd.failures.no_adapter.message')}</AppText>
+      </Card>
     </>
   );
 }

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/content/AppText';
-import { Icon, type IconName } from '../../../components/content/Icon';
-import { Column } from '../../../components/layout/Column';
-import { Row } from '../../../components/layout/Row';
+import type { IconName } from '../../../components/content/Icon';
+import { IconCaption } from '../../../components/content/IconCaption';
 import type { Tone } from '../../../constants/theme';
 import type { CodeAdvice } from '../../../services/obd/codes/CodeRange';
 
@@ -15,14 +13,5 @@ const ADVICE_STYLES: Record<CodeAdvice, { icon: IconName; tone: Tone }> = {
 export function CodeAdviceRow({ advice }: { advice: CodeAdvice }) {
   const { t } = useTranslation();
   const { icon, tone } = ADVICE_STYLES[advice];
-  return (
-    <Row gap="sm">
-      <Icon name={icon} size={18} color={tone} />
-      <Column flex={1}>
-        <AppText variant="label" color={tone}>
-          {t(`obd.advice.${advice}`)}
-        </AppText>
-      </Column>
-    </Row>
-  );
+  return <IconCaption icon={icon} color={tone} text={t(`obd.advice.${advice}`)} />;
 }

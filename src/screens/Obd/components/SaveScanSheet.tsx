@@ -5,6 +5,7 @@ import { getKigaliDate } from '../../../../domain/time/kigaliTime';
 import { Banner } from '../../../components/feedback/Banner';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useNewId } from '../../../hooks/useNewId';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { RecordFormSheet } from '../../Common/RecordFormSheet';
@@ -23,6 +24,7 @@ interface SaveScanSheetProps {
 
 export function SaveScanSheet({ target, result, isClearing, onSave, onClose }: SaveScanSheetProps) {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const scanId = useNewId();
   const date = getKigaliDate(useCurrentTime());
   const checkOdometer = createOdometerCheck(t, target.readings, {
@@ -31,7 +33,7 @@ export function SaveScanSheet({ target, result, isClearing, onSave, onClose }: S
     date,
   });
   const form = useZodForm(z.object({ odometerKm: odometerField }).superRefine(checkOdometer), {
-    odometerKm: target.odometerKm?.toString() ?? '',
+    odometerKm: target.odometerKm === null ? '' : formatNumber(target.odometerKm),
   });
 
   return (

@@ -33,7 +33,7 @@ interface ScanFailureProps {
 
 export function ScanFailure({ reason, onChangeAdapter }: ScanFailureProps) {
   const { t } = useTranslation();
-  const { permissions } = usePlatform();
+  const { permissions, reportError } = usePlatform();
   return (
     <>
       <EmptyState
@@ -46,7 +46,7 @@ export function ScanFailure({ reason, onChangeAdapter }: ScanFailureProps) {
         <Button
           variant="secondary"
           label={t('common.openSettings')}
-          onPress={() => permissions.openSettings()}
+          onPress={() => permissions.openSettings().catch(reportError)}
         />
       )}
       {ADAPTER_FAILURES.includes(reason) && (

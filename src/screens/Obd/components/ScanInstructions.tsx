@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { CardHeading } from '../../../components/content/CardHeading';
+import { IconCaption } from '../../../components/content/IconCaption';
 import { Banner } from '../../../components/feedback/Banner';
-import { ListCard } from '../../../components/layout/ListCard';
-import { ListRow } from '../../../components/layout/ListRow';
+import { Card } from '../../../components/layout/Card';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { usePlatform } from '../../../hooks/useServices';
 import { loadRememberedAdapter } from '../../../services/obd/rememberedAdapter';
+import { SocketIllustration } from './SocketIllustration';
 
 export function ScanInstructions({ onChangeAdapter }: { onChangeAdapter(): void }) {
   const { t } = useTranslation();
@@ -19,23 +21,24 @@ export function ScanInstructions({ onChangeAdapter }: { onChangeAdapter(): void 
   return (
     <>
       <SectionTitle title={t('obd.instructions.title')} />
-      <ListCard>
-        <ListRow
+      <Card>
+        <SocketIllustration />
+        <CardHeading
           icon="hardware-chip-outline"
           title={t('obd.instructions.plug')}
           subtitle={t('obd.instructions.plugHint')}
         />
-        <ListRow
+        <CardHeading
           icon="key-outline"
           title={t('obd.instructions.ignition')}
           subtitle={t('obd.instructions.ignitionHint')}
         />
-        <ListRow
+        <CardHeading
           icon="bluetooth"
           title={t('obd.instructions.bluetooth')}
           subtitle={t('obd.instructions.bluetoothHint')}
         />
-      </ListCard>
+      </Card>
       {adapter ? (
         <Banner
           tone="info"
@@ -44,11 +47,7 @@ export function ScanInstructions({ onChangeAdapter }: { onChangeAdapter(): void 
           action={{ label: t('obd.change'), onPress: onChangeAdapter }}
         />
       ) : (
-        <Banner
-          tone="info"
-          icon="information-circle-outline"
-          message={t('obd.adapterRequirement')}
-        />
+        <IconCaption icon="information-circle-outline" text={t('obd.adapterRequirement')} />
       )}
     </>
   );

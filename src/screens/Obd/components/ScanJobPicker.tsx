@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getLastEventTime, type Job } from '../../../../domain/jobs/job';
+import { AppText } from '../../../components/content/AppText';
+import { PlateBadge } from '../../../components/content/PlateBadge';
 import { Button } from '../../../components/controls/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { NoResultsState } from '../../../components/feedback/NoResultsState';
@@ -10,12 +12,12 @@ import { Skeleton } from '../../../components/feedback/Skeleton';
 import { SearchField } from '../../../components/forms/SearchField';
 import { Column } from '../../../components/layout/Column';
 import { ListRow } from '../../../components/layout/ListRow';
+import { Row } from '../../../components/layout/Row';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { VirtualList } from '../../../components/layout/VirtualList';
 import { Screen } from '../../../components/screen/Screen';
 import { useIdentity } from '../../../hooks/useIdentity';
 import { useRecords } from '../../../hooks/useRecords';
-import { joinDetails } from '../../../utils/joinDetails';
 import { sortDescending } from '../../../utils/sortDescending';
 import { searchJobs } from '../../Jobs/filterJobs';
 
@@ -58,11 +60,17 @@ export function ScanJobPicker({ onSelect }: { onSelect(job: Job): void }) {
             header={jobs.length > 0 ? header : undefined}
             renderItem={job => (
               <ListRow
-                icon="pulse-outline"
-                title={joinDetails(job.plate, job.vehicleName)}
-                subtitle={joinDetails(job.customerName, job.description)}
+                title={job.description}
+                subtitle={job.customerName}
                 onPress={() => onSelect(job)}
-              />
+              >
+                <Row gap="sm" canWrap>
+                  <PlateBadge plate={job.plate} />
+                  <AppText variant="caption" color="muted">
+                    {job.vehicleName}
+                  </AppText>
+                </Row>
+              </ListRow>
             )}
             emptyState={
               jobs.length > 0 ? (

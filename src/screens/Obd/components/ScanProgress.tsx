@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { AppText } from '../../../components/content/AppText';
+import { CardHeading } from '../../../components/content/CardHeading';
 import { Icon } from '../../../components/content/Icon';
 import { ProgressBar } from '../../../components/content/ProgressBar';
 import { Card } from '../../../components/layout/Card';
@@ -30,7 +31,13 @@ export function ScanProgress({ step }: { step: ScanStep }) {
 
   return (
     <Card>
-      <AppText variant="heading">{t('obd.scanning')}</AppText>
+      <CardHeading
+        size="large"
+        icon="pulse"
+        tone="gradient"
+        title={t('obd.scanning')}
+        subtitle={t('common.stepOfTotal', { step: currentIndex + 1, total: steps.length })}
+      />
       <ProgressBar
         fraction={(currentIndex + 0.5) / steps.length}
         accessibilityLabel={t(`obd.steps.${step}`)}

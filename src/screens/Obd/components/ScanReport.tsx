@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScannedCode, ScanResult } from '../../../../domain/obd/scan';
-import { AppText } from '../../../components/content/AppText';
-import { IconCircle } from '../../../components/content/IconCircle';
+import { CardHeading } from '../../../components/content/CardHeading';
 import { StatTile } from '../../../components/content/StatTile';
 import { Card } from '../../../components/layout/Card';
-import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { findCodeMeaning } from '../../../services/obd/codes/findCodeMeaning';
@@ -22,32 +20,31 @@ interface ScanReportProps {
   children?: ReactNode;
 }
 
+function isUrgentCode({ code }: ScannedCode): boolean {
+  return findCodeMeaning(code, 'en')?.advice === 'stop';
+}
+
 export function ScanReport({ result, renderCodeAction, children }: ScanReportProps) {
   const { codes, readout } = result;
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { title, tone } = describeScan(t, result);
-  const urgentFirstCodes = sortDescending(codes, ({ code }) =>
-    Number(findCodeMeaning(code, 'en')?.advice === 'stop'),
-  );
+  const urgentFirstCodes = sortDescending(codes, code => Number(isUrgentCode(code)));
+  const hasUrgentCode = codes.some(isUrgentCode);
   const liveValues = formatSensorValues(t, formatters, readout?.liveValues ?? {});
 
   return (
     <>
       <Card>
-        <Row>
-          <IconCircle
-            size="large"
-            tone={tone}
-            icon={tone === 'success' ? 'checkmark-circle' : 'warning'}
-          />
-          <Column flex={1}>
-            <AppText variant="heading">{title}</AppText>
-            <AppText variant="caption" color="muted">
-              {readout ? t(readout.isLampOn ? 'obd.lampOn' : 'obd.lampOff') : t('obd.manualOnly')}
-            </AppText>
-          </Column>
-        </Row>
+        <CardHeading
+          size="large"
+          tone={hasUrgentCode ? 'danger' : tone}
+          icon={tone === 'success' ? 'checkmark-circle' : 'warning'}
+          title={title}
+          subtitle={
+            readout ? t(readout.isLampOn ? 'obd.lampOn' : 'obd.lampOff') : t('obd.manualOnly')
+          }
+        />
         {liveValues.length > 0 && (
           <Row gap="sm" align="stretch" canWrap>
             {liveValues.map(({ label, value }) => (

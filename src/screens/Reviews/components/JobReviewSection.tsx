@@ -9,7 +9,7 @@ import { useIdentity } from '../../../hooks/useIdentity';
 import { useRecord } from '../../../hooks/useRecords';
 import { ReviewCard } from './ReviewCard';
 import { ReviewSheet } from './ReviewSheet';
-import { StarRatingInput } from './StarRating';
+import { StarRatingInput } from './StarRatingInput';
 
 /** Asks the customer of a completed job for a rating, and shows the review once it exists. */
 export function JobReviewSection({ job }: { job: Job }) {

@@ -6,7 +6,7 @@ import { FormTextField } from '../../../components/forms/FormTextField';
 import { useAccount } from '../../../hooks/useAccount';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { RecordFormSheet } from '../../Common/RecordFormSheet';
-import { StarRatingInput } from './StarRating';
+import { StarRatingInput } from './StarRatingInput';
 
 const formSchema = reviewSchema.pick({ rating: true, comment: true });
 

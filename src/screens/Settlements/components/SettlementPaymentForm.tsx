@@ -29,7 +29,7 @@ export function SettlementPaymentForm({ settlement }: { settlement: Settlement }
   const reference = useWatch({ control: form.control, name: 'reference' });
   const { submitForm, errorMessage } = useFormSubmission(form, {
     saveValues: values => outbox.submitCommand('paySettlement', { ...values, settlementId }),
-    successMessage: t('earnings.paidToast'),
+    successMessage: t('earnings.settlementPaid'),
   });
   const ussdCode = buildUssdCode(
     { phone: driverPhone, mobileMoneyCode: null },

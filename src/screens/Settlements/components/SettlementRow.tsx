@@ -1,25 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import type { Settlement } from '../../../../domain/earnings/settlement';
+import { AppText } from '../../../components/content/AppText';
+import { Avatar } from '../../../components/content/Avatar';
 import { ListRow } from '../../../components/layout/ListRow';
+import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIdentity } from '../../../hooks/useIdentity';
 import { joinDetails } from '../../../utils/joinDetails';
+import { useSettlementPartyName } from '../hooks/useSettlementPartyName';
 import { SettlementStatusPill } from './SettlementStatusPill';
 
 export function SettlementRow({ settlement }: { settlement: Settlement }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatDay } = useFormatters();
-  const isRetailer = useIdentity().business?.id === settlement.retailerId;
+  const partyName = useSettlementPartyName(settlement);
 
   return (
     <ListRow
+      leading={<Avatar name={partyName} />}
       title={formatMoney(settlement.amount)}
-      subtitle={joinDetails(
-        isRetailer ? settlement.driverName : settlement.retailerName,
-        formatDay(settlement.paidAt ?? settlement.requestedAt),
-      )}
-      trailing={<SettlementStatusPill settlement={settlement} />}
+      subtitle={partyName}
       onPress={() => navigation.navigate('Settlement', { settlementId: settlement.id })}
-    />
+    >
+      <Row gap="sm" canWrap>
+        <SettlementStatusPill settlement={settlement} />
+        <AppText variant="caption" color="muted">
+          {joinDetails(
+            formatDay(settlement.paidAt ?? settlement.requestedAt),
+            t('earnings.tripCount', { count: settlement.tripIds.length }),
+          )}
+        </AppText>
+      </Row>
+    </ListRow>
   );
 }

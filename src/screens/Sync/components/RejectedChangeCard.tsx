@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/content/AppText';
-import { IconCircle } from '../../../components/content/IconCircle';
+import { CardHeading } from '../../../components/content/CardHeading';
 import { Button, type LabelledAction } from '../../../components/controls/Button';
+import { ButtonPair } from '../../../components/controls/ButtonPair';
 import { Card } from '../../../components/layout/Card';
-import { Column } from '../../../components/layout/Column';
-import { Row } from '../../../components/layout/Row';
 import { useConfirmation } from '../../../components/overlays/ConfirmProvider';
 
 interface RejectedChangeCardProps {
@@ -36,29 +35,17 @@ export function RejectedChangeCard({
       await onDiscard();
     }
   }
+  const discardAction = { label: t('common.discard'), onPress: confirmDiscard };
 
   return (
     <Card>
-      <Row>
-        <IconCircle icon="git-compare-outline" tone="danger" />
-        <Column flex={1}>
-          <AppText variant="subheading">{title}</AppText>
-          {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
-          <AppText variant="caption" color="muted">
-            {reason}
-          </AppText>
-        </Column>
-      </Row>
-      <Row>
-        <Column flex={1}>
-          <Button variant="secondary" label={t('common.discard')} onPress={confirmDiscard} />
-        </Column>
-        {action && (
-          <Column flex={1}>
-            <Button variant="secondary" {...action} />
-          </Column>
-        )}
-      </Row>
+      <CardHeading icon="git-compare-outline" tone="danger" title={title} subtitle={subtitle} />
+      <AppText>{reason}</AppText>
+      {action ? (
+        <ButtonPair secondary={discardAction} primary={action} />
+      ) : (
+        <Button variant="secondary" {...discardAction} />
+      )}
     </Card>
   );
 }

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { buildOrderStops } from '../../../../domain/delivery/dispatch';
 import type { Order } from '../../../../domain/orders/order';
 import { MS_PER_MINUTE } from '../../../../domain/time/kigaliTime';
 import { AppText } from '../../../components/content/AppText';
 import { Column } from '../../../components/layout/Column';
-import { radius } from '../../../constants/theme';
+import { StaticMapFrame } from '../../../components/layout/StaticMapFrame';
 import { useRecord } from '../../../hooks/useRecords';
 import { useServerTime } from '../../../hooks/useServerTime';
+import { usePlatform } from '../../../hooks/useServices';
 import { RouteMap } from '../../Trip/components/RouteMap';
 
+const MAP_HEIGHT = 200;
 const STALE_AGE_MS = 2 * MS_PER_MINUTE;
 
 function PositionAge({ updatedAt }: { updatedAt: number }) {
@@ -28,6 +29,7 @@ function PositionAge({ updatedAt }: { updatedAt: number }) {
 /** Renders nothing once the trip is no longer tracked. */
 export function DriverPositionMap({ order, tripId }: { order: Order; tripId: string }) {
   const { t } = useTranslation();
+  const hasMap = usePlatform().MapView !== null;
   const { data: record } = useRecord('tripPositions', tripId);
 
   if (!record) {
@@ -60,15 +62,15 @@ export function DriverPositionMap({ order, tripId }: { order: Order; tripId: str
 
   return (
     <Column gap="sm">
-      <View style={styles.frame}>
-        <RouteMap
-          markers={[...stopMarkers, driverMarker]}
-          route={[position, ...stops.slice(order.status === 'packed' ? 0 : 1)]}
-        />
-      </View>
+      {hasMap && (
+        <StaticMapFrame height={MAP_HEIGHT}>
+          <RouteMap
+            markers={[...stopMarkers, driverMarker]}
+            route={[position, ...stops.slice(order.status === 'packed' ? 0 : 1)]}
+          />
+        </StaticMapFrame>
+      )}
       <PositionAge updatedAt={updatedAt} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ frame: { borderRadius: radius.control, overflow: 'hidden' } });

@@ -7,6 +7,8 @@ import { AppText } from '../../../components/content/AppText';
 import { Button } from '../../../components/controls/Button';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { Column } from '../../../components/layout/Column';
+import { Row } from '../../../components/layout/Row';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useToast } from '../../../components/overlays/ToastProvider';
 import { useAccount } from '../../../hooks/useAccount';
@@ -86,10 +88,12 @@ export function DropoffSheet({ stop, onClose }: { stop: PlannedStop; onClose(): 
           hint={t('delivery.codeHint', { name: stop.label })}
         />
       ) : (
-        <>
-          <AppText color="muted">{t('delivery.photoHint', { name: stop.label })}</AppText>
+        <Row>
           <PhotoField photoIds={photoIds} maxCount={1} onChange={setPhotoIds} />
-        </>
+          <Column flex={1}>
+            <AppText color="muted">{t('delivery.photoHint', { name: stop.label })}</AppText>
+          </Column>
+        </Row>
       )}
     </Sheet>
   );

@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import { calculateDistanceKm } from '../../../../domain/geo/calculateDistanceKm';
 import type { Position } from '../../../../domain/records/fieldSchemas';
 import { usePlatform } from '../../../hooks/useServices';
@@ -15,7 +14,7 @@ function calculateMidpoint(values: number[]): number {
 
 type RouteMapProps = Omit<MapViewProps, 'center' | 'radiusKm'> & { route: Position[] };
 
-/** A map that fits its markers and route, which must not be empty. */
+/** Fills its parent with a map that fits its markers and route, which must not be empty. */
 export function RouteMap({ route, markers, ...mapProps }: RouteMapProps) {
   const { MapView } = usePlatform();
   if (!MapView) {
@@ -33,17 +32,13 @@ export function RouteMap({ route, markers, ...mapProps }: RouteMapProps) {
   );
 
   return (
-    <View style={styles.map}>
-      <MapView
-        {...mapProps}
-        center={center}
-        radiusKm={radiusKm}
-        route={route}
-        // The highlighted marker is drawn last, over any other at the same address.
-        markers={sortDescending(markers, marker => (marker.isHighlighted ? 0 : 1))}
-      />
-    </View>
+    <MapView
+      {...mapProps}
+      center={center}
+      radiusKm={radiusKm}
+      route={route}
+      // The highlighted marker is drawn last, over any other at the same address.
+      markers={sortDescending(markers, marker => (marker.isHighlighted ? 0 : 1))}
+    />
   );
 }
-
-const styles = StyleSheet.create({ map: { height: 220 } });

@@ -40,7 +40,7 @@ export function VehicleSummaryCard({ overview }: { overview: VehicleOverview }) 
             </AppText>
             <Icon name="chevron-forward" color="muted" />
           </Row>
-          <Row gap="xs" canWrap>
+          <Row gap="sm" canWrap>
             <PlateBadge plate={vehicle.plate} />
             <AppText variant="caption" color="muted">
               {joinDetails(String(vehicle.year), formatDistance(overview.odometerKm))}
