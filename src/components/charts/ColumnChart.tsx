@@ -69,7 +69,7 @@ export function ColumnChart(props: ColumnChartProps) {
             {...chartProps}
             width={width}
             barWidthRatio={0.88}
-            labelStrategy="hide"
+            showXAxisLabels={false}
             showYAxisLabels={false}
             showHorizontalGridLines={false}
             yDomain={{ includeZero: true, nice: false }}

@@ -13,7 +13,9 @@ interface IconCaptionProps {
 export function IconCaption({ icon, text, color = 'muted' }: IconCaptionProps) {
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={16} color={color} />
+      <View style={styles.icon}>
+        <Icon name={icon} size={16} color={color} />
+      </View>
       <AppText variant={color === 'muted' ? 'caption' : 'label'} color={color}>
         {text}
       </AppText>
@@ -21,4 +23,7 @@ export function IconCaption({ icon, text, color = 'muted' }: IconCaptionProps) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: 6 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  icon: { paddingTop: 1 },
+});

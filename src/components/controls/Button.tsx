@@ -25,8 +25,8 @@ const LABEL_COLORS = {
 interface ButtonProps extends LabelledAction {
   variant?: keyof typeof LABEL_COLORS;
   isDisabled?: boolean;
-  /** Fills the parent's height, to match a taller button beside it. */
-  canGrow?: boolean;
+  /** Narrows the padding and fills the parent's height, for a button beside another. */
+  isPaired?: boolean;
 }
 
 export function Button({
@@ -35,7 +35,7 @@ export function Button({
   onPress,
   variant = 'primary',
   isDisabled,
-  canGrow,
+  isPaired,
 }: ButtonProps) {
   const styles = useStyles();
   const { handlePress, isBusy, isPending } = useGuardedPress(onPress);
@@ -52,7 +52,7 @@ export function Button({
       style={[
         styles.button,
         isDisabled && !isLink ? styles.disabled : styles[variant],
-        canGrow && styles.growing,
+        isPaired && styles.paired,
       ]}
     >
       {variant === 'primary' && !isDisabled && <Gradient borderRadius={radius.control} />}
@@ -79,7 +79,7 @@ const useStyles = createStyles(({ colors, tones, shadows }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
-  growing: { flexGrow: 1 },
+  paired: { flexGrow: 1, paddingHorizontal: spacing.md },
   primary: { boxShadow: shadows.button },
   secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   danger: { backgroundColor: tones.danger.fill },

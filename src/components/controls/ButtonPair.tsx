@@ -14,10 +14,10 @@ export function ButtonPair({ secondary, primary }: ButtonPairProps) {
   return (
     <View style={styles.pair}>
       <View style={styles.secondary}>
-        <Button variant="secondary" canGrow {...secondary} />
+        <Button variant="secondary" isPaired {...secondary} />
       </View>
       <View style={styles.primary}>
-        <Button canGrow {...primary} />
+        <Button isPaired {...primary} />
       </View>
     </View>
   );
@@ -26,6 +26,6 @@ export function ButtonPair({ secondary, primary }: ButtonPairProps) {
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   // The secondary button grows noticeably only when it is alone on its line.
-  secondary: { flexGrow: 1, maxWidth: '100%' },
+  secondary: { flexGrow: 1, minWidth: 84, maxWidth: '100%' },
   primary: { flexGrow: 100, flexBasis: MIN_PRIMARY_WIDTH },
 });

@@ -33,7 +33,11 @@ export function Chip({ label, icon, isSelected, role = 'checkbox', onPress }: Ch
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  touchTarget: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  touchTarget: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

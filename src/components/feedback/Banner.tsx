@@ -9,7 +9,8 @@ import { Row } from '../layout/Row';
 import { useTheme } from '../theme/ThemeContext';
 
 /** With less room than this beside the action, the action moves under the text. */
-const MIN_TEXT_WIDTH = 176;
+const MIN_TEXT_WIDTH = 164;
+const PADDING = 14;
 
 interface BannerProps {
   tone: Tone;
@@ -56,8 +57,6 @@ export function Banner({ tone, icon, title, message, action, children }: BannerP
     </View>
   );
 }
-
-const PADDING = 14;
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: PADDING, borderRadius: radius.control },

@@ -7,11 +7,14 @@ import { Button, type LabelledAction } from '../controls/Button';
 
 interface SectionTitleProps {
   title: string;
+  /** Shown at the end of the row, for example the unit of the figures below. */
+  caption?: string;
   action?: LabelledAction;
 }
 
 export const SectionTitle = memo(function SectionTitleContent({
   title,
+  caption,
   action,
 }: SectionTitleProps) {
   return (
@@ -22,6 +25,11 @@ export const SectionTitle = memo(function SectionTitleContent({
       <AppText variant="section" role="heading" style={styles.title}>
         {title}
       </AppText>
+      {Boolean(caption) && (
+        <AppText variant="caption" color="muted">
+          {caption}
+        </AppText>
+      )}
       {action && <Button variant="link" {...action} />}
     </View>
   );

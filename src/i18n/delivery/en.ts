@@ -133,4 +133,5 @@ export const en = {
   trackingEnded: "Live tracking has ended. Call the shop if you don't have the parts.",
   offersPausedTitle: 'No offers while you are offline',
   offersPausedMessage: 'Go online, and shops within {{radius}} km can send you deliveries.',
+  distanceFromStop: '{{distance}} from {{name}}',
 };

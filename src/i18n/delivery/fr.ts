@@ -142,5 +142,6 @@ export const fr: Translation<typeof en> = {
     'Le suivi en direct est terminé. Appelez la boutique si vous n’avez pas les pièces.',
   offersPausedTitle: 'Aucune offre hors ligne',
   offersPausedMessage:
-    'Passez en ligne : les magasins à moins de {{radius}} km pourront vous proposer des livraisons.',
+    'Passez en ligne : les boutiques à moins de {{radius}} km pourront vous proposer des livraisons.',
+  distanceFromStop: 'À {{distance}} de {{name}}',
 };

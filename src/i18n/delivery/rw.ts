@@ -136,4 +136,5 @@ export const rw: Translation<typeof en> = {
   trackingEnded: 'Gukurikirana byarangiye. Hamagara iduka niba utarabona piyese.',
   offersPausedTitle: 'Nta kazi ubona utari ku murongo',
   offersPausedMessage: 'Jya ku murongo, amaduka ari muri km {{radius}} akoherereze akazi.',
+  distanceFromStop: 'Hasigaye {{distance}} kugera kuri {{name}}',
 };

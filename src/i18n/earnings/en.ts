@@ -10,7 +10,7 @@ export const en = {
   trips: 'Trips',
   tripCount_one: '{{count}} trip',
   tripCount_other: '{{count}} trips',
-  emptyMessage: 'No deliveries in this period. Go online from Home to get offers.',
+  emptyMessage: 'Go online from Home to get offers.',
   unsettled: 'Not yet settled',
   settlementRequested: 'Settlement requested',
   settlement: 'Settlement',
@@ -30,4 +30,6 @@ export const en = {
   paidSoFar: 'Paid so far',
   payee: 'Payment to {{phone}}',
   fromShop: 'From {{name}}',
+  emptyTitle: 'No deliveries in this period',
+  seeOffers: 'See offers',
 };

@@ -14,8 +14,7 @@ export const fr: Translation<typeof en> = {
   tripCount_one: '{{count}} course',
   tripCount_other: '{{count}} courses',
   tripCount_many: '{{count}} courses',
-  emptyMessage:
-    'Aucune livraison sur cette période. Passez en ligne depuis l’accueil pour recevoir des offres.',
+  emptyMessage: 'Passez en ligne depuis l’accueil pour recevoir des offres.',
   unsettled: 'Pas encore réglé',
   settlementRequested: 'Règlement demandé',
   settlement: 'Règlement',
@@ -35,4 +34,6 @@ export const fr: Translation<typeof en> = {
   paidSoFar: 'Déjà payé',
   payee: 'Paiement au {{phone}}',
   fromShop: 'Depuis {{name}}',
+  emptyTitle: 'Aucune livraison sur cette période',
+  seeOffers: 'Voir les offres',
 };

@@ -13,7 +13,7 @@ export const rw: Translation<typeof en> = {
   trips: 'Ingendo',
   tripCount_one: 'Urugendo {{count}}',
   tripCount_other: 'Ingendo {{count}}',
-  emptyMessage: 'Nta rugendo muri iki gihe. Jya ku murongo uhereye ahabanza ubone akazi.',
+  emptyMessage: 'Jya ku murongo uri Ahabanza ubone akazi.',
   unsettled: 'Atarishyurwa',
   settlementRequested: 'Wasabye kwishyurwa',
   settlement: 'Kwishyura ingendo',
@@ -33,4 +33,6 @@ export const rw: Translation<typeof en> = {
   paidSoFar: 'Amaze kwishyurwa',
   payee: 'Kwishyura kuri {{phone}}',
   fromShop: 'Kuva kuri {{name}}',
+  emptyTitle: 'Nta kazi wakoze muri iki gihe',
+  seeOffers: 'Reba akazi gahari',
 };

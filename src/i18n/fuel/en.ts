@@ -15,6 +15,7 @@ export const en = {
     emptyMessage: 'Add each fill-up. Your consumption appears after the second full tank.',
     needsMore:
       'Your consumption appears after two full tanks. If you never fill the tank, you get an estimate after 1,000 km.',
+    listTitle: 'Fill-ups',
   },
   charge: {
     add: 'Add charge or swap',
@@ -27,6 +28,7 @@ export const en = {
     emptyTitle: 'See what each kilometre costs',
     emptyMessage: 'Add each charge or battery swap, with its cost and the odometer.',
     needsMore: 'Your cost per km appears after the next charge or swap.',
+    listTitle: 'Charges and swaps',
   },
   litres: 'Litres',
   litreUnit: 'L',

@@ -18,6 +18,7 @@ export const fr: Translation<typeof en> = {
     emptyMessage: 'Notez chaque plein. Votre consommation s’affiche dès le deuxième plein complet.',
     needsMore:
       'Votre consommation s’affiche après deux pleins complets. Sinon, une estimation apparaît après 1 000 km.',
+    listTitle: 'Derniers pleins',
   },
   charge: {
     add: 'Ajouter une recharge',
@@ -30,6 +31,7 @@ export const fr: Translation<typeof en> = {
     emptyTitle: 'Suivez votre coût au kilomètre',
     emptyMessage: 'Notez chaque recharge ou échange de batterie, avec son coût et le kilométrage.',
     needsMore: 'Votre coût au km s’affiche après la prochaine recharge.',
+    listTitle: 'Recharges',
   },
   litres: 'Litres',
   litreUnit: 'L',

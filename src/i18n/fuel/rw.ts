@@ -18,6 +18,7 @@ export const rw: Translation<typeof en> = {
     emptyMessage: 'Andika buri lisansi unyweshereje. Igipimo kigaragara umaze kuzuza ubwa kabiri.',
     needsMore:
       'Igipimo kigaragara umaze kuzuza kabiri. Niba utajya wuzuza, ubona ikigereranyo nyuma ya km 1.000.',
+    listTitle: 'Lisansi yanditswe',
   },
   charge: {
     add: 'Andika umuriro cyangwa batiri',
@@ -31,6 +32,7 @@ export const rw: Translation<typeof en> = {
     emptyMessage:
       'Andika buri gihe ushyizemo umuriro cyangwa uhinduye batiri, ikiguzi na kilometero.',
     needsMore: 'Ikiguzi cya km kigaragara umaze kwandika umuriro ukurikira.',
+    listTitle: 'Umuriro na batiri',
   },
   litres: 'Litiro',
   litreUnit: 'L',

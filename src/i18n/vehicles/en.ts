@@ -57,7 +57,7 @@ export const en = {
   notInCatalogue: 'Not in our list. Type the make and model below.',
   yearTooLate: 'Must be {{year}} or earlier.',
   claim: 'I have a code from my garage',
-  initialOdometer: 'First odometer reading',
+  initialOdometer: 'First reading',
   initialOdometerHint:
     'The first reading is from {{date, date}}. The current one, {{odometerKm, number}} km, follows your fill-ups and services; you can also update it under Health.',
   lastReading: 'Last reading: {{odometerKm, number}} km',

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -6,6 +7,7 @@ import {
   type ReportUnit,
 } from '../../../domain/reports/reportPeriod';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Column } from '../../components/layout/Column';
@@ -21,6 +23,22 @@ import { DeliveredTripRow } from './components/DeliveredTripRow';
 import { EarningsChartCard } from './components/EarningsChartCard';
 import { UnsettledBalanceCard } from './components/UnsettledBalanceCard';
 import { useDeliveredTrips } from './hooks/useDeliveredTrips';
+
+function NoDeliveriesState() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="wallet"
+      title={t('earnings.emptyTitle')}
+      message={t('earnings.emptyMessage')}
+      action={{
+        label: t('earnings.seeOffers'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+      }}
+    />
+  );
+}
 
 export function EarningsScreen() {
   const { t } = useTranslation();
@@ -60,6 +78,7 @@ export function EarningsScreen() {
         items={trips}
         onRefresh={refreshRecords}
         renderItem={trip => <DeliveredTripRow trip={trip} />}
+        emptyState={query.data && <NoDeliveriesState />}
       />
     </Screen>
   );

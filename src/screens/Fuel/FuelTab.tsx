@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { FuelEntry } from '../../../domain/fuel/fuelEntry';
 import { compareReadings } from '../../../domain/vehicles/odometerReadings';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Column } from '../../components/layout/Column';
+import { SectionTitle } from '../../components/layout/SectionTitle';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import type { VehicleTabProps } from '../Vehicles/VehicleDetailScreen';
@@ -23,12 +25,22 @@ export function FuelTab({ overview }: VehicleTabProps) {
     [fuelLog],
   );
 
+  const header = (
+    <Column gap="md">
+      <FuelCharts log={fuelLog} />
+      <SectionTitle
+        title={t(`fuel.${kind}.listTitle`)}
+        caption={intervalsByEntryId.size > 0 ? t('fuel.fillUp.unit') : undefined}
+      />
+    </Column>
+  );
+
   return (
     <>
       <VirtualList
         layout="rows"
         items={entries}
-        header={entries.length > 0 ? <FuelCharts log={fuelLog} /> : undefined}
+        header={entries.length > 0 ? header : undefined}
         onRefresh={refreshRecords}
         renderItem={entry => (
           <FuelEntryRow

@@ -55,7 +55,7 @@ export function TripScreen({ navigation }: RouteProps<'Trip'>) {
         selectedStop &&
         joinDetails(
           t('delivery.stopCount', { count: stops.length }),
-          position && t('delivery.straightLine', { distance: formatDistance(totalDistanceKm) }),
+          position && formatDistance(totalDistanceKm),
         )
       }
       actions={selectedStop && <MessageButton subject={{ orderId: selectedStop.trip.orderId }} />}

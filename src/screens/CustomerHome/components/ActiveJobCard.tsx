@@ -30,18 +30,20 @@ export function ActiveJobCard({ details }: { details: JobDetails }) {
     <Card>
       <Touchable onPress={openJob}>
         <Column gap="md">
-          <Row>
-            <Column flex={1}>
-              <AppText variant="subheading" numberOfLines={2}>
-                {job.description}
-              </AppText>
-              <AppText variant="caption" color="muted">
-                {joinDetails(job.businessName, formatElapsedTime(getLastEventTime(job)))}
-              </AppText>
-              <PendingSyncLabel recordId={job.id} />
-            </Column>
-            <JobStatusPill status={job.status} />
-          </Row>
+          <Column gap="xs">
+            <Row align="flex-start">
+              <Column flex={1}>
+                <AppText variant="subheading" numberOfLines={2}>
+                  {job.description}
+                </AppText>
+              </Column>
+              <JobStatusPill status={job.status} />
+            </Row>
+            <AppText variant="caption" color="muted">
+              {joinDetails(job.businessName, formatElapsedTime(getLastEventTime(job)))}
+            </AppText>
+            <PendingSyncLabel recordId={job.id} />
+          </Column>
           <StepProgress
             completedCount={JOB_STEPS.findIndex(step => step === job.status) + 1}
             stepCount={JOB_STEPS.length}

@@ -18,6 +18,7 @@ import { usePlatform } from '../../../hooks/useServices';
 import { joinDetails } from '../../../utils/joinDetails';
 import { PermissionBanner } from '../../Common/PermissionBanner';
 import { getVehicleOption } from '../../Vehicles/getVehicleOption';
+import { useHasOpenOffer } from '../hooks/useHasOpenOffer';
 import { TodayEarningsRow } from './TodayEarningsRow';
 
 /** The online toggle, what prevents going online, and today's earnings. */
@@ -33,6 +34,7 @@ export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
   const onlineVehicle = vehicles.find(vehicle => vehicle.id === onlineVehicleId);
   const hasPosition = useObservable(tracker.position) !== null;
   const isPositionMissing = onlineVehicle ? !hasPosition : failure === 'unavailable';
+  const hasOpenOffer = useHasOpenOffer();
   const [step, setStep] = useState<'idle' | 'selectingVehicle' | 'connecting'>('idle');
 
   async function goOnline(vehicleId: string) {
@@ -66,7 +68,7 @@ export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
       return t('delivery.noNetwork');
     }
     if (onlineVehicle) {
-      return joinDetails(getVehicleName(onlineVehicle), onlineVehicle.plate);
+      return joinDetails(onlineVehicle.plate, getVehicleName(onlineVehicle));
     }
     return t(step === 'connecting' ? 'delivery.connecting' : 'delivery.offlineHint');
   }
@@ -86,7 +88,8 @@ export function DriverStatusCard({ runAction }: { runAction: RunAction }) {
           isOn={Boolean(onlineVehicle)}
           onChange={changeStatus}
         />
-        <TodayEarningsRow />
+        {/* An offer's buttons need this room to stay on a small screen. */}
+        {!hasOpenOffer && <TodayEarningsRow />}
       </ListCard>
       {vehicles.length === 0 && (
         <Banner

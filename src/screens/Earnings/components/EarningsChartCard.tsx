@@ -4,7 +4,6 @@ import { sumTripFees } from '../../../../domain/earnings/retailerBalances';
 import { splitEarnings } from '../../../../domain/earnings/splitEarnings';
 import type { ReportPeriod, ReportUnit } from '../../../../domain/reports/reportPeriod';
 import { ColumnChart } from '../../../components/charts/ColumnChart';
-import { AppText } from '../../../components/content/AppText';
 import { Stat } from '../../../components/content/Stat';
 import { Card } from '../../../components/layout/Card';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -39,15 +38,13 @@ export function EarningsChartCard({ trips, unit, period }: EarningsChartCardProp
         label={t('earnings.tripCount', { count: trips.length })}
         value={formatMoney(sumTripFees(trips))}
       />
-      {trips.length > 0 ? (
+      {trips.length > 0 && (
         <ColumnChart
           points={points}
           highlightedIndex={amounts.indexOf(Math.max(...amounts))}
           formatValue={value => formatNumber(value)}
           accessibilityLabel={t('common.tabs.Earnings')}
         />
-      ) : (
-        <AppText color="muted">{t('earnings.emptyMessage')}</AppText>
       )}
     </Card>
   );

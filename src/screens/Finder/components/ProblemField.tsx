@@ -5,7 +5,7 @@ import { Column } from '../../../components/layout/Column';
 import { ScrollRow } from '../../../components/layout/ScrollRow';
 import { toggleItem } from '../../../utils/toggleItem';
 
-const COMMON_PROBLEMS = ['service', 'brakes', 'noStart', 'warningLight', 'noise', 'tyres'] as const;
+const COMMON_PROBLEMS = ['brakes', 'tyres', 'service', 'noStart', 'warningLight', 'noise'] as const;
 const SEPARATOR = ', ';
 
 interface ProblemFieldProps {

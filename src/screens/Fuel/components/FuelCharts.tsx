@@ -7,7 +7,7 @@ import {
   type FuelLog,
   type FuelPeriod,
 } from '../../../../domain/fuel/buildFuelSeries';
-import { ChipRow } from '../../../components/controls/ChipRow';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { Card } from '../../../components/layout/Card';
 import { Column } from '../../../components/layout/Column';
 import { ChartPager } from './ChartPager';
@@ -35,9 +35,8 @@ export function FuelCharts({ log }: { log: FuelLog }) {
     <Column gap="md">
       <Card>
         <FuelRateChart log={log} buckets={series.buckets} period={period} />
-        <Column gap="xs">
-          <ChipRow
-            parentPadding="lg"
+        <Column gap="sm">
+          <SegmentedControl
             options={FUEL_PERIODS.map(value => ({ value, label: t(`fuel.periods.${value}`) }))}
             value={period}
             onChange={selectPeriod}

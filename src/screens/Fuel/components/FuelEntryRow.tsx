@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import type { FuelInterval } from '../../../../domain/fuel/calculateConsumption';
 import type { FuelEntry } from '../../../../domain/fuel/fuelEntry';
 import { AppText } from '../../../components/content/AppText';
-import { Column } from '../../../components/layout/Column';
 import { ListRow } from '../../../components/layout/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -34,14 +33,9 @@ export function FuelEntryRow({ entry, interval, onPress }: FuelEntryRowProps) {
         entry.hasMissedFillUp && t('fuel.afterMissed'),
       )}
       trailing={
-        interval && (
-          <Column align="flex-end">
-            <AppText variant="subheading">{formatNumber(interval.litresPer100Km, 1)}</AppText>
-            <AppText variant="tab" color="muted">
-              {t('fuel.fillUp.unit')}
-            </AppText>
-          </Column>
-        )
+        <AppText variant="subheading">
+          {interval && formatNumber(interval.litresPer100Km, 1)}
+        </AppText>
       }
       onPress={onPress}
     >

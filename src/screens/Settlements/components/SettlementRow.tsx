@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { Settlement } from '../../../../domain/earnings/settlement';
 import { AppText } from '../../../components/content/AppText';
 import { Avatar } from '../../../components/content/Avatar';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { joinDetails } from '../../../utils/joinDetails';
 import { useSettlementPartyName } from '../hooks/useSettlementPartyName';
 import { SettlementStatusPill } from './SettlementStatusPill';
 
 export function SettlementRow({ settlement }: { settlement: Settlement }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatDay } = useFormatters();
   const partyName = useSettlementPartyName(settlement);
@@ -26,10 +23,7 @@ export function SettlementRow({ settlement }: { settlement: Settlement }) {
       <Row gap="sm" canWrap>
         <SettlementStatusPill settlement={settlement} />
         <AppText variant="caption" color="muted">
-          {joinDetails(
-            formatDay(settlement.paidAt ?? settlement.requestedAt),
-            t('earnings.tripCount', { count: settlement.tripIds.length }),
-          )}
+          {formatDay(settlement.paidAt ?? settlement.requestedAt)}
         </AppText>
       </Row>
     </ListRow>

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { buildOrderStops } from '../../../../domain/delivery/dispatch';
+import { calculateDistanceKm } from '../../../../domain/geo/calculateDistanceKm';
 import type { Order } from '../../../../domain/orders/order';
 import { MS_PER_MINUTE } from '../../../../domain/time/kigaliTime';
 import { AppText } from '../../../components/content/AppText';
 import { Column } from '../../../components/layout/Column';
 import { StaticMapFrame } from '../../../components/layout/StaticMapFrame';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecord } from '../../../hooks/useRecords';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { usePlatform } from '../../../hooks/useServices';
@@ -29,6 +31,7 @@ function PositionAge({ updatedAt }: { updatedAt: number }) {
 /** Renders nothing once the trip is no longer tracked. */
 export function DriverPositionMap({ order, tripId }: { order: Order; tripId: string }) {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
   const hasMap = usePlatform().MapView !== null;
   const { data: record } = useRecord('tripPositions', tripId);
 
@@ -45,6 +48,8 @@ export function DriverPositionMap({ order, tripId }: { order: Order; tripId: str
   }
 
   const stops = buildOrderStops(order);
+  const remainingStops = stops.slice(order.status === 'packed' ? 0 : 1);
+  const [nextStop] = remainingStops;
   const stopMarkers = stops.map(({ kind, lat, lng, label }, index) => ({
     id: kind,
     lat,
@@ -66,11 +71,21 @@ export function DriverPositionMap({ order, tripId }: { order: Order; tripId: str
         <StaticMapFrame height={MAP_HEIGHT}>
           <RouteMap
             markers={[...stopMarkers, driverMarker]}
-            route={[position, ...stops.slice(order.status === 'packed' ? 0 : 1)]}
+            route={[position, ...remainingStops]}
           />
         </StaticMapFrame>
       )}
-      <PositionAge updatedAt={updatedAt} />
+      <Column>
+        {nextStop && (
+          <AppText variant="bodyStrong">
+            {t('delivery.distanceFromStop', {
+              distance: formatDistance(calculateDistanceKm(position, nextStop)),
+              name: nextStop.label,
+            })}
+          </AppText>
+        )}
+        <PositionAge updatedAt={updatedAt} />
+      </Column>
     </Column>
   );
 }
