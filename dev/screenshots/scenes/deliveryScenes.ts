@@ -1,54 +1,13 @@
 import { KIGALI_CENTER } from '../../../src/constants/kigaliCenter';
-import {
-  deletePresence,
-  savePresence,
-  saveTripPosition,
-} from '../../../src/services/delivery/positionWrites';
-import { offerTrip } from '../../client/deliveryFactories';
+import { saveTripPosition } from '../../../src/services/delivery/positionWrites';
 import { HeadlessClient } from '../../client/HeadlessClient';
 import { waitUntil } from '../../client/waitUntil';
 import { TEST_LOGINS } from '../../seed/testLogins';
 import type { Scene } from '../Scene';
-import { scrollToText } from './scrollToText';
+import { earningsScenes } from './earningsScenes';
+import { withPackedOrder } from './withPackedOrder';
 
 const DRIVER_MARKER_LABEL = TEST_LOGINS.driver.name.charAt(0);
-
-type DeliveryClients = Record<'driver' | 'retailer', HeadlessClient>;
-
-/**
- * Runs a scene on the seeded packed order, beside headless phones of the driver and the retailer.
- * Afterwards it closes the scene's trip, so the order is packed and unassigned again.
- */
-async function withPackedOrder(
-  runScene: (clients: DeliveryClients, offerOrder: () => Promise<string>) => Promise<void>,
-): Promise<void> {
-  const clients = { driver: new HeadlessClient(), retailer: new HeadlessClient() };
-  const { driver, retailer } = clients;
-  await driver.signIn(TEST_LOGINS.driver);
-  await retailer.signIn(TEST_LOGINS.retailer);
-  const { connection, database } = driver.account;
-  const [order] = await retailer.account.database.queryRecords('orders', {
-    where: { status: 'packed' },
-  });
-  const [vehicle] = await database.queryRecords('vehicles');
-  const shop = { owner: retailer, businessId: order!.retailerId };
-
-  try {
-    await savePresence(connection, vehicle!.id, KIGALI_CENTER);
-    await runScene(clients, () =>
-      offerTrip(shop, order!.id, { note: 'One heavy box. Bring straps.' }),
-    );
-  } finally {
-    for (const { id } of await database.queryRecords('offers', { view: 'unanswered' })) {
-      await driver.runCommand('declineOffer', { offerId: id });
-    }
-    for (const { id } of await database.queryRecords('trips', { view: 'active' })) {
-      await driver.runCommand('releaseTrip', { tripId: id });
-    }
-    await deletePresence(connection);
-    await Promise.all([driver.close(), retailer.close()]);
-  }
-}
 
 async function acceptAndReportPosition({ account }: HeadlessClient, tripId: string): Promise<void> {
   await account.callFunction('acceptTrip', { tripId });
@@ -100,6 +59,7 @@ export const deliveryScenes: Scene[] = [
         await phone.setFault('location', false);
         await phone.press(t('delivery.offline'), 'switch');
         await phone.findText(t('delivery.online'));
+        await captureScreen('waiting');
         await offerOrder();
         await phone.findText(t('delivery.accept'));
         await captureScreen('offer');
@@ -113,12 +73,16 @@ export const deliveryScenes: Scene[] = [
         await phone.press(t('delivery.confirmations.pickup'));
         await phone.press(t('delivery.confirmations.dropoff'));
         await captureScreen('proof');
+        await phone.press(t('delivery.proofs.code'), 'radio');
+        await captureScreen('code-offline');
         await phone.press(t('common.close'));
         await phone.press(t('delivery.cannotDeliver'));
-        await phone.press(t('delivery.failureReasons.noAnswer'), 'radio');
+        await phone.press(t('delivery.failureReasons.refused'), 'radio');
         await captureScreen('undeliverable');
         await phone.press(t('changes.reportFailedDelivery'));
         await captureScreen('return');
+        await phone.press(t('delivery.confirmations.return'));
+        await captureScreen('finished');
       }),
   },
   {
@@ -132,27 +96,5 @@ export const deliveryScenes: Scene[] = [
         await captureScreen('buyer');
       }),
   },
-  {
-    name: 'delivery-earnings',
-    login: 'driver',
-    async run({ phone, t, captureScreen }) {
-      await phone.press(t('common.tabs.Earnings'), 'tab');
-      await captureScreen('week');
-      await phone.press(t('reports.units.month'), 'radio');
-      await captureScreen('month');
-      await scrollToText(phone, t('earnings.settlements'));
-      await captureScreen('trips');
-    },
-  },
-  {
-    name: 'delivery-settlements',
-    login: 'retailer',
-    async run({ phone, t, captureScreen }) {
-      await phone.press(t('common.tabs.Orders'), 'tab');
-      await phone.press(t('earnings.settlements'));
-      await captureScreen('list');
-      await phone.press(/Patrick Mugisha/);
-      await captureScreen('payment');
-    },
-  },
+  ...earningsScenes,
 ];

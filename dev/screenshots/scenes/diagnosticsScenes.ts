@@ -56,12 +56,23 @@ export const diagnosticsScenes: Scene[] = [
     },
   },
   {
+    name: 'obd-healthy',
+    login: 'customer',
+    async run({ phone, t, captureScreen }) {
+      await phone.press(t('obd.title'));
+      await phone.press(t('obd.start'));
+      await phone.press(/Healthy car/);
+      await phone.findText(t('obd.noCodes'));
+      await captureScreen('result');
+      await phone.press(t('common.back'));
+      await captureScreen('unsaved');
+    },
+  },
+  {
     name: 'obd-history',
     login: 'customer',
     async run({ phone, t, captureScreen }) {
-      await captureScreen('home');
       await phone.press(/^Toyota RAV4/);
-      await captureScreen('list');
       await phone.press(new RegExp(`${t('obd.title')}.*P0133`));
       await captureScreen('scan');
       await phone.press(t('common.back'));

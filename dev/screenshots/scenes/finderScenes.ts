@@ -8,6 +8,10 @@ export const finderScenes: Scene[] = [
       await phone.press(t('common.tabs.Find'), 'tab');
       await phone.findText('Kimisagara Motors');
       await captureScreen('map');
+      await phone.press(t('finder.search'));
+      await phone.fill(t('finder.searchPlaceholder'), 'zzz');
+      await captureScreen('no-result');
+      await phone.press(t('finder.closeSearch'));
       await phone.press(t('finder.marker', { name: 'Gatsata Auto Care' }));
       await phone.press(/^Gatsata Auto Care/);
       await phone.findText(/They found the fault/);
@@ -15,6 +19,9 @@ export const finderScenes: Scene[] = [
       await phone.page.getByText(/They found the fault/).scrollIntoViewIfNeeded();
       await captureScreen('garage-reviews');
       await phone.press(t('changes.requestService'));
+      await phone.press(t('finder.sendRequest'));
+      await captureScreen('service-request-error');
+      await phone.press(t('finder.commonProblems.brakes'), 'checkbox');
       await captureScreen('service-request');
       await phone.setFault('offline');
       await phone.restartApp();

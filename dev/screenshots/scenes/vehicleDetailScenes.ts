@@ -58,14 +58,16 @@ export const vehicleDetailScenes: Scene[] = [
       await phone.pickFile(t('common.chooseFromGallery'), createSamplePhoto());
       await phone.press(t('documents.save'));
       await captureScreen('form-error');
-      await phone.press(t('documents.expiryDate'));
-      await phone.press(t('common.increase', { name: 'year' }));
-      await phone.press(t('common.done'));
+      await phone.press(t('documents.validityMonths', { monthCount: 12 }), 'radio');
       await phone.press(t('documents.save'));
       await phone.press(t('vehicles.tabs.documents'), 'radio');
       await captureScreen('list');
       await phone.press(new RegExp(`^${t('documents.types.insurance')}`));
       await captureScreen('photo');
+      await phone.restartApp();
+      await phone.press(t('common.tabs.Settings'), 'tab');
+      await phone.press(new RegExp(t('sync.title')));
+      await captureScreen('pending-sync');
     },
   },
   {

@@ -1,3 +1,5 @@
+import { createBenchmarkAccount } from '../../../benchmarks/support/createBenchmarkAccount';
+import { addVehicle } from '../../client/factories';
 import { createSamplePhoto } from '../../seed/createSamplePhoto';
 import type { Scene } from '../Scene';
 import { finderScenes } from './finderScenes';
@@ -40,6 +42,23 @@ export const vehicleScenes: Scene[] = [
       await captureScreen('home');
       await phone.press(t('vehicles.history'));
       await captureScreen('history');
+    },
+  },
+  {
+    name: 'vehicle-deleted',
+    async run({ phone, t, captureScreen }) {
+      const otherPhone = await createBenchmarkAccount('customer');
+      const vehicleId = await addVehicle(otherPhone);
+      await phone.signIn(otherPhone.login);
+      await captureScreen('home');
+      await phone.press(t('vehicles.history'));
+      await captureScreen('no-jobs');
+      await phone.press(t('common.back'));
+      await phone.press(/^Toyota RAV4/);
+      await otherPhone.runCommand('deleteVehicle', { vehicleId });
+      await otherPhone.close();
+      await phone.findText(t('common.unavailableTitle'));
+      await captureScreen('unavailable');
     },
   },
   ...vehicleDetailScenes,
