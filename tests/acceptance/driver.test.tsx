@@ -11,6 +11,7 @@ import {
 } from '../support/deliveryFixtures';
 import { renderApp, renderApps } from '../support/renderApp';
 import { fetchServerRecord } from '../support/serverRecords';
+import { createTestAccount } from '../support/testClients';
 
 const REMOTE_POSITION = { lat: -70, lng: 30 };
 
@@ -52,6 +53,14 @@ describe('check 8: two drivers accept the same offer', () => {
     expect(await apps[winnerIndex].findByText('Confirm pick-up')).toBeOnTheScreen();
     expect(await apps[1 - winnerIndex].findByText('Taken')).toBeOnTheScreen();
   });
+});
+
+it('opens the vehicle form when a driver without a vehicle goes online', async () => {
+  const app = renderApp(await createTestAccount({ roles: ['driver'] }));
+
+  await app.press("You're offline", 'switch');
+
+  expect(await app.findByText('Save vehicle')).toBeOnTheScreen();
 });
 
 describe('the location service', () => {

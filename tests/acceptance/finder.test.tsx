@@ -1,8 +1,18 @@
+import { BackHandler, Platform } from 'react-native';
 import { addVehicle } from '../../dev/client/factories';
 import { createId } from '../../src/utils/createId';
 import { renderApp } from '../support/renderApp';
 import { fetchServerRecords } from '../support/serverRecords';
 import { createTestAccount, createTestGarage } from '../support/testClients';
+
+/** Returns the function that calls the latest handler, as Android does. */
+function simulateAndroidBackButton() {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const subscriptionSpy = jest.spyOn(BackHandler, 'addEventListener');
+  return () => subscriptionSpy.mock.lastCall[1]();
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 it('turns a reported problem into a request, to a garage found by an old town name', async () => {
   const customer = await createTestAccount();
@@ -25,6 +35,7 @@ it('turns a reported problem into a request, to a garage found by an old town na
   await app.findByText(garageName);
   await app.press('Request service');
   await app.press('Send request');
+  await app.findByText('Requested');
   await app.press('Back');
 
   expect(await app.findByText('View job')).toBeOnTheScreen();
@@ -32,4 +43,16 @@ it('turns a reported problem into a request, to a garage found by an old town na
   expect(await fetchServerRecords('jobs', { businessId })).toMatchObject([
     { vehicleId, description: 'The engine overheats' },
   ]);
+});
+
+it("closes the town list with Android's back button, and stays on Find", async () => {
+  const app = renderApp(await createTestAccount());
+  await app.press('Find', 'tab');
+  const pressBackButton = simulateAndroidBackButton();
+  await app.press('Choose a town');
+  await app.findByLabelText('Town or district');
+
+  pressBackButton();
+
+  expect(await app.findByText('Near you')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { createVehicleFields } from '../../dev/client/factories';
 import { renderApp } from '../support/renderApp';
 import { createTestAccount, createTestClient } from '../support/testClients';
@@ -24,11 +25,18 @@ async function submitFillUp(app, odometerText, litresText = '40') {
   await app.press('Save fill-up');
 }
 
+/** Resolves once the form has closed and the entry is listed. */
+async function saveFillUp(app, odometerText, litresText = '40') {
+  await submitFillUp(app, odometerText, litresText);
+  await app.findByText(new RegExp(`^\\d+ \\w+ · ${odometerText} km$`));
+  await waitFor(() => expect(app.queryAllByText('Save fill-up').length).toBe(0));
+}
+
 it('check 6: two full tanks, 40 L and 500 km apart, show 8.0 L/100 km', async () => {
   const app = await openFuelTab(await createTestAccount());
 
-  await submitFillUp(app, '10,000');
-  await submitFillUp(app, '10,500');
+  await saveFillUp(app, '10,000');
+  await saveFillUp(app, '10,500');
 
   expect(await app.findByText('Overall average: 8.0 L/100 km.')).toBeOnTheScreen();
 });
@@ -36,7 +44,7 @@ it('check 6: two full tanks, 40 L and 500 km apart, show 8.0 L/100 km', async ()
 it('check 7: an odometer lower than the previous one is rejected with a message', async () => {
   const client = await createGuest();
   const app = await openFuelTab(client);
-  await submitFillUp(app, '10,500');
+  await saveFillUp(app, '10,500');
 
   await submitFillUp(app, '9,000');
 
@@ -49,14 +57,14 @@ it('check 7: an odometer lower than the previous one is rejected with a message'
 it('derives the cost from litres with a decimal comma', async () => {
   const app = await openFuelTab(await createGuest());
 
-  await submitFillUp(app, '10,500', '12,5');
+  await saveFillUp(app, '10,500', '12,5');
 
   expect(await app.findByText('12.5 L · RWF 23,275')).toBeOnTheScreen();
 });
 
 it('corrects the odometer and the next service when a reading is corrected', async () => {
   const app = await openFuelTab(await createGuest());
-  await submitFillUp(app, '105,000');
+  await saveFillUp(app, '105,000');
 
   await app.press(/40 L/);
   await app.fill('Odometer', '10,500');
@@ -70,7 +78,7 @@ it('corrects the odometer and the next service when a reading is corrected', asy
 it('leaves nothing to send when a guest deletes a vehicle with its fill-ups', async () => {
   const client = await createGuest();
   const app = await openFuelTab(client);
-  await submitFillUp(app, '10,500');
+  await saveFillUp(app, '10,500');
 
   await app.press('Edit vehicle');
   await app.press('Delete vehicle');

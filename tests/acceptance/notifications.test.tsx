@@ -21,7 +21,8 @@ it('opens a pressed notification in the role that it concerns, and marks it read
   };
   const app = renderApp(owner);
   await app.findByRole('tab', { name: 'Find' });
-  await runRepair(parties, 'requested');
+  const { jobId } = await runRepair(parties, 'requested');
+  await owner.waitForRecord('jobs', jobId);
   const notification = await waitUntil(() => owner.device.notifier.shownNotifications[0]);
 
   owner.device.notifier.pressNotification(notification);
@@ -38,7 +39,7 @@ it('marks the whole inbox read', async () => {
   const { customer, jobId } = await createTestRepair('quoted');
   const app = renderApp(customer);
   await app.press('Notifications');
-  await app.findByText('Your quote is ready');
+  await app.findByText('1 unread');
 
   await app.press('Mark all as read');
 

@@ -18,7 +18,7 @@ async function openOwnScan(vehicleFields = {}) {
   return { app, customer, vehicleId };
 }
 
-it('lists P0133 for the response 43 01 33 00 00 00 00', async () => {
+it('check 9: a scan lists P0133 for the response 43 01 33 00 00 00 00', async () => {
   const { app } = await openOwnScan();
 
   await startScan(app, /Legacy car/);

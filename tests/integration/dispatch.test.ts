@@ -13,8 +13,12 @@ import { runCallable, seedProfile } from '../support/serverActors';
 import { adminFirestore, fetchServerRecord, fetchServerRecords } from '../support/serverRecords';
 
 const callAccept = (driver, tripId) => driver.account.callFunction('acceptTrip', { tripId });
-const declineTrip = (driver, tripId) =>
-  driver.runCommand('declineOffer', { offerId: getTripOfferId(tripId, driver.account.id) });
+
+async function declineTrip(driver, tripId) {
+  const offerId = getTripOfferId(tripId, driver.account.id);
+  await driver.waitForRecord('offers', offerId);
+  await driver.runCommand('declineOffer', { offerId });
+}
 
 async function seedOnlineDriver(position) {
   const id = await seedProfile(['driver']);

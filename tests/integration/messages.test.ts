@@ -6,6 +6,7 @@ import { COLLECTION_NAMES } from '../../domain/registry/collections';
 import { loadThreadPage } from '../../src/services/messaging/loadThreadPage';
 import { subscribeToPushFeed } from '../../src/services/notifications/subscribeToPushFeed';
 import { registerCleanup } from '../support/cleanup';
+import { createOfferedOrder } from '../support/deliveryFixtures';
 import { createTestChat, readTestThread, sendTestMessage } from '../support/messagingFixtures';
 import { fetchServerRecord, fetchServerRecords } from '../support/serverRecords';
 import {
@@ -119,6 +120,18 @@ it('adds an assigned mechanic as a third member, without the earlier messages', 
 
   expect(await readTestThread(mechanic, chat.subject, 1)).toEqual(['joinedLater', 'After']);
   expect(await readTestThread(chat.owner, chat.subject, 2)).toEqual(['Before', 'After']);
+});
+
+it('adds the driver who accepts an order to its thread, without the earlier messages', async () => {
+  const { garage, driver, orderId, tripId } = await createOfferedOrder();
+  const subject = { orderId };
+  await driver.account.keyring.publishKey();
+  await sendTestMessage(garage.owner, subject, 'Before');
+
+  await driver.account.callFunction('acceptTrip', { tripId });
+  await sendTestMessage(garage.owner, subject, 'After');
+
+  expect(await readTestThread(driver, subject, 1)).toEqual(['joinedLater', 'After']);
 });
 
 it('addresses nothing new to a mechanic who left the garage', async () => {

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { offerTrip } from '../../dev/client/deliveryFactories';
 import { addVehicle } from '../../dev/client/factories';
 import { runOrder } from '../../dev/client/runOrder';
+import { getTripOfferId } from '../../domain/delivery/tripOffer';
 import { savePresence } from '../../src/services/delivery/positionWrites';
 import { createTestShop } from './createTestShop';
 import { createTestAccount, createTestGarage } from './testClients';
@@ -44,7 +45,9 @@ export async function createOnlineDriver(position) {
 export async function createOfferedOrder() {
   const order = await createPackedOrder();
   const driver = await createOnlineDriver(order.position);
-  return { ...order, driver, tripId: await offerTrip(order.shop, order.orderId) };
+  const tripId = await offerTrip(order.shop, order.orderId);
+  await driver.waitForRecord('offers', getTripOfferId(tripId, driver.account.id));
+  return { ...order, driver, tripId };
 }
 
 export async function createAcceptedTrip() {
