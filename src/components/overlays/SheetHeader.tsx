@@ -8,7 +8,6 @@ import { Touchable } from '../controls/Touchable';
 import { Row } from '../layout/Row';
 import { createStyles } from '../theme/createStyles';
 
-const MIN_DRAG_DISTANCE = 8;
 const MIN_CLOSING_DISTANCE = 40;
 
 /** A sheet's handle, title and close button. A downward swipe on it also closes the sheet. */
@@ -19,7 +18,6 @@ export function SheetHeader({ title, onClose }: { title: string; onClose(): void
     () =>
       PanResponder.create({
         onStartShouldSetPanResponder: () => true,
-        onMoveShouldSetPanResponder: (_event, { dy }) => dy > MIN_DRAG_DISTANCE,
         onPanResponderRelease(_event, { dy }) {
           if (dy > MIN_CLOSING_DISTANCE) {
             onClose();

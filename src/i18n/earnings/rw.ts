@@ -15,7 +15,7 @@ export const rw: Translation<typeof en> = {
   tripCount_other: 'Ingendo {{count}}',
   emptyMessage: 'Jya ku murongo uri Ahabanza ubone akazi.',
   unsettled: 'Atarishyurwa',
-  settlementRequested: 'Wasabye kwishyurwa',
+  settlementRequested: 'Kwishyurwa byasabwe',
   settlement: 'Kwishyura ingendo',
   settlements: "Ubwishyu bw'ingendo",
   driversToPay: 'Abashoferi bo kwishyura',

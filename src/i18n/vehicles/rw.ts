@@ -35,7 +35,7 @@ export const rw: Translation<typeof en> = {
     petrol: 'Lisansi',
     diesel: 'Mazutu',
     hybrid: 'Iburide',
-    electric: 'Amashanyarazi',
+    electric: 'Umuriro',
   },
   changes: {
     vehicles: 'Ikinyabiziga',
