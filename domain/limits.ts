@@ -39,7 +39,7 @@ export const LIMITS = {
   commandBatchSize: 25,
   /** A row writes up to four records, and one command is one transaction. */
   importBatchSize: 100,
-  notificationBatchSize: 200,
+  inboxSize: 200,
 } as const;
 
 /** The parts import. Translations interpolate these names. */

@@ -90,26 +90,34 @@ function generateJobWrites(
   ];
 }
 
+export function generatePartWrites(
+  template: Part,
+  partCount: number,
+  getRandom: () => number,
+): RecordWrite[] {
+  const { parts } = parsePartsCsv(generatePartsCsv(getRandom, partCount, 'P'));
+  return parts.map(({ sku, name, qty, reorderLevel, price }) =>
+    createRecord('parts', {
+      ...template,
+      id: getPartId(template.businessId, sku),
+      sku,
+      name,
+      qty,
+      reorderLevel,
+      price,
+    }),
+  );
+}
+
 export function generateGarageHistory(
   template: GarageTemplate,
   { jobCount, partCount }: GarageSize,
   getRandom: () => number,
 ): RecordWrite[] {
-  const { parts } = parsePartsCsv(generatePartsCsv(getRandom, partCount, 'P'));
   return [
     ...generateJobs(template.job, jobCount, getRandom)
       .reverse()
       .flatMap((job, ageIndex) => generateJobWrites(template, job, ageIndex)),
-    ...parts.map(({ sku, name, qty, reorderLevel, price }) =>
-      createRecord('parts', {
-        ...template.part,
-        id: getPartId(template.part.businessId, sku),
-        sku,
-        name,
-        qty,
-        reorderLevel,
-        price,
-      }),
-    ),
+    ...generatePartWrites(template.part, partCount, getRandom),
   ];
 }

@@ -24,6 +24,10 @@ const LAST_NAMES = [
 const DESCRIPTIONS = ['Oil service', 'Brakes squeal', 'Clutch slips on hills', 'Battery is flat'];
 const PLATE_LETTERS = [...'ABCDEFGH'];
 
+export function generatePersonName(getRandom: () => number): string {
+  return `${pickRandomItem(getRandom, FIRST_NAMES)} ${pickRandomItem(getRandom, LAST_NAMES)}`;
+}
+
 /** Returns copies of a job, each with its own number, customer and plate. */
 export function generateJobs(template: Job, jobCount: number, getRandom: () => number): Job[] {
   const pickItem = (items: string[]) => pickRandomItem(getRandom, items);
@@ -34,7 +38,7 @@ export function generateJobs(template: Job, jobCount: number, getRandom: () => n
     ...template,
     id: createId(),
     number: index + 2,
-    customerName: `${pickItem(FIRST_NAMES)} ${pickItem(LAST_NAMES)}`,
+    customerName: generatePersonName(getRandom),
     customerPhone: `+250788${createDigits(6)}`,
     plate: `RA${pickItem(PLATE_LETTERS)} ${createDigits(3)} ${pickItem(PLATE_LETTERS)}`,
     description: pickItem(DESCRIPTIONS),

@@ -22,7 +22,9 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     minify: false,
     rolldownOptions: {
-      input: ['index.html', 'phone.html'].map(page => `${import.meta.dirname}/${page}`),
+      input: ['index.html', 'phone.html', 'benchmark.html'].map(
+        page => `${import.meta.dirname}/${page}`,
+      ),
     },
   },
 }));

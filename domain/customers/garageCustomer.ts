@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { tinSchema } from '../business/tinSchema';
 import { defineCollection } from '../records/defineCollection';
 import { idSchema, nameSchema, phoneSchema } from '../records/fieldSchemas';
+import { getNamePartition } from '../records/partitions';
 import { syncedRecordSchema } from '../records/recordSchemas';
 
 export const customerDetailsSchema = z.object({
@@ -21,5 +22,6 @@ export type GarageCustomer = z.infer<typeof garageCustomerSchema>;
 export const garageCustomersCollection = defineCollection({
   schema: garageCustomerSchema,
   subscriberRoles: ['owner', 'mechanic'],
+  getPartition: customer => getNamePartition(customer.name),
   getSummary: customer => ({ text: customer.name }),
 });

@@ -73,7 +73,7 @@ export async function closeOpenOffers(
   tripId: string,
   status: 'taken' | 'expired',
 ): Promise<RecordWrite[]> {
-  const offers = await reader.findRecords('offers', { tripId, status: 'open' });
+  const offers = await reader.findRecords('offers', { tripId, status: 'open' }, 'unanswered');
   return offers.map(offer => updateRecord('offers', offer, { status }));
 }
 

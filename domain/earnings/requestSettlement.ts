@@ -7,11 +7,15 @@ import { calculateRetailerBalances } from './retailerBalances';
 /** Creates one settlement per retailer. A repeated request finds no unsettled trip, and writes nothing. */
 export const requestSettlement = defineCommand(z.object({}), async (_input, context) => {
   const { actor, commandId, occurredAt } = context;
-  const unsettledTrips = await context.findRecords('trips', {
-    driverId: actor.id,
-    status: 'delivered',
-    settlementId: null,
-  });
+  const unsettledTrips = await context.findRecords(
+    'trips',
+    {
+      driverId: actor.id,
+      status: 'delivered',
+      settlementId: null,
+    },
+    'unsettled',
+  );
 
   return calculateRetailerBalances(unsettledTrips).flatMap(({ trips, ...balance }) => {
     const settlementId = `${commandId}_${balance.retailerId}`;

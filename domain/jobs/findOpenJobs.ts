@@ -9,7 +9,7 @@ export async function findOpenJobs(
 ): Promise<Job[]> {
   const jobsByStatus = await Promise.all(
     JOB_STATUSES.filter(isOpenJobStatus).map(status =>
-      reader.findRecords('jobs', { ...filter, status }),
+      reader.findRecords('jobs', { ...filter, status }, 'open'),
     ),
   );
   return jobsByStatus.flat();

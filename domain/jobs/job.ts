@@ -10,6 +10,7 @@ import {
   photoIdsSchema,
   timestampSchema,
 } from '../records/fieldSchemas';
+import { getWeekPartition } from '../records/partitions';
 import { syncedRecordSchema } from '../records/recordSchemas';
 import { VEHICLE_TYPES } from '../vehicles/vehicle';
 import { isOpenJobStatus, JOB_STATUSES } from './jobStatus';
@@ -98,13 +99,14 @@ export const jobSchema = syncedRecordSchema.extend({
 export type Job = z.infer<typeof jobSchema>;
 
 export function getLastEventTime(job: Job): number {
-  return job.timeline.at(-1)?.at ?? job.createdAt;
+  return job.timeline.reduce((time, event) => Math.max(time, event.at), job.createdAt);
 }
 
 export const jobsCollection = defineCollection({
   schema: jobSchema,
   subscriberRoles: ['owner', 'mechanic', ...VEHICLE_OWNER_ROLES],
   indexedFields: ['vehicleId', 'garageVehicleId', 'reworkOfJobId'],
+  getPartition: job => getWeekPartition(getLastEventTime(job)),
   views: {
     open: job => isOpenJobStatus(job.status),
     uninvoiced: job =>

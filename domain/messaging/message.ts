@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { ROLES } from '../account/roles';
 import { defineCollection } from '../records/defineCollection';
 import { idSchema, timestampSchema } from '../records/fieldSchemas';
+import { getWeekPartition } from '../records/partitions';
 import { personalRecordSchema } from '../records/recordSchemas';
-import { getKigaliDate } from '../time/kigaliTime';
 
 /** Immutable, so updatedAt is the time at which the server received it; 0 while it is queued. */
 const messageSchema = personalRecordSchema.extend({
@@ -43,15 +43,10 @@ export function sortMessages(messages: readonly Message[]): Message[] {
   );
 }
 
-/** The Kigali month, as YYYY-MM. */
-export function getMessagePartition(timestamp: number): string {
-  return getKigaliDate(timestamp).slice(0, 7);
-}
-
 export const messagesCollection = defineCollection({
   schema: messageSchema,
   subscriberRoles: ROLES,
   indexedFields: ['threadId'],
-  getPartition: message => getMessagePartition(getMessageTime(message)),
+  getPartition: message => getWeekPartition(getMessageTime(message)),
   getFileIds: message => (message.fileId ? [message.fileId] : []),
 });

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { idSchema } from '../records/fieldSchemas';
 import { updateRecord } from '../records/recordWrites';
 
-const inputSchema = z.object({ ids: z.array(idSchema).min(1).max(LIMITS.notificationBatchSize) });
+const inputSchema = z.object({ ids: z.array(idSchema).min(1).max(LIMITS.inboxSize) });
 
 /** A notification has one reader, so the scoped read is the authorisation. */
 export const markNotificationsRead = defineCommand(inputSchema, async ({ ids }, context) => {

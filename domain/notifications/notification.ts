@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ROLES } from '../account/roles';
 import { defineCollection } from '../records/defineCollection';
 import { idSchema, timestampSchema } from '../records/fieldSchemas';
+import { getWeekPartition } from '../records/partitions';
 import { syncedRecordSchema } from '../records/recordSchemas';
 
 const notificationSchema = syncedRecordSchema.extend({
@@ -19,5 +20,5 @@ export type NotificationRecord = z.infer<typeof notificationSchema>;
 export const notificationsCollection = defineCollection({
   schema: notificationSchema,
   subscriberRoles: ROLES,
-  views: { unread: notification => notification.readAt === null },
+  getPartition: notification => getWeekPartition(notification.createdAt),
 });

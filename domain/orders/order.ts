@@ -10,6 +10,7 @@ import {
   positionSchema,
   timestampSchema,
 } from '../records/fieldSchemas';
+import { getWeekPartition } from '../records/partitions';
 import { syncedRecordSchema } from '../records/recordSchemas';
 import { saleLineSchema } from '../stock/counterSale';
 import { partDescriptionSchema } from '../stock/part';
@@ -90,6 +91,7 @@ export const ordersCollection = defineCollection({
   schema: orderSchema,
   subscriberRoles: ['owner', 'retailer', ...VEHICLE_OWNER_ROLES],
   indexedFields: ['cartKey', 'jobId', 'acceptedOn'],
+  getPartition: order => getWeekPartition(getLastOrderEventTime(order)),
   views: {
     draft: order => order.status === 'draft',
     open: order => isOpenOrderStatus(order.status),

@@ -1,5 +1,5 @@
 import { CommandError } from '../commands/CommandError';
-import type { CollectionName, RecordOf } from '../registry/collections';
+import type { CollectionName, RecordOf, ViewOf } from '../registry/collections';
 import { isLiveRecord } from './parseRecord';
 import type { StoredRecord } from './recordWrites';
 
@@ -14,9 +14,11 @@ export interface RecordReader {
     collection: Name,
     id: string,
   ): Promise<RecordOf<Name> | null>;
+  /** view must contain every match. It lets a phone skip the rest of the collection. */
   findRecords<Name extends CollectionName>(
     collection: Name,
     filter: RecordFilter<Name>,
+    view?: ViewOf<Name>,
   ): Promise<RecordOf<Name>[]>;
 }
 
@@ -41,7 +43,7 @@ export function createRecordReader(source: RecordSource): RecordReader {
       const record = await source.loadRecord(collection, id);
       return isLiveRecord(record) ? record : null;
     },
-    findRecords: (collection, filter) => source.findRecords(collection, filter),
+    findRecords: (collection, filter, view) => source.findRecords(collection, filter, view),
   };
 }
 

@@ -21,7 +21,7 @@ export interface CollectionDefinition<Value, ViewName extends string> {
   indexedFields?: (keyof NoInfer<Value> & string)[];
   /** Named subsets whose ids the phone indexes. A predicate depends on the record alone. */
   views?: Record<ViewName, (record: Value) => boolean>;
-  /** Names the group that the phone indexes the record under, for a value that no field holds. */
+  /** The phone loads a list one partition at a time, in name order. The default is updatedAt's week. */
   getPartition?: (record: Value) => string;
   /** Indexes for Firestore queries other than the delta query. */
   compositeIndexes?: CompositeIndex[];

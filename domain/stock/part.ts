@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { defineCollection } from '../records/defineCollection';
 import { amountSchema, idSchema, nameSchema } from '../records/fieldSchemas';
+import { getNamePartition } from '../records/partitions';
 import { syncedRecordSchema } from '../records/recordSchemas';
 
 export const PART_CATEGORIES = [
@@ -78,6 +79,7 @@ export function calculateReorderQty(part: Pick<Part, 'qty' | 'reorderLevel'>): n
 export const partsCollection = defineCollection({
   schema: partSchema,
   subscriberRoles: ['owner', 'mechanic', 'retailer'],
+  getPartition: part => getNamePartition(part.name),
   views: { low: part => !part.isArchived && isLowStock(part) },
   getFileIds: part => (part.photoId ? [part.photoId] : []),
   getSummary: part => ({ text: `${part.sku} · ${part.name}` }),

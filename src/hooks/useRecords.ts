@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { CollectionName } from '../../domain/registry/collections';
 import { LocalDatabase } from '../services/cache/LocalDatabase';
 import type { RecordQuery } from '../services/cache/recordQuery';
@@ -13,15 +13,16 @@ export function useLocalQuery<Data>(
   key: unknown[],
   collections: CollectionName[],
   loadData: (database: LocalDatabase) => Promise<Data>,
-  { isEnabled = true } = {},
+  { keepsPreviousData = false } = {},
 ): UseQueryResult<Data> {
   const { database } = useAccount();
   return useQuery({
     queryKey: ['local', ...key],
     queryFn: () => loadData(database),
     // A covered screen keeps its last result, and reads again when it returns to the front.
-    enabled: useIsScreenFocused() && isEnabled,
+    enabled: useIsScreenFocused(),
     meta: { collections },
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     staleTime: Infinity,
     // An unchanged record keeps its identity already, so a deep comparison would be wasted work.
     structuralSharing: false,

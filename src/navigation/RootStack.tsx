@@ -1,9 +1,15 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useTheme } from '../components/theme/ThemeContext';
 import type { RouteParams } from './routes';
 
+export const navigationRef = createNavigationContainerRef<RouteParams>();
 export const Stack = createNativeStackNavigator<RouteParams>();
 
 /** The first screen is the initial route. */
@@ -15,7 +21,7 @@ export function RootStack({ children }: { children: ReactNode }) {
   }, [isDark, colors.background]);
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
     </NavigationContainer>
   );

@@ -29,9 +29,9 @@ it('opens a pressed notification in the role that it concerns, and marks it read
   await app.findByRole('button', { name: 'Write quote' });
   await app.press('Back');
   expect(await app.findByRole('tab', { name: 'Jobs' })).toBeOnTheScreen();
-  expect(await owner.account.database.queryRecords('notifications', { view: 'unread' })).toEqual(
-    [],
-  );
+  expect(
+    await owner.account.database.queryRecords('notifications', { where: { readAt: null } }),
+  ).toEqual([]);
 });
 
 it('marks the whole inbox read', async () => {

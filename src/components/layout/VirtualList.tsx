@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
+import { Skeleton } from '../feedback/Skeleton';
 import { createStyles } from '../theme/createStyles';
 import { Divider } from './Divider';
 
@@ -18,6 +19,8 @@ interface VirtualListProps<Item> {
   emptyState?: ReactElement;
   /** Changing it, as a search text does, returns the list to its first page. */
   pagingKey?: string;
+  /** True while items is only the start of the list. A skeleton stands in for the rest. */
+  hasMore?: boolean;
   onEndReached?(): void;
   onRefresh?(): void;
 }
@@ -31,6 +34,7 @@ export function VirtualList<Item extends { id: string }>({
   footer,
   emptyState,
   pagingKey,
+  hasMore = false,
   onEndReached,
   onRefresh,
 }: VirtualListProps<Item>) {
@@ -78,9 +82,11 @@ export function VirtualList<Item extends { id: string }>({
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={footer}
+        ListFooterComponent={
+          hasMore && visibleCount >= items.length ? <Skeleton shape={layout} count={1} /> : footer
+        }
         ListFooterComponentStyle={styles.spaced}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={hasMore ? null : emptyState}
         onEndReached={handleEndReached}
         onRefresh={onRefresh}
         refreshing={false}

@@ -16,13 +16,13 @@ import { useCustomerVehicles } from './hooks/useCustomerVehicles';
 function CustomerList({ businessId }: { businessId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useCustomerVehicles(businessId);
   const [searchText, setSearchText] = useState('');
+  const query = useCustomerVehicles(businessId, { needsAllItems: searchText !== '' });
 
   return (
     <Screen title={t('customers.title')} isScrollable={false}>
       <QueryBoundary query={query} skeleton={<Skeleton shape="rows" />}>
-        {entries =>
+        {({ items: entries, hasMore }) =>
           entries.length === 0 ? (
             <NoJobsState title={t('customers.emptyTitle')} />
           ) : (
@@ -35,6 +35,9 @@ function CustomerList({ businessId }: { businessId: string }) {
               <VirtualList
                 layout="rows"
                 items={searchCustomerVehicles(entries, searchText)}
+                hasMore={hasMore}
+                pagingKey={searchText}
+                onEndReached={query.loadMore}
                 renderItem={entry => (
                   <CustomerVehicleRow
                     entry={entry}

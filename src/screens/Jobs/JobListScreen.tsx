@@ -2,11 +2,9 @@ import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../domain/jobs/job';
-import { isOpenJobStatus } from '../../../domain/jobs/jobStatus';
 import { IconButton } from '../../components/controls/IconButton';
 import { NoResultsState } from '../../components/feedback/NoResultsState';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
-import { Skeleton } from '../../components/feedback/Skeleton';
 import { SearchField } from '../../components/forms/SearchField';
 import { Column } from '../../components/layout/Column';
 import { VirtualList } from '../../components/layout/VirtualList';
@@ -19,21 +17,28 @@ import { BusinessSetupPrompt } from '../Business/components/BusinessSetupPrompt'
 import { JobCard } from './components/JobCard';
 import { JobFilterRow } from './components/JobFilterRow';
 import { NoJobsState } from './components/NoJobsState';
-import { ANY_MECHANIC, filterJobsByMechanic, filterJobsByStatus, searchJobs } from './filterJobs';
+import {
+  ANY_MECHANIC,
+  filterJobsByMechanic,
+  filterJobsByStatus,
+  isOpenJobFilter,
+  searchJobs,
+} from './filterJobs';
 import { useGarageJobs } from './hooks/useGarageJobs';
 
-const JobResults = memo(function JobResultsContent({
-  jobs,
-  query,
-}: {
+interface JobResultsProps {
   jobs: Job[];
-  query: string;
-}) {
+  searchText: string;
+  hasMore: boolean;
+}
+
+const JobResults = memo(function JobResultsContent({ jobs, searchText, hasMore }: JobResultsProps) {
   const { sync } = useAccount();
   return (
     <VirtualList
       items={jobs}
-      pagingKey={query}
+      hasMore={hasMore}
+      pagingKey={searchText}
       renderItem={job => <JobCard job={job} partyName={job.customerName} />}
       emptyState={<NoResultsState />}
       onRefresh={() => sync.restartTransfers()}
@@ -41,55 +46,55 @@ const JobResults = memo(function JobResultsContent({
   );
 });
 
-function JobList({ jobs, hasHistory }: { jobs: Job[]; hasHistory: boolean }) {
+function GarageJobs({ businessId }: { businessId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<TabParams, 'Jobs'>>();
   const { filter = 'open', mechanicFilter = ANY_MECHANIC } =
     useRoute<TabRoute<'Jobs'>>().params ?? {};
-  const [searchText, setSearchText] = useState('');
+  const [typedText, setTypedText] = useState('');
   // The typed character renders first, and a further keystroke interrupts the list's render.
-  const query = useDeferredValue(searchText.trim());
+  const searchText = useDeferredValue(typedText.trim());
+  const needsHistory = searchText !== '' || !isOpenJobFilter(filter);
+  const query = useGarageJobs(businessId, needsHistory);
 
-  const needsHistory = query !== '' || (filter !== 'open' && !isOpenJobStatus(filter));
   // A search covers every job, whatever the filters.
-  const visibleJobs = useMemo(
-    () =>
-      query
-        ? searchJobs(jobs, query)
-        : filterJobsByStatus(filterJobsByMechanic(jobs, mechanicFilter), filter),
-    [jobs, query, mechanicFilter, filter],
-  );
+  const visibleJobs = useMemo(() => {
+    const jobs = query.data?.items ?? [];
+    return searchText
+      ? searchJobs(jobs, searchText)
+      : filterJobsByStatus(filterJobsByMechanic(jobs, mechanicFilter), filter);
+  }, [query.data, searchText, mechanicFilter, filter]);
 
-  if (hasHistory && jobs.length === 0) {
+  if (query.data?.items.length === 0) {
     return <NoJobsState title={t('jobs.emptyTitle')} />;
   }
   return (
-    <>
-      <Column gap="xs">
-        <SearchField
-          placeholder={t('jobs.searchPlaceholder')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-        {!query && (
-          <JobFilterRow
-            jobs={jobs}
-            statusFilter={filter}
-            mechanicFilter={mechanicFilter}
-            onChange={navigation.setParams}
-          />
-        )}
-      </Column>
-      {needsHistory && !hasHistory ? <Skeleton /> : <JobResults query={query} jobs={visibleJobs} />}
-    </>
-  );
-}
-
-function GarageJobs({ businessId }: { businessId: string }) {
-  const query = useGarageJobs(businessId);
-  return (
     <QueryBoundary query={query}>
-      {jobs => <JobList jobs={jobs} hasHistory={query.hasHistory} />}
+      {({ items, hasMore }) => (
+        <>
+          <Column gap="xs">
+            <SearchField
+              placeholder={t('jobs.searchPlaceholder')}
+              value={typedText}
+              onChangeText={setTypedText}
+            />
+            {!searchText && (
+              <JobFilterRow
+                jobs={items}
+                hasAllJobs={!hasMore}
+                statusFilter={filter}
+                mechanicFilter={mechanicFilter}
+                onChange={navigation.setParams}
+              />
+            )}
+          </Column>
+          <JobResults
+            jobs={visibleJobs}
+            searchText={searchText}
+            hasMore={needsHistory && hasMore}
+          />
+        </>
+      )}
     </QueryBoundary>
   );
 }

@@ -113,10 +113,10 @@ function NewJobEditor({ businessId, entries, initialVehicleId }: NewJobEditorPro
 
 function NewJobLoader(props: Omit<NewJobEditorProps, 'entries'>) {
   const { t } = useTranslation();
-  const query = useCustomerVehicles(props.businessId);
+  const query = useCustomerVehicles(props.businessId, { needsAllItems: true });
   return (
     <QueryScreen title={t('jobs.newJob')} query={query}>
-      {entries => <NewJobEditor {...props} entries={entries} />}
+      {({ items }) => <NewJobEditor {...props} entries={items} />}
     </QueryScreen>
   );
 }

@@ -41,6 +41,10 @@ export function searchJobs(jobs: Job[], query: string): Job[] {
   return numberedJob ? [numberedJob, ...results.filter(job => job !== numberedJob)] : results;
 }
 
+export function isOpenJobFilter(filter: JobFilter): boolean {
+  return filter === 'open' || isOpenJobStatus(filter);
+}
+
 export function filterJobsByStatus(jobs: Job[], filter: JobFilter): Job[] {
   return jobs.filter(job =>
     filter === 'open' ? isOpenJobStatus(job.status) : job.status === filter,

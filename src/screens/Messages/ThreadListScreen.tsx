@@ -4,17 +4,23 @@ import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import {
+  loadThreadSummaryPage,
+  THREAD_COLLECTIONS,
+} from '../../services/messaging/loadThreadSummaries';
 import { SignInPrompt } from '../Common/SignInPrompt';
 import { KeyTakeoverBanner } from './components/KeyTakeoverBanner';
 import { ThreadRow } from './components/ThreadRow';
-import { useThreadSummaries } from './hooks/useThreadSummaries';
 
 export function ThreadListScreen() {
   const { t } = useTranslation();
-  const { isGuest, sync } = useAccount();
-  const query = useThreadSummaries();
+  const account = useAccount();
+  const query = usePagedQuery(['threadSummaries'], THREAD_COLLECTIONS, (_database, minCount) =>
+    loadThreadSummaryPage(account, minCount),
+  );
 
-  if (isGuest) {
+  if (account.isGuest) {
     return (
       <Screen title={t('common.tabs.Messages')}>
         <SignInPrompt message={t('messages.signInMessage')} />
@@ -25,12 +31,14 @@ export function ThreadListScreen() {
     <Screen title={t('common.tabs.Messages')} isScrollable={false}>
       <KeyTakeoverBanner />
       <QueryBoundary query={query}>
-        {summaries => (
+        {({ items, hasMore }) => (
           <VirtualList
-            items={summaries}
+            items={items}
+            hasMore={hasMore}
+            onEndReached={query.loadMore}
             layout="rows"
             renderItem={summary => <ThreadRow summary={summary} />}
-            onRefresh={() => sync.restartTransfers()}
+            onRefresh={() => account.sync.restartTransfers()}
             emptyState={
               <EmptyState
                 icon="chatbubbles"

@@ -6,24 +6,17 @@ import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
-import { useLocalQuery } from '../../hooks/useRecords';
 import { useOpenNotification } from '../../navigation/notificationRouting';
 import { dismissNotifications } from '../../services/notifications/dismissNotifications';
-import { sortDescending } from '../../utils/sortDescending';
 import { NotificationRow } from './components/NotificationRow';
+import { useInbox } from './hooks/useInbox';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
   const account = useAccount();
   const openNotification = useOpenNotification();
   const { runAction, errorMessage } = useAction();
-  const query = useLocalQuery(['inbox'], ['notifications'], async database =>
-    sortDescending(
-      await database.queryRecords('notifications'),
-      notification => notification.createdAt,
-    ),
-  );
-  const unreadIds = (query.data ?? []).filter(({ readAt }) => readAt === null).map(({ id }) => id);
+  const { query, unreadIds } = useInbox();
   const hasUnread = unreadIds.length > 0;
 
   return (

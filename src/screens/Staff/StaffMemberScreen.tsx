@@ -8,6 +8,7 @@ import { AppText } from '../../components/content/AppText';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import { Card } from '../../components/layout/Card';
 import { ListCard } from '../../components/layout/ListCard';
 import { SectionTitle } from '../../components/layout/SectionTitle';
@@ -22,17 +23,17 @@ import type { RouteProps } from '../../navigation/routes';
 import { sortDescending } from '../../utils/sortDescending';
 import { PendingSyncLabel } from '../Common/PendingSyncLabel';
 import { JobCard } from '../Jobs/components/JobCard';
-import { filterJobsByMechanic, filterJobsByStatus } from '../Jobs/filterJobs';
 import { PeriodStepper } from '../Reports/components/PeriodStepper';
 import { PerformanceTiles } from './components/PerformanceTiles';
 import { StaffAccessRow } from './components/StaffAccessRow';
 import { StaffMemberSheet } from './components/StaffMemberSheet';
+import { usePeriodJobs } from './hooks/usePeriodJobs';
 
-function MemberWork({ member, jobs }: { member: StaffMember; jobs: Job[] }) {
+function MemberWork({ member, openJobs }: { member: StaffMember; openJobs: Job[] }) {
   const { t } = useTranslation();
   const [monthOffset, setMonthOffset] = useState(0);
   const period = getReportPeriod('month', useCurrentTime(), monthOffset);
-  const openJobs = filterJobsByStatus(filterJobsByMechanic(jobs, member.id), 'open');
+  const jobsQuery = usePeriodJobs(member.businessId, period);
 
   return (
     <>
@@ -44,7 +45,9 @@ function MemberWork({ member, jobs }: { member: StaffMember; jobs: Job[] }) {
           maxOffset={0}
           onChange={setMonthOffset}
         />
-        <PerformanceTiles performance={calculatePerformance(jobs, member.id, period)} />
+        <QueryBoundary query={jobsQuery} skeleton={<Skeleton shape="rows" count={1} />}>
+          {jobs => <PerformanceTiles performance={calculatePerformance(jobs, member.id, period)} />}
+        </QueryBoundary>
         <AppText variant="caption" color="muted">
           {t('staff.performanceHint')}
         </AppText>
@@ -63,7 +66,7 @@ function StaffMemberDetail({ member }: { member: StaffMember }) {
   const { outbox } = useAccount();
   const requestConfirmation = useConfirmation();
   const { runAction, errorMessage } = useAction();
-  const jobsQuery = useRecords('jobs', { where: { businessId } });
+  const jobsQuery = useRecords('jobs', { view: 'open', where: { mechanicId: staffId } });
   const [isEditing, setIsEditing] = useState(false);
 
   async function confirmDeactivation() {
@@ -97,7 +100,7 @@ function StaffMemberDetail({ member }: { member: StaffMember }) {
       </ListCard>
       <PendingSyncLabel recordId={staffId} />
       <QueryBoundary query={jobsQuery}>
-        {jobs => <MemberWork member={member} jobs={jobs} />}
+        {jobs => <MemberWork member={member} openJobs={jobs} />}
       </QueryBoundary>
       {member.active ? (
         <Button

@@ -2,21 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Business } from '../../../domain/business/business';
-import { isLowStock, type Part } from '../../../domain/stock/part';
+import type { Part } from '../../../domain/stock/part';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
 import { useIdentity } from '../../hooks/useIdentity';
+import type { Page } from '../../services/cache/Page';
 import { BusinessSetupPrompt } from '../Business/components/BusinessSetupPrompt';
 import { AddPartPrompt } from './components/AddPartPrompt';
 import { PartList } from './components/PartList';
 import { StockActionsSheet } from './components/StockActionsSheet';
-import { useParts } from './hooks/useParts';
+import { useLowParts, useParts } from './hooks/useParts';
 
-function StockFooterButton({ business, lowCount }: { business: Business; lowCount: number }) {
+function StockFooterButton({ business }: { business: Business }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const lowCount = useLowParts(business.id).data?.length ?? 0;
   const params = { businessId: business.id };
 
   if (business.kind === 'retailer') {
@@ -48,20 +50,22 @@ function StockFooterButton({ business, lowCount }: { business: Business; lowCoun
   );
 }
 
-function Inventory({ business, parts }: { business: Business; parts: Part[] }) {
+function Inventory({ business, page }: { business: Business; page: Page<Part> }) {
+  const { items: parts, hasMore } = page;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasParts = parts.length > 0;
   const stockValue = parts.reduce((sum, part) => sum + part.qty * part.price, 0);
+  const summary = hasMore
+    ? t('common.loading')
+    : t('stock.summary', { count: parts.length, amount: stockValue });
   const addPart = () => navigation.navigate('PartForm', { businessId: business.id });
 
   return (
     <Screen
       title={t('common.tabs.Stock')}
-      subtitle={
-        hasParts ? t('stock.summary', { count: parts.length, amount: stockValue }) : undefined
-      }
+      subtitle={hasParts ? summary : undefined}
       isScrollable={!hasParts}
       actions={
         <>
@@ -79,13 +83,13 @@ function Inventory({ business, parts }: { business: Business; parts: Part[] }) {
           />
         </>
       }
-      footer={
-        hasParts && (
-          <StockFooterButton business={business} lowCount={parts.filter(isLowStock).length} />
-        )
-      }
+      footer={hasParts && <StockFooterButton business={business} />}
     >
-      {hasParts ? <PartList parts={parts} /> : <AddPartPrompt businessId={business.id} />}
+      {hasParts ? (
+        <PartList parts={parts} hasMore={hasMore} />
+      ) : (
+        <AddPartPrompt businessId={business.id} />
+      )}
       {isMenuOpen && <StockActionsSheet business={business} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );
@@ -97,7 +101,7 @@ function BusinessStock({ business }: { business: Business }) {
 
   return (
     <QueryScreen title={t('common.tabs.Stock')} query={query}>
-      {parts => <Inventory business={business} parts={parts} />}
+      {page => <Inventory business={business} page={page} />}
     </QueryScreen>
   );
 }

@@ -1,12 +1,20 @@
-import { createRecordReader } from '../../../domain/records/RecordReader';
+import { createRecordReader, type RecordFilter } from '../../../domain/records/RecordReader';
 import type { RecordWrite } from '../../../domain/records/recordWrites';
 import type { CollectionName, RecordOf } from '../../../domain/registry/collections';
 import { Emitter } from '../../utils/Emitter';
 import type { ReadonlyObservable } from '../../utils/Observable';
 import { getEntryWrites, type OutboxEntry } from '../outbox/outboxEntry';
+import type { Page } from './Page';
 import { RecordCache } from './RecordCache';
 import { RecordOverlay } from './RecordOverlay';
 import type { RecordQuery } from './recordQuery';
+
+interface PageQuery<Name extends CollectionName> {
+  where?: RecordFilter<Name>;
+  /** Infinity loads the whole collection. */
+  minCount: number;
+  order: 'ascending' | 'descending';
+}
 
 /** What screens read: the record cache, overlaid with the Outbox's predictions. */
 export class LocalDatabase {
@@ -42,6 +50,43 @@ export class LocalDatabase {
     query: RecordQuery<Name> = {},
   ): Promise<RecordOf<Name>[]> {
     return this.overlay.queryRecords(collection, query);
+  }
+
+  /** Loads whole partitions, in order, until they hold minCount matches. The items are unordered. */
+  async queryPage<Name extends CollectionName>(
+    collection: Name,
+    { where, minCount, order }: PageQuery<Name>,
+  ): Promise<Page<RecordOf<Name>>> {
+    const { overlay } = this;
+    if (minCount === Infinity) {
+      return { items: await overlay.queryRecords(collection, { where }), hasMore: false };
+    }
+
+    const partitions = await overlay.listPartitions(collection);
+    let items: RecordOf<Name>[] = [];
+    for (const partition of order === 'ascending' ? partitions : partitions.reverse()) {
+      if (items.length >= minCount) {
+        return { items, hasMore: true };
+      }
+      items = items.concat(await overlay.queryRecords(collection, { partition, where }));
+    }
+    return { items, hasMore: false };
+  }
+
+  /** Loads firstPartition and every later partition. The result is unordered. */
+  async queryFromPartition<Name extends CollectionName>(
+    collection: Name,
+    firstPartition: string,
+    where: RecordFilter<Name> = {},
+  ): Promise<RecordOf<Name>[]> {
+    const { overlay } = this;
+    const partitions = await overlay.listPartitions(collection);
+    const recordLists = await Promise.all(
+      partitions
+        .filter(partition => partition >= firstPartition)
+        .map(partition => overlay.queryRecords(collection, { partition, where })),
+    );
+    return recordLists.flat();
   }
 
   private updateOverlay(entries: OutboxEntry[]): void {

@@ -7,11 +7,19 @@ import {
   type RecordOf,
 } from '../../../domain/registry/collections';
 import type { KeyValueStorage } from '../../platform/storage';
+import { createBatchedLoader } from '../../utils/createBatchedLoader';
 import { Emitter } from '../../utils/Emitter';
 import { Mutex } from '../../utils/Mutex';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { encodeCachedRecord } from './cachedRecordText';
-import { findQueryIndexKey, getIndexSignature, getRecordKey, INDEX_KEY_PREFIX } from './cacheKeys';
+import {
+  findQueryIndexKey,
+  getIndexSignature,
+  getPartitionKey,
+  getPartitionListKey,
+  getRecordKey,
+  INDEX_KEY_PREFIX,
+} from './cacheKeys';
 import { CorruptIndexError, RecordIndexes, type IndexedChange } from './RecordIndexes';
 import { RecordLoader } from './RecordLoader';
 import { matchesQuery, type RecordQuery } from './recordQuery';
@@ -28,6 +36,9 @@ export class RecordCache {
   private readonly loader: RecordLoader;
   private readonly indexes: RecordIndexes;
   private readonly mutex = new Mutex();
+  private readonly loadIndexesBatched = createBatchedLoader((keys: string[]) =>
+    this.runWithIndexes(() => this.indexes.loadIdsByKey(keys)),
+  );
   private isClosed = false;
 
   constructor(private readonly storage: KeyValueStorage) {
@@ -58,16 +69,16 @@ export class RecordCache {
     query: RecordQuery<Name>,
   ): Promise<RecordOf<Name>[]> {
     const indexKey = findQueryIndexKey(collection, query);
-    const records = indexKey
-      ? await this.loader.loadRecords(
-          collection,
-          await this.runWithIndexes(() => this.indexes.getIds(indexKey)),
-        )
-      : await this.loader.loadCollection(collection);
+    const ids = await (indexKey ? this.loadIds(indexKey) : this.loadAllIds(collection));
 
-    return (records as (StoredRecord<Name> | null)[])
+    return (await this.loadRecords(collection, ids))
       .filter(isLiveRecord<RecordOf<Name>>)
       .filter(record => matchesQuery(collection, record, query));
+  }
+
+  /** The result is unordered. */
+  listPartitions(collection: CollectionName): Promise<string[]> {
+    return this.loadIds(getPartitionListKey(collection));
   }
 
   /** Stores each record whose version is higher than the stored one. */
@@ -82,8 +93,9 @@ export class RecordCache {
     return this.mutex.runExclusive(async () => {
       // Without the format key, the next start rebuilds the indexes if this purge is interrupted.
       await this.storage.removeItem(FORMAT_KEY);
+      const keys = await this.storage.getAllKeys();
       for (const collection of COLLECTION_NAMES) {
-        const records = await this.loader.loadCollection(collection);
+        const records = await this.loader.scanCollection(collection, keys);
         const ids = records
           .filter(record => !canReadRecord(grantedScopes, record))
           .map(record => record.id);
@@ -92,6 +104,21 @@ export class RecordCache {
       }
       await this.rebuildIndexes();
       this.changes.emit(COLLECTION_NAMES);
+    });
+  }
+
+  private async loadIds(indexKey: string): Promise<string[]> {
+    return (await this.loadIndexesBatched([indexKey])).get(indexKey) ?? [];
+  }
+
+  /** Holds the mutex throughout, because a write can move a record to another partition. */
+  private loadAllIds(collection: CollectionName): Promise<string[]> {
+    return this.runWithIndexes(async () => {
+      const [partitions = []] = (
+        await this.indexes.loadIdsByKey([getPartitionListKey(collection)])
+      ).values();
+      const keys = partitions.map(partition => getPartitionKey(collection, partition));
+      return [...(await this.indexes.loadIdsByKey(keys)).values()].flat();
     });
   }
 
@@ -154,7 +181,7 @@ export class RecordCache {
     this.indexes.clearMemory();
 
     for (const collection of COLLECTION_NAMES) {
-      const records = await this.loader.loadCollection(collection);
+      const records = await this.loader.scanCollection(collection, keys);
       for (const batch of splitIntoBatches(records, WRITE_BATCH_SIZE)) {
         await this.indexes.saveChanges(
           batch.map(record => ({ collection, id: record.id, before: null, after: record })),

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { isLiveRecord } from '../../../domain/records/parseRecord';
 import type { StoredRecord } from '../../../domain/records/recordWrites';
 import type { CollectionName } from '../../../domain/registry/collections';
 import type { KeyValueStorage } from '../../platform/storage';
 import { parseJson } from '../../utils/parseJson';
-import { getRecordIndexKeys } from './cacheKeys';
+import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { getPartitionListKey, getRecordIndexKeys, READ_BATCH_SIZE } from './cacheKeys';
+import { getRecordPartition } from './recordQuery';
 
 const idListSchema = z.array(z.string());
 
@@ -16,15 +19,30 @@ export interface IndexedChange {
 
 export class CorruptIndexError extends Error {}
 
-/** The id lists behind views and indexed fields, loaded on demand. */
+function getIndexEdits({ collection, id, before, after }: IndexedChange) {
+  const previousKeys = getRecordIndexKeys(collection, before);
+  const nextKeys = getRecordIndexKeys(collection, after);
+  const removedKeys = previousKeys.filter(key => !nextKeys.includes(key));
+  const addedKeys = nextKeys.filter(key => !previousKeys.includes(key));
+  // A partition stays listed when it becomes empty.
+  const partitions = isLiveRecord(after) ? [getRecordPartition(collection, after)] : [];
+
+  return [
+    ...removedKeys.map(key => ({ key, id, isListed: false })),
+    ...addedKeys.map(key => ({ key, id, isListed: true })),
+    ...partitions.map(name => ({ key: getPartitionListKey(collection), id: name, isListed: true })),
+  ];
+}
+
+/** The id lists behind partitions, views and indexed fields, loaded on demand. */
 export class RecordIndexes {
   private readonly idsByKey = new Map<string, ReadonlySet<string>>();
 
   constructor(private readonly storage: KeyValueStorage) {}
 
-  async getIds(key: string): Promise<string[]> {
-    await this.loadIndexes([key]);
-    return [...(this.idsByKey.get(key) ?? [])];
+  async loadIdsByKey(keys: string[]): Promise<Map<string, string[]>> {
+    await this.loadIndexes(keys);
+    return new Map(keys.map(key => [key, [...(this.idsByKey.get(key) ?? [])]]));
   }
 
   /** Stores the affected indexes and recordEntries in one atomic write. */
@@ -32,22 +50,14 @@ export class RecordIndexes {
     changes: IndexedChange[],
     recordEntries: Record<string, string>,
   ): Promise<void> {
-    const edits = changes.flatMap(({ collection, id, before, after }) => {
-      const previousKeys = getRecordIndexKeys(collection, before);
-      const nextKeys = getRecordIndexKeys(collection, after);
-      return [
-        ...previousKeys
-          .filter(key => !nextKeys.includes(key))
-          .map(key => ({ key, id, isListed: false })),
-        ...nextKeys
-          .filter(key => !previousKeys.includes(key))
-          .map(key => ({ key, id, isListed: true })),
-      ];
-    });
+    const edits = changes.flatMap(getIndexEdits);
     await this.loadIndexes(edits.map(edit => edit.key));
 
     const updatedIndexes = new Map<string, Set<string>>();
     for (const { key, id, isListed } of edits) {
+      if ((updatedIndexes.get(key) ?? this.idsByKey.get(key))?.has(id) === isListed) {
+        continue;
+      }
       const ids = updatedIndexes.get(key) ?? new Set(this.idsByKey.get(key));
       updatedIndexes.set(key, ids);
       if (isListed) {
@@ -71,16 +81,15 @@ export class RecordIndexes {
 
   private async loadIndexes(keys: string[]): Promise<void> {
     const missingKeys = [...new Set(keys)].filter(key => !this.idsByKey.has(key));
-    if (missingKeys.length === 0) {
-      return;
-    }
-    const textByKey = await this.storage.getMany(missingKeys);
-    for (const key of missingKeys) {
-      const ids = parseJson(textByKey[key] ?? '[]', idListSchema);
-      if (!ids) {
-        throw new CorruptIndexError(`Index ${key} is not a JSON array of ids`);
+    for (const batch of splitIntoBatches(missingKeys, READ_BATCH_SIZE)) {
+      const textByKey = await this.storage.getMany(batch);
+      for (const key of batch) {
+        const ids = parseJson(textByKey[key] ?? '[]', idListSchema);
+        if (!ids) {
+          throw new CorruptIndexError(`Index ${key} is not a JSON array of ids`);
+        }
+        this.idsByKey.set(key, new Set(ids));
       }
-      this.idsByKey.set(key, new Set(ids));
     }
   }
 }

@@ -1,12 +1,17 @@
 import type { StoredRecord } from '../../../domain/records/recordWrites';
 import type { CollectionName } from '../../../domain/registry/collections';
 import type { KeyValueStorage } from '../../platform/storage';
+import { createBatchedLoader } from '../../utils/createBatchedLoader';
 import { Emitter } from '../../utils/Emitter';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { decodeCachedRecord } from './cachedRecordText';
-import { getRecordKey } from './cacheKeys';
+import { getRecordKey, READ_BATCH_SIZE } from './cacheKeys';
 
-const READ_BATCH_SIZE = 500;
+interface RecordAddress {
+  collection: CollectionName;
+  id: string;
+  key: string;
+}
 
 /** Reads records from storage on demand, and keeps them in memory with a stable identity. */
 export class RecordLoader {
@@ -17,40 +22,30 @@ export class RecordLoader {
     CollectionName,
     Map<string, StoredRecord | null>
   >();
-  private readonly loadedCollections = new Set<CollectionName>();
+  private readonly readBatched = createBatchedLoader((addresses: RecordAddress[]) =>
+    this.readRecords(addresses),
+  );
 
   constructor(private readonly storage: KeyValueStorage) {}
 
   async loadRecords(collection: CollectionName, ids: string[]): Promise<(StoredRecord | null)[]> {
     const recordsById = this.getRecordMap(collection);
-    const missingIds = this.loadedCollections.has(collection)
-      ? []
-      : ids.filter(id => !recordsById.has(id));
-
-    for (const batch of splitIntoBatches(missingIds, READ_BATCH_SIZE)) {
-      const textByKey = await this.storage.getMany(batch.map(id => getRecordKey(collection, id)));
-      // A record that was written during the read is newer than the text.
-      for (const id of batch.filter(candidate => !recordsById.has(candidate))) {
-        recordsById.set(
-          id,
-          this.parseStoredText(collection, textByKey[getRecordKey(collection, id)]),
-        );
-      }
+    const missingIds = ids.filter(id => !recordsById.has(id));
+    if (missingIds.length > 0) {
+      await this.readBatched(
+        missingIds.map(id => ({ collection, id, key: getRecordKey(collection, id) })),
+      );
     }
     return ids.map(id => recordsById.get(id) ?? null);
   }
 
-  async loadCollection(collection: CollectionName): Promise<StoredRecord[]> {
-    if (!this.loadedCollections.has(collection)) {
-      const prefix = getRecordKey(collection, '');
-      const keys = (await this.storage.getAllKeys()).filter(key => key.startsWith(prefix));
-      await this.loadRecords(
-        collection,
-        keys.map(key => key.slice(prefix.length)),
-      );
-      this.loadedCollections.add(collection);
-    }
-    return [...this.getRecordMap(collection).values()].filter(record => record !== null);
+  /** Loads the collection's records among storageKeys, tombstones included, without an index. */
+  async scanCollection(collection: CollectionName, storageKeys: string[]): Promise<StoredRecord[]> {
+    const prefix = getRecordKey(collection, '');
+    const ids = storageKeys
+      .filter(key => key.startsWith(prefix))
+      .map(key => key.slice(prefix.length));
+    return (await this.loadRecords(collection, ids)).filter(record => record !== null);
   }
 
   /** Call this after the storage write has succeeded. */
@@ -58,9 +53,25 @@ export class RecordLoader {
     this.getRecordMap(collection).set(id, record);
   }
 
+  private async readRecords(addresses: RecordAddress[]): Promise<void> {
+    for (const batch of splitIntoBatches(addresses, READ_BATCH_SIZE)) {
+      const textByKey = await this.storage.getMany(batch.map(({ key }) => key));
+      for (const { collection, id, key } of batch) {
+        const recordsById = this.getRecordMap(collection);
+        // A record that was written during the read is newer than the text.
+        if (!recordsById.has(id)) {
+          recordsById.set(id, this.parseStoredText(collection, textByKey[key]));
+        }
+      }
+    }
+  }
+
   private getRecordMap(collection: CollectionName): Map<string, StoredRecord | null> {
-    const recordsById = this.recordsByCollection.get(collection) ?? new Map();
-    this.recordsByCollection.set(collection, recordsById);
+    let recordsById = this.recordsByCollection.get(collection);
+    if (!recordsById) {
+      recordsById = new Map();
+      this.recordsByCollection.set(collection, recordsById);
+    }
     return recordsById;
   }
 

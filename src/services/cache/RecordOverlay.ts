@@ -1,9 +1,9 @@
 import { isLiveRecord } from '../../../domain/records/parseRecord';
 import type { RecordFilter, RecordSource } from '../../../domain/records/RecordReader';
 import type { RecordWrite, StoredRecord } from '../../../domain/records/recordWrites';
-import type { CollectionName, RecordOf } from '../../../domain/registry/collections';
+import type { CollectionName, RecordOf, ViewOf } from '../../../domain/registry/collections';
 import { RecordCache } from './RecordCache';
-import { matchesQuery, type RecordQuery } from './recordQuery';
+import { getRecordPartition, matchesQuery, type RecordQuery } from './recordQuery';
 
 /** Confirmed records overlaid with predicted ones. The higher version wins. */
 export class RecordOverlay implements RecordSource {
@@ -39,8 +39,21 @@ export class RecordOverlay implements RecordSource {
       : confirmedRecord;
   }
 
-  findRecords<Name extends CollectionName>(collection: Name, filter: RecordFilter<Name>) {
-    return this.queryRecords(collection, { where: filter });
+  findRecords<Name extends CollectionName>(
+    collection: Name,
+    filter: RecordFilter<Name>,
+    view?: ViewOf<Name>,
+  ) {
+    return this.queryRecords(collection, { view, where: filter });
+  }
+
+  /** In ascending order. */
+  async listPartitions(collection: CollectionName): Promise<string[]> {
+    const predictedPartitions = [...this.getPredictions(collection).values()]
+      .filter(isLiveRecord<RecordOf<CollectionName>>)
+      .map(record => getRecordPartition(collection, record));
+    const confirmedPartitions = await this.cache.listPartitions(collection);
+    return [...new Set([...confirmedPartitions, ...predictedPartitions])].sort();
   }
 
   async queryRecords<Name extends CollectionName>(

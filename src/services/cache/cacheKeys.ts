@@ -5,9 +5,11 @@ import {
   getCollectionDefinition,
   type CollectionName,
 } from '../../../domain/registry/collections';
-import type { RecordQuery } from './recordQuery';
+import { getRecordPartition, type RecordQuery } from './recordQuery';
 
 export const INDEX_KEY_PREFIX = 'index/';
+/** Under the 999-key limit of getMany, and parsed in about one frame. */
+export const READ_BATCH_SIZE = 500;
 
 export function getRecordKey(collection: CollectionName, id: string): string {
   return `record/${collection}/${id}`;
@@ -15,6 +17,15 @@ export function getRecordKey(collection: CollectionName, id: string): string {
 
 function getIndexKey(collection: CollectionName, indexName: string): string {
   return `${INDEX_KEY_PREFIX}${collection}/${indexName}`;
+}
+
+export function getPartitionKey(collection: CollectionName, partition: string): string {
+  return getIndexKey(collection, `partition=${partition}`);
+}
+
+/** This index lists the names of the collection's partitions. */
+export function getPartitionListKey(collection: CollectionName): string {
+  return getIndexKey(collection, 'partitions');
 }
 
 /** null values are not indexed, since that list would grow with the collection. */
@@ -39,9 +50,8 @@ export function getRecordIndexKeys(
   const viewKeys = Object.entries(getCollectionDefinition(collection).views ?? {})
     .filter(([, isInView]) => isInView(record))
     .map(([viewName]) => getIndexKey(collection, viewName));
-  const partition = getCollectionDefinition(collection).getPartition?.(record);
-  const partitionKeys = partition ? [getIndexKey(collection, partition)] : [];
-  return [...viewKeys, ...partitionKeys, ...getFieldIndexKeys(collection, record)];
+  const partitionKey = getPartitionKey(collection, getRecordPartition(collection, record));
+  return [partitionKey, ...viewKeys, ...getFieldIndexKeys(collection, record)];
 }
 
 /** Returns the key of an index that lists every match of the query, if there is one. */
@@ -49,8 +59,12 @@ export function findQueryIndexKey<Name extends CollectionName>(
   collection: Name,
   { view, partition, where = {} }: RecordQuery<Name>,
 ): string | undefined {
-  const indexName = view ?? partition;
-  return indexName ? getIndexKey(collection, indexName) : getFieldIndexKeys(collection, where)[0];
+  if (view) {
+    return getIndexKey(collection, view);
+  }
+  return partition === undefined
+    ? getFieldIndexKeys(collection, where)[0]
+    : getPartitionKey(collection, partition);
 }
 
 /** Changes when a release adds, removes or renames an index. */

@@ -1,3 +1,4 @@
+import { getWeekPartition } from '../../../domain/records/partitions';
 import { matchesFilter, type RecordFilter } from '../../../domain/records/RecordReader';
 import {
   getCollectionDefinition,
@@ -13,6 +14,14 @@ export interface RecordQuery<Name extends CollectionName> {
   where?: RecordFilter<Name>;
 }
 
+export function getRecordPartition<Name extends CollectionName>(
+  collection: Name,
+  record: RecordOf<Name>,
+): string {
+  const { getPartition } = getCollectionDefinition(collection);
+  return getPartition ? getPartition(record) : getWeekPartition(record.updatedAt);
+}
+
 export function matchesQuery<Name extends CollectionName>(
   collection: Name,
   record: RecordOf<Name>,
@@ -20,6 +29,6 @@ export function matchesQuery<Name extends CollectionName>(
 ): boolean {
   const isInView = !view || getCollectionDefinition(collection).views?.[view]?.(record) === true;
   const isInPartition =
-    !partition || getCollectionDefinition(collection).getPartition?.(record) === partition;
+    partition === undefined || getRecordPartition(collection, record) === partition;
   return isInView && isInPartition && matchesFilter(record, where);
 }

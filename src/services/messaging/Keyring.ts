@@ -5,7 +5,7 @@ import { publicKeySchema } from '../../../domain/messaging/thread';
 import type { Keychain } from '../../platform/keychain';
 import { Mutex } from '../../utils/Mutex';
 import { parseJson } from '../../utils/parseJson';
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 
 const deviceKeySchema = z.object({
   publicKey: publicKeySchema,

@@ -1,13 +1,17 @@
-import { getMessagePartition, sortMessages, type Message } from '../../../domain/messaging/message';
+import { sortMessages, type Message } from '../../../domain/messaging/message';
 import { getReadReceiptId } from '../../../domain/messaging/readReceipt';
 import type { Thread } from '../../../domain/messaging/thread';
+import { getWeekPartition } from '../../../domain/records/partitions';
 import type { CollectionName } from '../../../domain/registry/collections';
-import { toKigaliMoment } from '../../../domain/time/kigaliTime';
+import { MS_PER_DAY } from '../../../domain/time/kigaliTime';
+import { groupByKey } from '../../utils/groupByKey';
 import { sortDescending } from '../../utils/sortDescending';
 import { Account } from '../account/Account';
-import { LocalDatabase } from '../cache/LocalDatabase';
+import type { Page } from '../cache/Page';
 
 export const THREAD_COLLECTIONS: CollectionName[] = ['threads', 'messages', 'readReceipts'];
+
+const RECENT_DAY_COUNT = 30;
 
 export interface ThreadSummary {
   id: string;
@@ -19,16 +23,10 @@ export interface ThreadSummary {
 
 /** Returns a summary per thread that has one of the messages, the most recent first. */
 async function summarizeMessages(
-  database: LocalDatabase,
-  uid: string,
+  { id: uid, database }: Account,
   messages: Message[],
 ): Promise<ThreadSummary[]> {
-  const messagesByThreadId = new Map<string, Message[]>();
-  for (const message of sortMessages(messages)) {
-    const threadMessages = messagesByThreadId.get(message.threadId) ?? [];
-    threadMessages.push(message);
-    messagesByThreadId.set(message.threadId, threadMessages);
-  }
+  const messagesByThreadId = groupByKey(sortMessages(messages), message => message.threadId);
 
   const summaries = await Promise.all(
     [...messagesByThreadId].map(async ([id, threadMessages]) => {
@@ -48,25 +46,43 @@ async function summarizeMessages(
   );
 }
 
-/** Summarises every thread that has a message. It decrypts nothing. */
+/** Omits a thread without messages. It decrypts nothing. */
 export async function loadThreadSummaries(
-  database: LocalDatabase,
-  uid: string,
+  account: Account,
+  threadIds: string[],
 ): Promise<ThreadSummary[]> {
-  return summarizeMessages(database, uid, await database.queryRecords('messages'));
+  const messageLists = await Promise.all(
+    threadIds.map(threadId => account.database.queryRecords('messages', { where: { threadId } })),
+  );
+  return summarizeMessages(account, messageLists.flat());
 }
 
-/** Reads this month's and last month's messages only, so that start-up does not grow with history. */
-export async function loadRecentThreadSummaries({
-  id,
-  database,
-  sync,
-}: Account): Promise<ThreadSummary[]> {
-  const monthStart = toKigaliMoment(sync.estimateServerTime()).startOf('month').valueOf();
-  const messages = await Promise.all(
-    [monthStart - 1, monthStart].map(time =>
-      database.queryRecords('messages', { partition: getMessagePartition(time) }),
-    ),
+/** Summarises the threads with the latest messages: minCount or more, if there are as many. */
+export async function loadThreadSummaryPage(
+  account: Account,
+  minCount: number,
+): Promise<Page<ThreadSummary>> {
+  let messagePage: Page<Message> = { items: [], hasMore: true };
+  let threadIds = new Set<string>();
+  while (messagePage.hasMore && threadIds.size < minCount) {
+    messagePage = await account.database.queryPage('messages', {
+      minCount: 2 * messagePage.items.length + minCount,
+      order: 'descending',
+    });
+    threadIds = new Set(messagePage.items.map(message => message.threadId));
+  }
+  return {
+    items: await loadThreadSummaries(account, [...threadIds]),
+    hasMore: messagePage.hasMore,
+  };
+}
+
+/** Reads about RECENT_DAY_COUNT days of messages, so that start-up does not grow with history. */
+export async function loadRecentThreadSummaries(account: Account): Promise<ThreadSummary[]> {
+  const startTime = account.sync.estimateServerTime() - RECENT_DAY_COUNT * MS_PER_DAY;
+  const messages = await account.database.queryFromPartition(
+    'messages',
+    getWeekPartition(startTime),
   );
-  return summarizeMessages(database, id, messages.flat());
+  return summarizeMessages(account, messages);
 }

@@ -1,6 +1,6 @@
 import { Base64 } from 'js-base64';
 import nacl from 'tweetnacl';
-import { yieldToEventLoop } from './yieldToEventLoop';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 
 // Both chunk sizes are multiples of 3 bytes, so each chunk is a whole run of base64 characters.
 /** About 20 ms of work without a JIT. */

@@ -1,14 +1,10 @@
-import { LIMITS } from '../../../domain/limits';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { Account } from '../account/Account';
 
 /** Marks notifications read, and removes them from the system's notification list. */
 export async function dismissNotifications(
   { outbox, device }: Account,
-  notificationIds: string[],
+  ids: string[],
 ): Promise<void> {
-  for (const ids of splitIntoBatches(notificationIds, LIMITS.notificationBatchSize)) {
-    await outbox.submitCommand('markNotificationsRead', { ids });
-    await device.notifier.cancelNotifications(ids);
-  }
+  await outbox.submitCommand('markNotificationsRead', { ids });
+  await device.notifier.cancelNotifications(ids);
 }

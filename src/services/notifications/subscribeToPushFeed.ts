@@ -4,9 +4,10 @@ import type { PushMessage } from '../../platform/push';
 import { parseJson } from '../../utils/parseJson';
 import { sortDescending } from '../../utils/sortDescending';
 import { Account } from '../account/Account';
-import { loadThreadSummaries } from '../messaging/loadThreadSummaries';
+import { loadRecentThreadSummaries } from '../messaging/loadThreadSummaries';
 import { QueueWorker } from '../sync/QueueWorker';
 import { SubscriptionGroup } from '../sync/SubscriptionGroup';
+import { loadInbox } from './loadInbox';
 
 /** After a long time offline, the inbox holds the rest. */
 const MAX_BURST_COUNT = 5;
@@ -16,8 +17,8 @@ interface FeedEvent extends PushMessage {
 }
 
 /** One event per thread, so that a later message replaces the thread's notification. */
-async function loadMessageEvents({ id, database }: Account): Promise<FeedEvent[]> {
-  const summaries = await loadThreadSummaries(database, id);
+async function loadMessageEvents(account: Account): Promise<FeedEvent[]> {
+  const summaries = await loadRecentThreadSummaries(account);
 
   return summaries.flatMap(({ thread, unreadMessages }) =>
     unreadMessages.slice(-1).map(({ ownerId, updatedAt }) => ({
@@ -67,7 +68,7 @@ export function subscribeToPushFeed(
   const worker = new QueueWorker(async () => {
     const { lastSyncedAt } = sync.state.values.getValue();
     if (lastSyncedAt !== null && sync.downloadStatus.getValue().phase === 'upToDate') {
-      const notifications = await database.queryRecords('notifications', { view: 'unread' });
+      const notifications = (await loadInbox(database)).filter(({ readAt }) => readAt === null);
       await emitNewEvents('notificationCursor', notifications, lastSyncedAt);
       await emitNewEvents('messageCursor', await loadMessageEvents(account), lastSyncedAt);
     }

@@ -1,25 +1,10 @@
-import { createSearchFilter, normalizeSearchText } from '../../../domain/input/search';
+import { createSearchFilter } from '../../../domain/input/search';
 import type { Part } from '../../../domain/stock/part';
 import type { PartWithCost } from '../../../domain/stock/planPartImport';
+import { fillSearchCache } from '../../utils/fillSearchCache';
+import { sortByName } from '../../utils/sortByName';
 import { LocalDatabase } from '../cache/LocalDatabase';
-
-const sortKeysByPart = new WeakMap<Part, string>();
-
-/** Cached keys sort 10,000 parts much faster than localeCompare does on Hermes. */
-function getSortKey(part: Part): string {
-  const sortKey = sortKeysByPart.get(part) ?? normalizeSearchText(part.name);
-  sortKeysByPart.set(part, sortKey);
-  return sortKey;
-}
-
-function sortPartsByName(parts: Part[]): Part[] {
-  return parts
-    .map(part => ({ part, sortKey: getSortKey(part) }))
-    .sort((first, second) =>
-      first.sortKey < second.sortKey ? -1 : Number(first.sortKey > second.sortKey),
-    )
-    .map(({ part }) => part);
-}
+import type { Page } from '../cache/Page';
 
 export const searchParts = createSearchFilter((part: Part) => [
   part.name,
@@ -28,26 +13,36 @@ export const searchParts = createSearchFilter((part: Part) => [
   part.fitment,
 ]);
 
-/** Returns the business's current parts, by name. */
-export async function loadParts(database: LocalDatabase, businessId: string): Promise<Part[]> {
-  const parts = await database.queryRecords('parts', { where: { businessId, isArchived: false } });
-  // Any query fills the search cache, so the first keystroke is as fast as the later ones.
-  searchParts(parts, 'a');
-  return sortPartsByName(parts);
+/** Returns the first of the business's current parts, by name. */
+export async function loadPartPage(
+  database: LocalDatabase,
+  businessId: string,
+  minCount: number,
+): Promise<Page<Part>> {
+  const where = { businessId, isArchived: false };
+  const { items, hasMore } = await database.queryPage('parts', {
+    where,
+    minCount,
+    order: 'ascending',
+  });
+  if (!hasMore) {
+    await fillSearchCache(items, searchParts);
+  }
+  return { items: await sortByName(items), hasMore };
 }
 
 /** Returns the low parts from the index, the smallest qty first. */
 export async function loadLowParts(database: LocalDatabase, businessId: string): Promise<Part[]> {
   const parts = await database.queryRecords('parts', { view: 'low', where: { businessId } });
-  return sortPartsByName(parts).sort((first, second) => first.qty - second.qty);
+  return (await sortByName(parts)).sort((first, second) => first.qty - second.qty);
 }
 
 export async function loadPartsWithCosts(
   database: LocalDatabase,
   businessId: string,
 ): Promise<PartWithCost[]> {
-  const [parts, costs] = await Promise.all([
-    loadParts(database, businessId),
+  const [{ items: parts }, costs] = await Promise.all([
+    loadPartPage(database, businessId, Infinity),
     database.queryRecords('partCosts', { where: { businessId } }),
   ]);
   const costsByPartId = new Map(costs.map(({ id, cost }) => [id, cost]));

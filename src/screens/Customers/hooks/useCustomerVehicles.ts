@@ -1,26 +1,15 @@
 import type { CustomerVehicle } from '../../../../domain/customers/customerVehicle';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useLocalQuery } from '../../../hooks/useRecords';
+import { loadCustomerVehicles } from '../../../services/jobs/loadCustomerVehicles';
 
 /** The garage's vehicles with their customers, ordered by the customer's name. */
-export function useCustomerVehicles(businessId: string) {
-  return useLocalQuery(
+export function useCustomerVehicles(businessId: string, options: { needsAllItems: boolean }) {
+  return usePagedQuery(
     ['customerVehicles', businessId],
     ['garageCustomers', 'garageVehicles'],
-    async (database): Promise<CustomerVehicle[]> => {
-      const [customers, vehicles] = await Promise.all([
-        database.queryRecords('garageCustomers', { where: { businessId } }),
-        database.queryRecords('garageVehicles', { where: { businessId } }),
-      ]);
-      const customersById = new Map(customers.map(customer => [customer.id, customer]));
-      const collator = new Intl.Collator();
-
-      return vehicles
-        .flatMap(vehicle => {
-          const customer = customersById.get(vehicle.garageCustomerId);
-          return customer ? [{ id: vehicle.id, customer, vehicle }] : [];
-        })
-        .sort((first, second) => collator.compare(first.customer.name, second.customer.name));
-    },
+    (database, minCount) => loadCustomerVehicles(database, businessId, minCount),
+    options,
   );
 }
 

@@ -12,6 +12,7 @@ import {
   ANY_MECHANIC,
   filterJobsByMechanic,
   filterJobsByStatus,
+  isOpenJobFilter,
   NO_MECHANIC,
   type JobFilter,
   type MechanicFilter,
@@ -22,6 +23,8 @@ const STATUS_FILTERS: JobFilter[] = ['open', ...JOB_STATUSES];
 interface JobFilterRowProps {
   /** Newest first. */
   jobs: Job[];
+  /** When false, jobs lacks older closed jobs, so a closed status shows no count. */
+  hasAllJobs: boolean;
   statusFilter: JobFilter;
   mechanicFilter: MechanicFilter;
   onChange(filters: { filter?: JobFilter; mechanicFilter?: MechanicFilter }): void;
@@ -43,6 +46,7 @@ function getMechanicOptions(t: TFunction, jobs: Job[]): Option<MechanicFilter>[]
 
 export const JobFilterRow = memo(function JobFilterRowContent({
   jobs,
+  hasAllJobs,
   statusFilter,
   mechanicFilter,
   onChange,
@@ -70,7 +74,8 @@ export const JobFilterRow = memo(function JobFilterRowContent({
             role="radio"
             label={joinDetails(
               t(filter === 'open' ? 'jobs.open' : `jobs.statuses.${filter}`),
-              String(filterJobsByStatus(mechanicJobs, filter).length),
+              (hasAllJobs || isOpenJobFilter(filter)) &&
+                String(filterJobsByStatus(mechanicJobs, filter).length),
             )}
             isSelected={filter === statusFilter}
             onPress={() => onChange({ filter })}

@@ -1,23 +1,18 @@
-import { getLastEventTime } from '../../../../domain/jobs/job';
-import { useLocalQuery } from '../../../hooks/useRecords';
-import { loadJobHistory } from '../../../services/jobs/loadJobHistory';
-import { sortDescending } from '../../../utils/sortDescending';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { loadJobPage } from '../../../services/jobs/loadJobPage';
+import { fillSearchCache } from '../../../utils/fillSearchCache';
+import { searchJobs } from '../filterJobs';
 
-/** Returns the open jobs at once, from their index, and every job once the history has loaded. */
-export function useGarageJobs(businessId: string) {
-  const openQuery = useLocalQuery(['openJobList', businessId], ['jobs'], async database =>
-    sortDescending(
-      await database.queryRecords('jobs', { view: 'open', where: { businessId } }),
-      getLastEventTime,
-    ),
-  );
-  const historyQuery = useLocalQuery(
-    ['jobHistory', businessId],
+/** Returns the open and the latest jobs; with needsHistory, every job follows. */
+export function useGarageJobs(businessId: string, needsHistory: boolean) {
+  return usePagedQuery(
+    ['garageJobs', businessId],
     ['jobs'],
-    database => loadJobHistory(database, businessId),
-    { isEnabled: openQuery.isSuccess },
+    async (database, minCount) => {
+      const page = await loadJobPage(database, businessId, minCount);
+      await fillSearchCache(page.items, searchJobs);
+      return page;
+    },
+    { needsAllItems: needsHistory },
   );
-  const { data, error, refetch } = historyQuery.isPending ? openQuery : historyQuery;
-
-  return { data, error, refetch, hasHistory: historyQuery.isSuccess };
 }

@@ -6,7 +6,7 @@ import type { Tone } from '../../../constants/theme';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLocalQuery } from '../../../hooks/useRecords';
 import { LocalDatabase } from '../../../services/cache/LocalDatabase';
-import { useThreadSummaries } from '../hooks/useThreadSummaries';
+import { useThreadSummary } from '../hooks/useThreadSummary';
 
 /** False when local data shows that uid is not a member, or would be the only one. */
 async function canOpenThread(
@@ -37,7 +37,7 @@ export function MessageButton({
   const navigation = useNavigation();
   const { id, isGuest } = useAccount();
   const threadId = getThreadId(subject, id);
-  const summary = useThreadSummaries().data?.find(candidate => candidate.id === threadId);
+  const summary = useThreadSummary(threadId).data;
   const { data: isAvailable } = useLocalQuery(
     ['canOpenThread', threadId],
     ['jobs', 'orders', 'businesses'],

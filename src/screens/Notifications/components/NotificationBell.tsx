@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/controls/IconButton';
-import { useRecords } from '../../../hooks/useRecords';
+import { useInbox } from '../hooks/useInbox';
 
 export function NotificationBell() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: unreadNotifications } = useRecords('notifications', { view: 'unread' });
+  const { unreadIds } = useInbox();
 
   return (
     <IconButton
       icon="notifications-outline"
       accessibilityLabel={t('notifications.title')}
-      badgeCount={unreadNotifications?.length}
+      badgeCount={unreadIds.length}
       onPress={() => navigation.navigate('Notifications')}
     />
   );

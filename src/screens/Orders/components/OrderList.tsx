@@ -1,15 +1,21 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createSearchFilter } from '../../../../domain/input/search';
 import { isOrderUnpaid, type Order } from '../../../../domain/orders/order';
 import { isOpenOrderStatus, OPEN_ORDER_STATUSES } from '../../../../domain/orders/orderStatus';
+import type { RecordFilter } from '../../../../domain/records/RecordReader';
 import { ChipRow } from '../../../components/controls/ChipRow';
 import { NoResultsState } from '../../../components/feedback/NoResultsState';
+import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { SearchField } from '../../../components/forms/SearchField';
 import { Column } from '../../../components/layout/Column';
 import { VirtualList } from '../../../components/layout/VirtualList';
 import { useAccount } from '../../../hooks/useAccount';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import type { Page } from '../../../services/cache/Page';
+import { loadOrderPage } from '../../../services/orders/loadOrderPage';
+import { fillSearchCache } from '../../../utils/fillSearchCache';
 import { joinDetails } from '../../../utils/joinDetails';
 import { OrderCard } from './OrderCard';
 
@@ -37,47 +43,72 @@ function filterOrders(orders: Order[], filter: OrderFilter): Order[] {
 }
 
 interface OrderListProps {
-  orders: Order[];
+  /** Selects one retailer's or one buyer's orders. */
+  where: RecordFilter<'orders'>;
+  /** Carts are listed only when this includes "draft". */
   filters: OrderFilter[];
   filter: OrderFilter;
   onChangeFilter(filter: OrderFilter): void;
+  emptyState: ReactElement;
 }
 
-export function OrderList({ orders, filters, filter, onChangeFilter }: OrderListProps) {
+export function OrderList({ where, filters, filter, onChangeFilter, emptyState }: OrderListProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { sync } = useAccount();
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
-
-  return (
-    <>
-      <Column gap="xs">
-        <SearchField
-          placeholder={t('orders.searchPlaceholder')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-        {!isSearching && (
-          <ChipRow
-            options={filters.map(value => ({
-              value,
-              label: joinDetails(
-                t(`orders.filters.${value}`),
-                formatNumber(filterOrders(orders, value).length),
-              ),
-            }))}
-            value={filter}
-            onChange={onChangeFilter}
-          />
-        )}
-      </Column>
-      <VirtualList
-        items={isSearching ? searchOrders(orders, searchText) : filterOrders(orders, filter)}
-        renderItem={order => <OrderCard order={order} />}
-        emptyState={<NoResultsState />}
-        onRefresh={() => sync.restartTransfers()}
-      />
-    </>
+  const query = usePagedQuery(
+    ['orderPage', where],
+    ['orders'],
+    async (database, minCount) => {
+      const page = await loadOrderPage(database, where, minCount);
+      await fillSearchCache(page.items, searchOrders);
+      return page;
+    },
+    { needsAllItems: isSearching },
   );
+
+  function renderPage({ items, hasMore }: Page<Order>) {
+    const orders = items.filter(order => order.status !== 'draft' || filters.includes('draft'));
+    const listsHistory = isSearching || filter === 'all';
+    const getFilterLabel = (value: OrderFilter) =>
+      joinDetails(
+        t(`orders.filters.${value}`),
+        (value !== 'all' || !hasMore) && formatNumber(filterOrders(orders, value).length),
+      );
+
+    if (orders.length === 0) {
+      return emptyState;
+    }
+    return (
+      <>
+        <Column gap="xs">
+          <SearchField
+            placeholder={t('orders.searchPlaceholder')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          {!isSearching && (
+            <ChipRow
+              options={filters.map(value => ({ value, label: getFilterLabel(value) }))}
+              value={filter}
+              onChange={onChangeFilter}
+            />
+          )}
+        </Column>
+        <VirtualList
+          items={isSearching ? searchOrders(orders, searchText) : filterOrders(orders, filter)}
+          hasMore={listsHistory && hasMore}
+          pagingKey={searchText}
+          renderItem={order => <OrderCard order={order} />}
+          emptyState={<NoResultsState />}
+          onEndReached={listsHistory ? query.loadMore : undefined}
+          onRefresh={() => sync.restartTransfers()}
+        />
+      </>
+    );
+  }
+
+  return <QueryBoundary query={query}>{renderPage}</QueryBoundary>;
 }

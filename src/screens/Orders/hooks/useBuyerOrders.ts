@@ -17,20 +17,19 @@ export function useBuyerIds(): BuyerIds | null {
     : null;
 }
 
-/** The active buyer's orders, newest first; all of them without a view. */
-export function useBuyerOrdersQuery(view?: ViewOf<'orders'>) {
-  const buyerIds = useBuyerIds();
-  return useLocalQuery(['buyerOrders', buyerIds, view], ['orders'], async database =>
-    buyerIds
-      ? sortDescending(
-          await database.queryRecords('orders', { view, where: buyerIds }),
-          getLastOrderEventTime,
-        )
-      : [],
-  );
-}
-
-/** Empty while loading. */
+/** The active buyer's orders, newest first. Empty while loading. */
 export function useBuyerOrders(view: ViewOf<'orders'>): Order[] {
-  return useBuyerOrdersQuery(view).data ?? [];
+  const buyerIds = useBuyerIds();
+  const { data = [] } = useLocalQuery(
+    ['buyerOrders', buyerIds, view],
+    ['orders'],
+    async database =>
+      buyerIds
+        ? sortDescending(
+            await database.queryRecords('orders', { view, where: buyerIds }),
+            getLastOrderEventTime,
+          )
+        : [],
+  );
+  return data;
 }

@@ -14,9 +14,9 @@ import { Row } from '../../../components/layout/Row';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { OptionSheet } from '../../../components/overlays/OptionSheet';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useRecords } from '../../../hooks/useRecords';
 import { joinDetails } from '../../../utils/joinDetails';
 import { getStaffTone } from '../getStaffTone';
+import { usePeriodJobs } from '../hooks/usePeriodJobs';
 import { PerformanceTiles } from './PerformanceTiles';
 
 const RANGES = ['thisMonth', 'lastMonth', 'allTime'] as const;
@@ -37,10 +37,10 @@ export function PerformanceSection({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const jobsQuery = useRecords('jobs', { where: { businessId } });
   const [range, setRange] = useState<PerformanceRange>('thisMonth');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const period = getRangePeriod(range, useCurrentTime());
+  const jobsQuery = usePeriodJobs(businessId, period);
 
   return (
     <>

@@ -20,7 +20,7 @@ export type StockFilter = keyof typeof PREDICATES_BY_FILTER;
 
 const FILTERS: StockFilter[] = ['all', 'low', 'out'];
 
-export function PartList({ parts }: { parts: Part[] }) {
+export function PartList({ parts, hasMore }: { parts: Part[]; hasMore: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tabNavigation = useNavigation<NavigationProp<TabParams, 'Stock'>>();
@@ -36,14 +36,16 @@ export function PartList({ parts }: { parts: Part[] }) {
           value,
           label: joinDetails(
             t(`stock.filters.${value}`),
-            value !== 'all' && formatNumber(parts.filter(PREDICATES_BY_FILTER[value]).length),
+            value !== 'all' &&
+              !hasMore &&
+              formatNumber(parts.filter(PREDICATES_BY_FILTER[value]).length),
           ),
         }))}
         value={filter}
         onChange={value => tabNavigation.setParams({ filter: value })}
       />
     ),
-    [parts, filter, tabNavigation, formatNumber, t],
+    [parts, hasMore, filter, tabNavigation, formatNumber, t],
   );
   const openPart = useCallback(
     (part: Part) => navigation.navigate('PartDetail', { partId: part.id }),
@@ -60,7 +62,12 @@ export function PartList({ parts }: { parts: Part[] }) {
         />
         {filterChips}
       </Column>
-      <PartSearchResults parts={filteredParts} searchText={searchText} onSelect={openPart} />
+      <PartSearchResults
+        parts={filteredParts}
+        hasMore={hasMore}
+        searchText={searchText}
+        onSelect={openPart}
+      />
     </>
   );
 }

@@ -26,9 +26,14 @@ export function PartPicker({ businessId, onSelect }: PartPickerProps) {
         onChangeText={setSearchText}
       />
       <QueryBoundary query={query} skeleton={<Skeleton shape="rows" />}>
-        {parts =>
+        {({ items: parts, hasMore }) =>
           parts.length > 0 ? (
-            <PartSearchResults parts={parts} searchText={searchText} onSelect={onSelect} />
+            <PartSearchResults
+              parts={parts}
+              hasMore={hasMore}
+              searchText={searchText}
+              onSelect={onSelect}
+            />
           ) : (
             <AddPartPrompt businessId={businessId} />
           )

@@ -8,11 +8,17 @@ import { PartRow } from './PartRow';
 
 interface PartSearchResultsProps {
   parts: Part[];
+  hasMore: boolean;
   searchText: string;
   onSelect(part: Part): void;
 }
 
-export function PartSearchResults({ parts, searchText, onSelect }: PartSearchResultsProps) {
+export function PartSearchResults({
+  parts,
+  hasMore,
+  searchText,
+  onSelect,
+}: PartSearchResultsProps) {
   const { sync } = useAccount();
   const matchingParts = useMemo(() => searchParts(parts, searchText), [parts, searchText]);
 
@@ -20,6 +26,7 @@ export function PartSearchResults({ parts, searchText, onSelect }: PartSearchRes
     <VirtualList
       layout="rows"
       items={matchingParts}
+      hasMore={hasMore}
       renderItem={part => <PartRow part={part} onSelect={onSelect} />}
       emptyState={<NoResultsState />}
       pagingKey={searchText}

@@ -20,7 +20,7 @@ function MatchingParts({
   onSelect,
 }: PartSuggestionsProps & { businessId: string }) {
   const { t } = useTranslation();
-  const { data: parts = [] } = useParts(businessId);
+  const parts = useParts(businessId).data?.items ?? [];
   const suggestions = searchParts(parts, searchText).slice(0, MAX_SUGGESTION_COUNT);
 
   if (searchText.trim() === '' || suggestions.length === 0) {

@@ -1,11 +1,26 @@
+import { useEffect, useState } from 'react';
 import type { PartWithCost } from '../../../../domain/stock/planPartImport';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useLocalQuery } from '../../../hooks/useRecords';
-import { loadLowParts, loadParts } from '../../../services/stock/loadParts';
+import { loadLowParts, loadPartPage } from '../../../services/stock/loadParts';
 
+/** Returns the first parts at once, and then all of them, which search and totals need. */
 export function useParts(businessId: string) {
-  return useLocalQuery(['currentParts', businessId], ['parts'], database =>
-    loadParts(database, businessId),
+  const [needsAllItems, setNeedsAllItems] = useState(false);
+  const query = usePagedQuery(
+    ['currentParts', businessId],
+    ['parts'],
+    (database, minCount) => loadPartPage(database, businessId, minCount),
+    { needsAllItems },
   );
+  const hasMore = query.data?.hasMore;
+
+  useEffect(() => {
+    if (hasMore) {
+      setNeedsAllItems(true);
+    }
+  }, [hasMore]);
+  return query;
 }
 
 export function useLowParts(businessId: string) {

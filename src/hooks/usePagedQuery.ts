@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import type { CollectionName } from '../../domain/registry/collections';
+import { LocalDatabase } from '../services/cache/LocalDatabase';
+import type { Page } from '../services/cache/Page';
+import { useLocalQuery } from './useRecords';
+
+const FIRST_PAGE_SIZE = 30;
+
+/** Reads the start of a long local list, so that a screen opens as fast at any size of history. */
+export function usePagedQuery<Data extends Page<unknown>>(
+  key: unknown[],
+  collections: CollectionName[],
+  loadPage: (database: LocalDatabase, minCount: number) => Promise<Data>,
+  { needsAllItems = false } = {},
+) {
+  const [pageSize, setPageSize] = useState(FIRST_PAGE_SIZE);
+  const minCount = needsAllItems ? Infinity : pageSize;
+  const { data, error, refetch } = useLocalQuery(
+    [...key, String(minCount)],
+    collections,
+    database => loadPage(database, minCount),
+    { keepsPreviousData: true },
+  );
+
+  function loadMore(): void {
+    if (data?.hasMore) {
+      setPageSize(2 * Math.max(pageSize, data.items.length));
+    }
+  }
+  return { data, error, refetch, loadMore };
+}

@@ -1,0 +1,5 @@
+/** The start of a list. */
+export interface Page<Item> {
+  items: Item[];
+  hasMore: boolean;
+}
