@@ -1,3 +1,4 @@
+import { Base64 } from 'js-base64';
 import type { PrivateFileSystem } from '../../src/platform/files';
 import type { KeyValueStorage } from '../../src/platform/storage';
 
@@ -11,19 +12,30 @@ const MIME_TYPES_BY_EXTENSION: Record<string, string> = {
 
 /** Keeps files as base64 text in a storage. Source and result URIs are data: URIs. */
 export function createFakeFileSystem(storage: KeyValueStorage): PrivateFileSystem {
+  /** Encoded only when the file is read, so that appending takes constant time. */
+  const appendedTextByPath = new Map<string, string>();
+
+  function writeBase64(path: string, data: string): Promise<void> {
+    appendedTextByPath.delete(path);
+    return storage.setItem(path, data);
+  }
+
   async function readBase64(path: string): Promise<string> {
     const data = await storage.getItem(path);
     if (data === null) {
       throw new Error(`ENOENT: no such file ${path}`);
     }
-    return data;
+    const appendedText = appendedTextByPath.get(path);
+    return appendedText ? Base64.encode(Base64.decode(data) + appendedText) : data;
   }
 
   return {
-    importFile: (sourceUri, path) =>
-      storage.setItem(path, sourceUri.slice(sourceUri.indexOf(',') + 1)),
+    importFile: (sourceUri, path) => writeBase64(path, sourceUri.slice(sourceUri.indexOf(',') + 1)),
     readBase64,
-    writeBase64: (path, data) => storage.setItem(path, data),
+    writeBase64,
+    async appendText(path, text) {
+      appendedTextByPath.set(path, (appendedTextByPath.get(path) ?? '') + text);
+    },
     hasFile: async path => (await storage.getItem(path)) !== null,
     getFileSize: async path =>
       Math.floor(((await readBase64(path)).replaceAll('=', '').length * 3) / 4),

@@ -4,6 +4,8 @@ export interface PrivateFileSystem {
   readBase64(path: string): Promise<string>;
   /** Atomic: the path holds all of the data or does not exist. */
   writeBase64(path: string, data: string): Promise<void>;
+  /** Appends UTF-8 text to an existing file. */
+  appendText(path: string, text: string): Promise<void>;
   hasFile(path: string): Promise<boolean>;
   getFileSize(path: string): Promise<number>;
   /** Does nothing when the file is missing. */

@@ -5,15 +5,11 @@ import { registerCleanup } from './cleanup';
 
 /**
  * Starts a loopback HTTP proxy in front of an emulator. While lostResponseCount is above 0, a request
- * reaches the emulator and its response is lost. While isStalled, a request is never answered.
+ * reaches the emulator and its response is lost.
  */
 export async function startFaultProxy(targetPort) {
-  const proxy = { port: 0, lostResponseCount: 0, isStalled: false, stalledRequestCount: 0 };
+  const proxy = { port: 0, lostResponseCount: 0 };
   const server = createServer((request, response) => {
-    if (proxy.isStalled) {
-      proxy.stalledRequestCount += 1;
-      return;
-    }
     const options = {
       host: LOOPBACK_HOST,
       port: targetPort,

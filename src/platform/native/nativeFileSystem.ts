@@ -37,6 +37,9 @@ export const nativeFileSystem: PrivateFileSystem = {
     await removeFile(path);
     await fs.mv(temporaryPath, getAbsolutePath(path));
   },
+  async appendText(path, text) {
+    await fs.appendFile(getAbsolutePath(path), text, 'utf8');
+  },
   hasFile: path => fs.exists(getAbsolutePath(path)),
   getFileSize: async path => Number((await fs.stat(getAbsolutePath(path))).size),
   removeFile,

@@ -91,3 +91,25 @@ it('purges the records of a revoked scope from storage', async () => {
 
   expect(await queryJobIds(await openCache(storage), {})).toEqual(['personal']);
 });
+
+it('lists a collection without listing every storage key', async () => {
+  const storage = await createFilledStorage([createJobWrite()]);
+  const getAllKeys = jest.spyOn(storage, 'getAllKeys');
+
+  await queryJobIds(await openCache(storage), {});
+
+  expect(getAllKeys).not.toHaveBeenCalled();
+});
+
+it('reads concurrent queries with one call for their indexes and one for their records', async () => {
+  const vehicleIds = ['first', 'second', 'third'];
+  const storage = await createFilledStorage(
+    vehicleIds.map(id => createJobWrite({ id, vehicleId: id })),
+  );
+  const cache = await openCache(storage);
+  const getMany = jest.spyOn(storage, 'getMany');
+
+  await Promise.all(vehicleIds.map(vehicleId => queryJobIds(cache, { where: { vehicleId } })));
+
+  expect(getMany).toHaveBeenCalledTimes(2);
+});

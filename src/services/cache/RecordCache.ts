@@ -19,6 +19,7 @@ import {
   getPartitionListKey,
   getRecordKey,
   INDEX_KEY_PREFIX,
+  READ_BATCH_SIZE,
 } from './cacheKeys';
 import { CorruptIndexError, RecordIndexes, type IndexedChange } from './RecordIndexes';
 import { RecordLoader } from './RecordLoader';
@@ -74,6 +75,17 @@ export class RecordCache {
     return (await this.loadRecords(collection, ids))
       .filter(isLiveRecord<RecordOf<Name>>)
       .filter(record => matchesQuery(collection, record, query));
+  }
+
+  /** Passes the whole collection to handleBatch in batches, without keeping it in memory. */
+  async streamRecords(
+    collection: CollectionName,
+    handleBatch: (records: StoredRecord[]) => Promise<void>,
+  ): Promise<void> {
+    for (const ids of splitIntoBatches(await this.loadAllIds(collection), READ_BATCH_SIZE)) {
+      const records = await this.loader.readWithoutCaching(collection, ids);
+      await handleBatch(records.filter(record => record !== null));
+    }
   }
 
   /** The result is unordered. */

@@ -48,6 +48,15 @@ export class RecordLoader {
     return (await this.loadRecords(collection, ids)).filter(record => record !== null);
   }
 
+  /** Reads at most READ_BATCH_SIZE records, and does not keep them in memory. */
+  async readWithoutCaching(
+    collection: CollectionName,
+    ids: string[],
+  ): Promise<(StoredRecord | null)[]> {
+    const textByKey = await this.storage.getMany(ids.map(id => getRecordKey(collection, id)));
+    return Object.values(textByKey).map(text => this.parseStoredText(collection, text));
+  }
+
   /** Call this after the storage write has succeeded. */
   setRecord(collection: CollectionName, id: string, record: StoredRecord | null): void {
     this.getRecordMap(collection).set(id, record);

@@ -80,6 +80,27 @@ export class RecordOverlay implements RecordSource {
     ];
   }
 
+  /** Passes every live record to handleBatch, in batches that are not empty. */
+  async streamRecords(
+    collection: CollectionName,
+    handleBatch: (records: StoredRecord[]) => Promise<void>,
+  ): Promise<void> {
+    async function handleLiveRecords(records: (StoredRecord | null)[]) {
+      const liveRecords = records.filter(isLiveRecord<RecordOf<CollectionName>>);
+      if (liveRecords.length > 0) {
+        await handleBatch(liveRecords);
+      }
+    }
+
+    const predictions = this.getPredictions(collection);
+    await this.cache.streamRecords(collection, records =>
+      handleLiveRecords(records.filter(record => !predictions.has(record.id))),
+    );
+    await handleLiveRecords(
+      await Promise.all([...predictions.keys()].map(id => this.loadRecord(collection, id))),
+    );
+  }
+
   private getPredictions<Name extends CollectionName>(collection: Name) {
     return (this.predictionsByCollection.get(collection) ?? new Map()) as Map<
       string,

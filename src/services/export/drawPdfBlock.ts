@@ -1,4 +1,5 @@
 import { lightTheme } from '../../constants/theme';
+import { forEachInTimeSlices } from '../../utils/forEachInTimeSlices';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import type { PdfBlock, PdfCell, PdfTable } from './PdfContent';
 import { CONTENT_WIDTH, PdfLayout, type TextRun } from './PdfLayout';
@@ -6,6 +7,7 @@ import { CONTENT_WIDTH, PdfLayout, type TextRun } from './PdfLayout';
 const { colors, tones } = lightTheme;
 const COLUMN_GAP = 12;
 const PHOTOS_PER_ROW = 4;
+const ROW_BATCH_SIZE = 5;
 /** Room for a title and the first row under it, so that a title never ends a page. */
 const MIN_SECTION_HEIGHT = 90;
 
@@ -41,22 +43,23 @@ function positionColumns<Column extends { weight: number }>(columns: Column[]) {
   });
 }
 
-function drawTable(layout: PdfLayout, table: PdfTable): void {
+async function drawTable(layout: PdfLayout, table: PdfTable): Promise<void> {
   const columns = positionColumns(table.columns);
   function drawHeader() {
     layout.drawRow(columns.map(column => ({ ...column, runs: [createTitleRun(column.title)] })));
     layout.drawRule(colors.text);
   }
-
-  layout.reserveHeight(MIN_SECTION_HEIGHT / 2);
-  drawHeader();
-  layout.onPageAdded = drawHeader;
-  for (const row of table.rows) {
+  function drawTableRow(row: PdfTable['rows'][number]) {
     layout.drawRow(
       columns.map((column, index) => ({ ...column, runs: createCellRuns(row[index]) })),
     );
     layout.drawRule();
   }
+
+  layout.reserveHeight(MIN_SECTION_HEIGHT / 2);
+  drawHeader();
+  layout.onPageAdded = drawHeader;
+  await forEachInTimeSlices(table.rows, rows => rows.forEach(drawTableRow), ROW_BATCH_SIZE);
   layout.onPageAdded = null;
 }
 

@@ -11,10 +11,12 @@ export async function loadJobPage(
   minCount: number,
 ): Promise<Page<Job>> {
   const where = { businessId };
-  const [openJobs, { items, hasMore }] = await Promise.all([
-    database.queryRecords('jobs', { view: 'open', where }),
-    database.queryPage('jobs', { where, minCount, order: 'descending' }),
-  ]);
+  const openJobs = await database.queryRecords('jobs', { view: 'open', where });
+  const { items, hasMore } = await database.queryPage('jobs', {
+    where,
+    minCount: openJobs.length + minCount,
+    order: 'descending',
+  });
   const jobs = removeDuplicateRecords([...openJobs, ...items]);
   return { items: sortDescending(jobs, getLastEventTime), hasMore };
 }

@@ -1,4 +1,4 @@
-import { sortMessages, type Message } from '../../../domain/messaging/message';
+import { getMessageTime, sortMessages, type Message } from '../../../domain/messaging/message';
 import { getReadReceiptId } from '../../../domain/messaging/readReceipt';
 import type { Thread } from '../../../domain/messaging/thread';
 import { getWeekPartition } from '../../../domain/records/partitions';
@@ -57,23 +57,24 @@ export async function loadThreadSummaries(
   return summarizeMessages(account, messageLists.flat());
 }
 
-/** Summarises the threads with the latest messages: minCount or more, if there are as many. */
+/** Summarises the threadCount threads with the latest messages. */
 export async function loadThreadSummaryPage(
   account: Account,
-  minCount: number,
+  threadCount: number,
 ): Promise<Page<ThreadSummary>> {
   let messagePage: Page<Message> = { items: [], hasMore: true };
-  let threadIds = new Set<string>();
-  while (messagePage.hasMore && threadIds.size < minCount) {
+  let threadIds: string[] = [];
+  while (messagePage.hasMore && threadIds.length < threadCount) {
     messagePage = await account.database.queryPage('messages', {
-      minCount: 2 * messagePage.items.length + minCount,
+      minCount: 2 * messagePage.items.length + threadCount,
       order: 'descending',
     });
-    threadIds = new Set(messagePage.items.map(message => message.threadId));
+    const messages = sortDescending(messagePage.items, getMessageTime);
+    threadIds = [...new Set(messages.map(message => message.threadId))];
   }
   return {
-    items: await loadThreadSummaries(account, [...threadIds]),
-    hasMore: messagePage.hasMore,
+    items: await loadThreadSummaries(account, threadIds.slice(0, threadCount)),
+    hasMore: messagePage.hasMore || threadIds.length > threadCount,
   };
 }
 

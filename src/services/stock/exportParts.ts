@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { PART_COLUMNS, type PartColumn } from '../../../domain/stock/csv/csvLabels';
+import { PART_COLUMNS } from '../../../domain/stock/csv/csvLabels';
 import type { PartWithCost } from '../../../domain/stock/planPartImport';
 import { getKigaliDate } from '../../../domain/time/kigaliTime';
 import { Account } from '../account/Account';
@@ -7,23 +7,19 @@ import type { CsvRow } from '../export/buildCsv';
 import { shareCsv } from '../export/shareExport';
 import { loadPartsWithCosts } from './loadParts';
 
-function getCellValue(part: PartWithCost, column: PartColumn, t: TFunction): CsvRow[number] {
-  switch (column) {
-    case 'category':
-      return t(`stock.categories.${part.category}`);
-    case 'condition':
-      return t(`stock.conditions.${part.condition}`);
-    default:
-      return part[column];
-  }
-}
-
 /** Returns a header and one row per part, in the form that parsePartsCsv reads back. */
 export function buildPartRows(parts: PartWithCost[], t: TFunction): CsvRow[] {
-  return [
-    PART_COLUMNS.map(column => t(`stock.fields.${column}`)),
-    ...parts.map(part => PART_COLUMNS.map(column => getCellValue(part, column, t))),
-  ];
+  const categoryLabels = t('stock.categories', { returnObjects: true });
+  const conditionLabels = t('stock.conditions', { returnObjects: true });
+  const rows = parts.map(part => {
+    const cells = {
+      ...part,
+      category: categoryLabels[part.category],
+      condition: conditionLabels[part.condition],
+    };
+    return PART_COLUMNS.map(column => cells[column]);
+  });
+  return [PART_COLUMNS.map(column => t(`stock.fields.${column}`)), ...rows];
 }
 
 export async function exportParts(
