@@ -5,14 +5,14 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLocalQuery } from '../../../hooks/useRecords';
 import { canOpenThread } from '../../../services/messaging/canOpenThread';
-import { useThreadSummaries } from '../hooks/useThreadSummaries';
+import { useThreadSummary } from '../hooks/useThreadSummary';
 
 export function MessageButton({ subject }: { subject: ThreadSubject }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, isGuest } = useAccount();
   const threadId = getThreadId(subject, id);
-  const summary = useThreadSummaries().data?.find(candidate => candidate.id === threadId);
+  const summary = useThreadSummary(threadId).data;
   const { data: isAvailable } = useLocalQuery(
     ['canOpenThread', threadId],
     ['jobs', 'orders', 'businesses'],
