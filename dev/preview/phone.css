@@ -4,6 +4,8 @@
 }
 * {
   scrollbar-width: none;
+  /* A pinch belongs to the app, as on a phone. */
+  touch-action: pan-x pan-y;
 }
 body {
   margin: 0;

@@ -68,7 +68,7 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({ colors, tones, shadows }) => ({
+const useStyles = createStyles(({ isDark, colors, tones, shadows }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -81,7 +81,11 @@ const useStyles = createStyles(({ colors, tones, shadows }) => ({
   },
   paired: { flexGrow: 1, paddingHorizontal: spacing.md },
   primary: { boxShadow: shadows.button },
-  secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  secondary: {
+    borderWidth: 1,
+    borderColor: isDark ? colors.inputBorder : colors.border,
+    backgroundColor: colors.surface,
+  },
   danger: { backgroundColor: tones.danger.fill },
   link: {
     gap: spacing.xs,

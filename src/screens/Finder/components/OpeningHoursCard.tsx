@@ -19,12 +19,13 @@ export function OpeningHoursCard({ openingHours }: { openingHours: OpeningHours 
   const todayIndex = toKigaliMoment(currentTime).isoWeekday() - 1;
   const formatWeekday = (dayIndex: number) =>
     capitalizeText(formatPattern(weekStart + dayIndex * MS_PER_DAY, 'dddd'));
+  const getVariant = (firstDayIndex: number, lastDayIndex: number) =>
+    firstDayIndex <= todayIndex && todayIndex <= lastDayIndex ? 'subheading' : 'body';
 
   return (
     <Card>
       {groupOpeningHours(openingHours).map(({ firstDayIndex, lastDayIndex, hours }) => {
-        const hasToday = firstDayIndex <= todayIndex && todayIndex <= lastDayIndex;
-        const variant = hasToday ? 'subheading' : 'body';
+        const variant = getVariant(firstDayIndex, lastDayIndex);
         return (
           <Row key={firstDayIndex}>
             <Column flex={1}>
