@@ -1,12 +1,14 @@
 import type { LocalNotification, LocalNotifier } from '../../src/platform/notifications';
-import { Emitter } from '../../src/utils/Emitter';
 
 const MAX_SCHEDULED_COUNT = 50;
+
+type PressListener = Parameters<LocalNotifier['subscribeToPresses']>[0];
 
 export class FakeNotifier implements LocalNotifier {
   readonly shownNotifications: LocalNotification[] = [];
   readonly scheduledNotifications = new Map<string, LocalNotification & { timestamp: number }>();
-  private readonly presses = new Emitter<LocalNotification['data']>();
+  private pressListener: PressListener | null = null;
+  private undeliveredPress: LocalNotification['data'] | null = null;
 
   constructor(private readonly getCurrentTime: () => number) {}
 
@@ -39,7 +41,13 @@ export class FakeNotifier implements LocalNotifier {
     this.scheduledNotifications.clear();
   }
 
-  subscribeToPresses = this.presses.subscribe;
+  subscribeToPresses(listener: PressListener) {
+    this.pressListener = listener;
+    this.deliverPress();
+    return () => {
+      this.pressListener = null;
+    };
+  }
 
   /** Shows the scheduled notifications whose time has come, as the operating system would. */
   fireDueNotifications(): void {
@@ -51,7 +59,16 @@ export class FakeNotifier implements LocalNotifier {
     }
   }
 
+  /** A press without a subscriber is kept, like the one that launches the app. */
   pressNotification(notification: LocalNotification): void {
-    this.presses.emit(notification.data);
+    this.undeliveredPress = notification.data;
+    this.deliverPress();
+  }
+
+  private deliverPress(): void {
+    if (this.pressListener && this.undeliveredPress) {
+      this.pressListener(this.undeliveredPress);
+      this.undeliveredPress = null;
+    }
   }
 }

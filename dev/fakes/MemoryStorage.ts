@@ -1,6 +1,8 @@
 import type { KeyValueStorage } from '../../src/platform/storage';
 
 const MAX_KEY_COUNT = 998;
+/** Android cannot read a row that is larger than its cursor window. */
+const MAX_VALUE_LENGTH = 2 * 1024 * 1024;
 
 function assertKeyCount(keyCount: number): void {
   if (keyCount > MAX_KEY_COUNT) {
@@ -8,7 +10,7 @@ function assertKeyCount(keyCount: number): void {
   }
 }
 
-/** Has AsyncStorage's limit on keys per call, and can simulate a full disk. */
+/** Has AsyncStorage's limits on keys per call and value size, and can simulate a full disk. */
 export class MemoryStorage implements KeyValueStorage {
   isFull = false;
   private readonly values = new Map<string, string>();
@@ -32,6 +34,9 @@ export class MemoryStorage implements KeyValueStorage {
 
   async setMany(entries: Record<string, string>) {
     assertKeyCount(Object.keys(entries).length);
+    if (Object.values(entries).some(value => value.length > MAX_VALUE_LENGTH)) {
+      throw new Error(`value.length must be <= ${MAX_VALUE_LENGTH}`);
+    }
     if (this.isFull) {
       throw new Error('database or disk is full (code 13 SQLITE_FULL)');
     }

@@ -20,6 +20,7 @@ export function createFakeDevice<Storage extends KeyValueStorage>(
   const clock = { offsetMs: 0 };
   const getCurrentTime = () => Date.now() + clock.offsetMs;
   const permissions = new FakePermissions();
+  const isPrivacyCoverEnabled = new Observable(false);
   const reportedErrors: unknown[] = [];
 
   const services = {
@@ -27,6 +28,7 @@ export function createFakeDevice<Storage extends KeyValueStorage>(
     isOnline: new Observable(true),
     isForeground: new Observable(true),
     biometrics: new FakeBiometrics(),
+    setPrivacyCoverEnabled: (isEnabled: boolean) => isPrivacyCoverEnabled.setValue(isEnabled),
     getCurrentTime,
     getDeviceLocale: (): string => 'en-RW',
     reportError: (error: unknown) => {
@@ -43,7 +45,7 @@ export function createFakeDevice<Storage extends KeyValueStorage>(
     keychain: createFakeKeychain(openStorage('keychain')),
   } satisfies DeviceServices;
 
-  return { ...services, clock, reportedErrors };
+  return { ...services, clock, isPrivacyCoverEnabled, reportedErrors };
 }
 
 export type FakeDevice = ReturnType<typeof createFakeDevice<MemoryStorage>>;

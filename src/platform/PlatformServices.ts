@@ -17,6 +17,8 @@ export interface DeviceServices {
   isOnline: ReadonlyObservable<boolean>;
   isForeground: ReadonlyObservable<boolean>;
   biometrics: BiometricSensor;
+  /** Hides the app's content from the app switcher. */
+  setPrivacyCoverEnabled(isEnabled: boolean): void;
   /** The device's clock, in epoch milliseconds. It can be wrong. */
   getCurrentTime(): number;
   /** A BCP 47 tag, such as fr-RW. */

@@ -1,5 +1,6 @@
 /** Paths are relative to the app's private directory. Writes create parent directories. */
 export interface PrivateFileSystem {
+  /** Moves a PickedFile, so that no temporary copy outlives sign-out. */
   importFile(sourceUri: string, path: string): Promise<void>;
   readBase64(path: string): Promise<string>;
   /** Atomic: the path holds all of the data or does not exist. */
@@ -13,7 +14,7 @@ export interface PrivateFileSystem {
   getFileUri(path: string): Promise<string>;
 }
 
-/** A temporary file, valid until the app next starts. */
+/** A temporary file, valid until it is imported or the app next starts. */
 export interface PickedFile {
   uri: string;
   name: string | null;

@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 
 const manifest = readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8');
+const application = readFileSync(
+  'android/app/src/main/java/rw/dukanike/app/MainApplication.kt',
+  'utf8',
+);
 const requestedPermissions = [
   ...manifest.matchAll(
     /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g,
@@ -33,6 +37,18 @@ it.each([
   expect(manifest).toContain(attribute);
 });
 
+it.each(['COARSE', 'FINE'])("removes a library's duplicate of ACCESS_%s_LOCATION", accuracy => {
+  expect(manifest).toContain(
+    `<uses-permission-sdk-23 android:name="android.permission.ACCESS_${accuracy}_LOCATION" tools:node="remove"`,
+  );
+});
+
+it('declares the file provider that the share sheet uses', () => {
+  const [, authoritySuffix] = application.match(/getFileProviderAuthority.*"\$packageName(.+)"/);
+
+  expect(manifest).toContain(`android:authorities="\${applicationId}${authoritySuffix}"`);
+});
+
 it('signs a release with the release key', () => {
   expect(readFileSync('android/app/build.gradle', 'utf8')).toMatch(
     /release \{\s+signingConfig signingConfigs\.release/,
@@ -40,7 +56,5 @@ it('signs a release with the release key', () => {
 });
 
 it('loads the development entry point from Metro', () => {
-  expect(
-    readFileSync('android/app/src/main/java/rw/dukanike/app/MainApplication.kt', 'utf8'),
-  ).toContain('jsMainModulePath = "dev/index"');
+  expect(application).toContain('jsMainModulePath = "dev/index"');
 });

@@ -22,18 +22,22 @@ it('autolinks every dependency that has native code, on both platforms', () => {
 it.each([
   [
     'android',
-    'NativeCrashReporterSpec.java',
-    'recordError(String errorName, ReadableArray stackFrames)',
+    [
+      'recordError(String errorName, ReadableArray stackFrames)',
+      'class NativePrivacyCoverSpec',
+      'setEnabled(boolean isEnabled)',
+    ],
   ],
-  ['ios', 'RCTModuleProviders.mm', '@"CrashReporter": @"CrashReporterModule"'],
-])('generates the %s binding of the crash reporter', (platform, fileName, expectedText) => {
+  ['ios', ['@"CrashReporter": @"CrashReporterModule"', '@"PrivacyCover": @"PrivacyCoverModule"']],
+])("generates the %s bindings of the app's native modules", (platform, expectedTexts) => {
   const outputDirectory = mkdtempSync(`${tmpdir()}/dukanike-`);
   registerCleanup(() => rmSync(outputDirectory, { recursive: true }));
 
   runCli('codegen', '--platform', platform, '--outputPath', outputDirectory);
 
-  const path = readdirSync(outputDirectory, { recursive: true }).find(candidate =>
-    candidate.endsWith(fileName),
-  );
-  expect(readFileSync(`${outputDirectory}/${path}`, 'utf8')).toContain(expectedText);
+  const generatedCode = readdirSync(outputDirectory, { recursive: true })
+    .filter(path => /\.(java|mm)$/.test(path))
+    .map(path => readFileSync(`${outputDirectory}/${path}`, 'utf8'))
+    .join();
+  expect(expectedTexts.filter(text => !generatedCode.includes(text))).toEqual([]);
 });

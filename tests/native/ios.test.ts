@@ -5,10 +5,12 @@ import { registerCleanup } from '../support/cleanup';
 
 const USAGE_KEYS = [
   'NSBluetoothAlwaysUsageDescription',
+  'NSBluetoothPeripheralUsageDescription',
   'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
@@ -56,6 +58,7 @@ it.each([
 it.each([
   'SceneDelegate.swift in Sources',
   'CrashReporterModule.mm in Sources',
+  'PrivacyCoverModule.mm in Sources',
   'InfoPlist.strings in Resources',
   'PrivacyInfo.xcprivacy in Resources',
 ])('builds %s', entry => {

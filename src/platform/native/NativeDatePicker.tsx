@@ -18,6 +18,7 @@ function getPickerProps({ mode, minimumValue, maximumValue }: DatePickerProps) {
 
 /** Android's picker is a dialog with its own buttons. */
 function AndroidDatePicker(props: DatePickerProps) {
+  const { t } = useTranslation();
   // The library reopens the dialog whenever a prop changes, so the element is created once.
   const [picker] = useState(() => (
     <DateTimePicker
@@ -26,6 +27,9 @@ function AndroidDatePicker(props: DatePickerProps) {
       value={new Date(props.value)}
       onValueChange={(_event, date) => props.onConfirm(date.getTime())}
       onDismiss={props.onCancel}
+      onError={props.onCancel}
+      positiveButton={{ label: t('common.done') }}
+      negativeButton={{ label: t('common.close') }}
     />
   ));
   return picker;

@@ -44,9 +44,12 @@ export function NativeMapView({
       showsUserLocation={Boolean(userPosition)}
       showsMyLocationButton={false}
       toolbarEnabled={false}
-      onPress={({ nativeEvent: { coordinate } }) =>
-        onPressMap?.({ lat: coordinate.latitude, lng: coordinate.longitude })
-      }
+      onPress={({ nativeEvent: { action, coordinate } }) => {
+        // Android reports a press on a marker to the map too.
+        if (action !== 'marker-press') {
+          onPressMap?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+        }
+      }}
     >
       {route && (
         <Polyline

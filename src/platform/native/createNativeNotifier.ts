@@ -11,14 +11,22 @@ import type { LocalNotification, LocalNotifier } from '../notifications';
 type NotificationData = LocalNotification['data'];
 
 async function buildNotification(notification: LocalNotification): Promise<Notification> {
+  // Notifee's default is no sound.
   const channelId = await notifee.createChannel({
     id: 'default',
     name: 'Dukanike',
     importance: AndroidImportance.HIGH,
+    sound: 'default',
   });
   return {
     ...notification,
-    android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      sound: 'default',
+      pressAction: { id: 'default' },
+    },
+    ios: { sound: 'default' },
   };
 }
 
@@ -26,6 +34,8 @@ async function buildNotification(notification: LocalNotification): Promise<Notif
 export function createNativeNotifier(): LocalNotifier {
   let pressListener: ((data: NotificationData) => void) | null = null;
   let undeliveredPress: NotificationData | null = null;
+  // iOS delivers the launching press as an event. Android needs an activity to read it from.
+  let shouldReadLaunchPress = Platform.OS === 'android';
 
   function deliverPress(notification: Notification | undefined): void {
     const data = (notification?.data ?? null) as NotificationData | null;
@@ -66,9 +76,10 @@ export function createNativeNotifier(): LocalNotifier {
       if (undeliveredPress) {
         listener(undeliveredPress);
         undeliveredPress = null;
-      } else if (Platform.OS === 'android') {
+      } else if (shouldReadLaunchPress) {
         notifee.getInitialNotification().then(initial => deliverPress(initial?.notification));
       }
+      shouldReadLaunchPress = false;
       return () => {
         pressListener = null;
       };

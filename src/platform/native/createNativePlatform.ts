@@ -16,6 +16,7 @@ import { nativePermissions } from './nativePermissions';
 import { nativeSharing } from './nativeSharing';
 import { observeNativeAppState } from './observeNativeAppState';
 import { observeNativeConnectivity } from './observeNativeConnectivity';
+import NativePrivacyCover from './specs/NativePrivacyCover';
 
 export function createNativePlatform(): PlatformServices {
   installGlobalErrorHandler();
@@ -25,6 +26,7 @@ export function createNativePlatform(): PlatformServices {
     isOnline: observeNativeConnectivity(),
     isForeground: observeNativeAppState(),
     biometrics: nativeBiometrics,
+    setPrivacyCoverEnabled: isEnabled => NativePrivacyCover.setEnabled(isEnabled),
     getCurrentTime: Date.now,
     getDeviceLocale: () => Intl.DateTimeFormat().resolvedOptions().locale,
     reportError: reportNativeError,

@@ -1,5 +1,6 @@
 import ReactNativeBiometrics from 'react-native-biometrics';
 import type { BiometricSensor } from '../biometrics';
+import { isLockOutError } from './isLockOutError';
 
 const biometrics = new ReactNativeBiometrics();
 
@@ -12,9 +13,9 @@ export const nativeBiometrics: BiometricSensor = {
         cancelButtonText: cancelLabel,
       });
       return success ? 'verified' : 'failed';
-    } catch {
-      // The library resolves a cancellation, and rejects a lock-out.
-      return 'lockedOut';
+    } catch (error) {
+      // The library also rejects when the system closes the prompt: a timeout, a call or the screen turning off.
+      return isLockOutError(error) ? 'lockedOut' : 'failed';
     }
   },
 };

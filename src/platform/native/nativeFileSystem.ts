@@ -27,7 +27,9 @@ export const nativeFileSystem: PrivateFileSystem = {
   async importFile(sourceUri, path) {
     await createParentDirectory(getAbsolutePath(path));
     await removeFile(path);
-    await fs.cp(decodeURIComponent(sourceUri.replace('file://', '')), getAbsolutePath(path));
+    const sourcePath = decodeURIComponent(sourceUri.replace('file://', ''));
+    await fs.cp(sourcePath, getAbsolutePath(path));
+    await fs.unlink(sourcePath);
   },
   readBase64: path => fs.readFile(getAbsolutePath(path), 'base64'),
   async writeBase64(path, data) {

@@ -40,11 +40,10 @@ function isGranted(status: PermissionStatus): boolean {
 }
 
 /** One granted permission suffices, so approximate location counts. */
-async function isAnyGranted(
-  permissions: Permission[],
-  getStatuses: typeof checkMultiple,
-): Promise<boolean> {
-  return permissions.length === 0 || Object.values(await getStatuses(permissions)).some(isGranted);
+async function isAnyGranted(permissions: Permission[]): Promise<boolean> {
+  return (
+    permissions.length === 0 || Object.values(await checkMultiple(permissions)).some(isGranted)
+  );
 }
 
 export const nativePermissions: PermissionGateway = {
@@ -52,13 +51,17 @@ export const nativePermissions: PermissionGateway = {
     if (name === 'notifications') {
       return isGranted((await requestNotifications(['alert', 'sound', 'badge'])).status);
     }
-    return isAnyGranted(PERMISSIONS_BY_NAME[name], requestMultiple);
+    if (!(await isAnyGranted(PERMISSIONS_BY_NAME[name]))) {
+      await requestMultiple(PERMISSIONS_BY_NAME[name]);
+    }
+    // The request's own result is "unavailable" on iOS while Bluetooth is off, even when granted.
+    return isAnyGranted(PERMISSIONS_BY_NAME[name]);
   },
   async hasPermission(name) {
     if (name === 'notifications') {
       return isGranted((await checkNotifications()).status);
     }
-    return isAnyGranted(PERMISSIONS_BY_NAME[name], checkMultiple);
+    return isAnyGranted(PERMISSIONS_BY_NAME[name]);
   },
   openSettings: () => openSettings(),
 };

@@ -1,33 +1,31 @@
-import { viewDocument } from '@react-native-documents/viewer';
+import { errorCodes, viewDocument } from '@react-native-documents/viewer';
 import { Linking } from 'react-native';
-import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
+import { getErrorCode } from '../../utils/errorCodes';
 import type { SharingGateway } from '../files';
+import { nativeFileSystem } from './nativeFileSystem';
 
-/** The libraries' Android FileProviders expose the cache directory, and not the private one. */
-async function copyToCacheDirectory(path: string): Promise<string> {
-  const { fs } = BlobUtil;
-  const cachePath = `${fs.dirs.CacheDir}/${path.split('/').at(-1)}`;
-  if (await fs.exists(cachePath)) {
-    await fs.unlink(cachePath);
-  }
-  await fs.cp(`${fs.dirs.DocumentDir}/${path}`, cachePath);
-  return `file://${encodeURI(cachePath)}`;
+// Files are shared in place, because a copy in the cache directory would outlive sign-out.
+async function shareFile(path: string, mimeType: string): Promise<void> {
+  const url = await nativeFileSystem.getFileUri(path);
+  await Share.open({ url, type: mimeType, failOnCancel: false });
 }
 
 export const nativeSharing: SharingGateway = {
-  async shareFile(path, mimeType) {
-    await Share.open({
-      url: await copyToCacheDirectory(path),
-      type: mimeType,
-      failOnCancel: false,
-    });
-  },
+  shareFile,
   async shareText(text) {
     await Share.open({ message: text, failOnCancel: false });
   },
   async viewFile(path, mimeType) {
-    await viewDocument({ uri: await copyToCacheDirectory(path), mimeType });
+    try {
+      await viewDocument({ uri: await nativeFileSystem.getFileUri(path), mimeType });
+    } catch (error) {
+      if (getErrorCode(error) !== errorCodes.UNABLE_TO_OPEN_FILE_TYPE) {
+        throw error;
+      }
+      // Android has no built-in PDF viewer.
+      await shareFile(path, mimeType);
+    }
   },
   openUrl: url => Linking.openURL(url),
 };

@@ -67,3 +67,9 @@ it.each([
 
   expect(lock.state.getValue().isLocked).toBe(isLocked);
 });
+
+it.each([true, false])('sets the privacy cover to isEnabled %s', async isEnabled => {
+  await (await startLock()).setEnabled(isEnabled, {});
+
+  expect(device.isPrivacyCoverEnabled.getValue()).toBe(isEnabled);
+});

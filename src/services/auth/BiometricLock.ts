@@ -42,6 +42,7 @@ export class BiometricLock {
   ) {
     this.storage = device.openStorage('lock');
     device.isForeground.subscribe(isForeground => this.handleAppState(isForeground));
+    this.state.subscribe(({ isEnabled }) => device.setPrivacyCoverEnabled(isEnabled));
   }
 
   async openAccount(

@@ -1,0 +1,3 @@
+<paths>
+    <files-path name="accounts" path="accounts/" />
+</paths>
