@@ -2,9 +2,11 @@ import '../support/connectAdminSdk';
 import { createVehicleFields } from '../../dev/client/factories';
 import { waitUntil } from '../../dev/client/waitUntil';
 import { createRecord } from '../../domain/records/recordWrites';
+import { COLLECTION_NAMES } from '../../domain/registry/collections';
 import { MS_PER_MINUTE } from '../../domain/time/kigaliTime';
 import { getDatabase } from '../../functions/src/database/getDatabase';
 import { continueAccountDeletion } from '../../functions/src/deletion/continueAccountDeletion';
+import { resumeAccountDeletions } from '../../functions/src/deletion/deletionFunctions';
 import {
   getDeletionReference,
   startAccountDeletion,
@@ -14,35 +16,84 @@ import { createPopulatedAccount } from '../support/createPopulatedAccount';
 import { fetchServerRecord, fetchServerRecords } from '../support/serverRecords';
 import { createTestAccount, createTestClient } from '../support/testClients';
 
-/** Returns the path of every document, in any collection, that holds one of the values. */
-async function searchFirestore(values) {
-  const snapshots = await Promise.all(
-    (await getDatabase().listCollections()).map(collection => collection.get()),
-  );
-  const documents = snapshots.flatMap(snapshot => snapshot.docs);
-  return documents
-    .filter(document => {
-      const text = JSON.stringify(document.data());
-      return values.some(value => text.includes(value));
-    })
-    .map(({ ref }) => ref.path);
+const UNSYNCED_COLLECTIONS = ['files', 'driverPositions', 'commandReceipts', 'guessCounters'];
+
+async function fetchAllDocuments() {
+  const collections = await getDatabase().listCollections();
+  const snapshots = await Promise.all(collections.map(collection => collection.get()));
+  return snapshots
+    .flatMap(snapshot => snapshot.docs)
+    .map(snapshot => ({ reference: snapshot.ref, fields: snapshot.data() }));
 }
 
+/** Returns the documents whose id or fields hold one of the values. */
+function searchDocuments(documents, values) {
+  return documents.filter(({ reference, fields }) => {
+    const text = reference.id + JSON.stringify(fields);
+    return values.some(value => text.includes(value));
+  });
+}
+
+const getPaths = documents => documents.map(({ reference }) => reference.path);
 const isDeletionPending = async uid => (await getDeletionReference(uid).get()).exists;
 
+let data;
+let garageJob;
+let documentsBeforeDeletion;
+let documentsAfterDeletion;
+
+/** Returns the account and its counterparts to their state before the deletion. */
+async function restoreDocuments() {
+  const batch = getDatabase().batch();
+  searchDocuments(documentsAfterDeletion, data.partyIds).forEach(({ reference }) =>
+    batch.delete(reference),
+  );
+  searchDocuments(documentsBeforeDeletion, data.partyIds).forEach(({ reference, fields }) =>
+    batch.set(reference, fields),
+  );
+  await batch.commit();
+}
+
+beforeAll(async () => {
+  data = await createPopulatedAccount();
+  documentsBeforeDeletion = await fetchAllDocuments();
+  await data.person.account.connection.callFunction('deleteAccount', null);
+  await waitUntil(async () => !(await isDeletionPending(data.uid)), 2 * MS_PER_MINUTE);
+  garageJob = await data.garage.owner.waitForRecord('jobs', data.openJobId, { customerId: null });
+  documentsAfterDeletion = await fetchAllDocuments();
+}, 5 * MS_PER_MINUTE);
+
 describe('deleting an account that has data in every role', () => {
-  let data;
-  let garageJob;
+  it('starts with data in every collection', () => {
+    const ids = [data.uid, ...data.ownedBusinessIds, data.activeTripId, data.reviewedJobId];
+    const names = searchDocuments(documentsBeforeDeletion, ids).map(
+      ({ reference }) => reference.parent.id,
+    );
 
-  beforeAll(async () => {
-    data = await createPopulatedAccount();
-    await data.person.account.connection.callFunction('deleteAccount', null);
-    await waitUntil(async () => !(await isDeletionPending(data.uid)), 2 * MS_PER_MINUTE);
-    garageJob = await data.garage.owner.waitForRecord('jobs', data.openJobId, { customerId: null });
-  }, 5 * MS_PER_MINUTE);
+    expect(
+      [...COLLECTION_NAMES, ...UNSYNCED_COLLECTIONS].filter(name => !names.includes(name)),
+    ).toEqual([]);
+  });
 
-  it('leaves its name, email, phone, plate and VIN nowhere in Firestore', async () => {
-    expect(await searchFirestore(data.personalValues)).toEqual([]);
+  it('leaves its name, email, phone, plate and VIN nowhere in Firestore', () => {
+    expect(getPaths(searchDocuments(documentsAfterDeletion, data.personalValues))).toEqual([]);
+  });
+
+  it.each(UNSYNCED_COLLECTIONS)('leaves nothing in %s', collection => {
+    const paths = getPaths(searchDocuments(documentsAfterDeletion, [data.uid]));
+
+    expect(paths.filter(path => path.startsWith(`${collection}/`))).toEqual([]);
+  });
+
+  it.each(['shifts', 'savedServices', 'counterSales', 'parts', 'staffMembers'])(
+    "deletes its garage's %s",
+    async collection => {
+      expect(await fetchServerRecords(collection, { businessId: data.businessId })).toEqual([]);
+    },
+  );
+
+  it('fails its trip under way', async () => {
+    expect(await fetchServerRecord('trips', data.activeTripId)).toMatchObject({ status: 'failed' });
   });
 
   it.each([
@@ -66,8 +117,10 @@ describe('deleting an account that has data in every role', () => {
     expect(await fetchServerRecord(`files/${data.fileId}/chunks`, '0')).toBeUndefined();
   });
 
-  it('deletes its position', async () => {
-    expect(await fetchServerRecord('driverPositions', data.uid)).toBeUndefined();
+  it('deletes its position on a trip', async () => {
+    expect(await fetchServerRecord('tripPositions', data.activeTripId)).toMatchObject({
+      isDeleted: true,
+    });
   });
 
   it("keeps an invoice's amounts", async () => {
@@ -109,21 +162,20 @@ describe('deleting an account that has data in every role', () => {
   });
 });
 
-it(
-  'finishes a deletion that was interrupted half-way',
-  async () => {
-    const { uid, personalValues } = await createPopulatedAccount();
-    await startAccountDeletion(uid);
-    let pageCount = 0;
-    await continueAccountDeletion(uid, () => (pageCount += 1) > 20);
-    expect(await searchFirestore(personalValues)).not.toEqual([]);
+it('finishes a deletion that was interrupted half-way, in the hourly function', async () => {
+  const { uid, personalValues } = data;
+  await restoreDocuments();
+  await startAccountDeletion(uid);
+  let pageCount = 0;
+  await continueAccountDeletion(uid, () => (pageCount += 1) > 20);
+  expect(await fetchServerRecords('vehicles', { ownerId: uid })).toHaveLength(1);
+  await getDeletionReference(uid).update({ requestedAt: Date.now() - 60 * MS_PER_MINUTE });
 
-    await continueAccountDeletion(uid, () => false);
+  await resumeAccountDeletions.run({});
 
-    expect(await searchFirestore(personalValues)).toEqual([]);
-  },
-  5 * MS_PER_MINUTE,
-);
+  expect(getPaths(searchDocuments(await fetchAllDocuments(), personalValues))).toEqual([]);
+  expect(await isDeletionPending(uid)).toBe(false);
+});
 
 it("does not let a second phone's queued change bring data back", async () => {
   const client = await createTestAccount();

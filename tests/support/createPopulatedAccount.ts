@@ -1,14 +1,15 @@
 import { randomInt } from 'node:crypto';
 import { completeTrip, offerTrip } from '../../dev/client/deliveryFactories';
-import { addBusiness, addVehicle } from '../../dev/client/factories';
-import { createWalkInInput } from '../../dev/client/garageFactories';
+import { addBusiness, addVehicle, createLineItem } from '../../dev/client/factories';
+import { addStaffMember, createWalkInInput } from '../../dev/client/garageFactories';
 import { runOrder } from '../../dev/client/runOrder';
 import { runRepair } from '../../dev/client/runRepair';
 import { addPart, addRetailer } from '../../dev/client/stockFactories';
 import { createFuelEntryFields } from '../../dev/client/vehicleFactories';
 import { createSamplePhoto } from '../../dev/seed/createSamplePhoto';
 import { ROLES } from '../../domain/account/roles';
-import { savePresence } from '../../src/services/delivery/positionWrites';
+import { getOwnedBusinessIds } from '../../domain/records/scopes';
+import { savePresence, saveTripPosition } from '../../src/services/delivery/positionWrites';
 import { createId } from '../../src/utils/createId';
 import { createPackedOrder } from './deliveryFixtures';
 import { sendTestMessage } from './messagingFixtures';
@@ -35,6 +36,7 @@ async function addCustomerData(person, { garage, shop }, vehicleId) {
   });
   await person.account.keyring.publishKey();
   await sendTestMessage(person, { jobId: openRepair.jobId }, 'Muraho');
+  await person.account.messenger.saveReceipt(`job_${openRepair.jobId}`, 'read', Date.now());
 
   const fileId = await person.account.files.importFile(createSamplePhoto());
   const fieldsByCollection = {
@@ -63,7 +65,13 @@ async function addCustomerData(person, { garage, shop }, vehicleId) {
   }
   await person.waitForUploads();
   const orderId = await runOrder({ buyer: person, shop, qtyBySku: { 'BP-0465': 1 } }, 'accepted');
-  return { invoiceId: completedRepair.invoiceId, openJobId: openRepair.jobId, orderId, fileId };
+  return {
+    invoiceId: completedRepair.invoiceId,
+    reviewedJobId: completedRepair.jobId,
+    openJobId: openRepair.jobId,
+    orderId,
+    fileId,
+  };
 }
 
 async function addMechanicData(person, { garage: { owner, businessId } }) {
@@ -91,12 +99,25 @@ async function addMechanicData(person, { garage: { owner, businessId } }) {
   });
 }
 
-async function addDriverData(person, { shop, position, orderId }, vehicleId) {
+async function addDriverData(person, { garage, shop, position, orderId }, vehicleId) {
   await savePresence(person.account.connection, vehicleId, position);
   const tripId = await offerTrip(shop, orderId);
   await person.account.callFunction('acceptTrip', { tripId });
   await completeTrip(person, tripId);
   await person.runCommand('requestSettlement', {});
+
+  const order = {
+    buyer: garage.owner,
+    garageId: garage.businessId,
+    shop,
+    fulfilment: 'delivery',
+    qtyBySku: { 'BP-0465': 1 },
+  };
+  const activeTripId = await offerTrip(shop, await runOrder(order, 'packed'));
+  await person.account.callFunction('acceptTrip', { tripId: activeTripId });
+  await person.runCommand('confirmPickup', { tripId: activeTripId });
+  await saveTripPosition(person.account.connection, activeTripId, position);
+  return activeTripId;
 }
 
 async function addOwnerData(person, { garage }) {
@@ -104,13 +125,34 @@ async function addOwnerData(person, { garage }) {
     owner: person,
     businessId: await addBusiness(person, { phone: person.login.phone }),
   };
-  await addPart(business);
+  const { businessId } = business;
+  const partId = await addPart(business, { cost: 3000 });
+  const staffId = await addStaffMember(person, businessId, 'Jean', '');
+  await person.runCommand('saveShift', {
+    shiftId: createId(),
+    staffId,
+    date: '2027-01-04',
+    startMinute: 480,
+    endMinute: 1020,
+  });
+  await person.runCommand('saveService', {
+    id: createId(),
+    businessId,
+    name: 'Vidange',
+    lines: [createLineItem()],
+  });
+  await person.runCommand('recordCounterSale', {
+    saleId: createId(),
+    businessId,
+    method: 'cash',
+    lines: [{ partId, name: 'Brake pad set', qty: 1, unitPrice: 5000 }],
+  });
   await runRepair(
     { ...business, customer: garage.customer, vehicleId: await addVehicle(garage.customer) },
     'paid',
   );
   await addPart(await addRetailer(person, { phone: person.login.phone }), { isListed: true });
-  return business.businessId;
+  return businessId;
 }
 
 /** Returns one account that has acted in all five roles, with the unique values that identify its person. */
@@ -131,17 +173,28 @@ export async function createPopulatedAccount() {
 
   const customerIds = await addCustomerData(person, parties, vehicleId);
   await addMechanicData(person, parties);
-  await addDriverData(person, parties, vehicleId);
+  const activeTripId = await addDriverData(person, parties, vehicleId);
   const businessId = await addOwnerData(person, parties);
   await person.waitForUploads();
 
+  const { garage, shop } = parties;
+  const ownedBusinessIds = getOwnedBusinessIds(person.account.sync.state.values.getValue().scopes);
+  const partyIds = [
+    ...[person, garage.owner, garage.customer, shop.owner].map(client => client.account.id),
+    ...ownedBusinessIds,
+    garage.businessId,
+    shop.businessId,
+  ];
   const { email, phone } = person.login;
   return {
     ...customerIds,
     person,
     uid: person.account.id,
     businessId,
+    activeTripId,
     garage: parties.garage,
+    ownedBusinessIds,
+    partyIds,
     personalValues: [name, email, phone, plate, vin],
   };
 }

@@ -100,6 +100,18 @@ async function processPage(
   return ids;
 }
 
+async function deleteByIdPrefix(collection: string, idPrefix: string): Promise<void> {
+  const { docs } = await getDatabase()
+    .collection(collection)
+    .orderBy(FieldPath.documentId())
+    .startAt(idPrefix)
+    .endAt(`${idPrefix}\uf8ff`)
+    .select()
+    .get();
+  const writer = getDatabase().bulkWriter();
+  await Promise.all([...docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
+}
+
 /** These documents are never synced, so they need no tombstone. */
 async function deleteUnsyncedDocuments(uid: string): Promise<void> {
   const database = getDatabase();
@@ -107,13 +119,8 @@ async function deleteUnsyncedDocuments(uid: string): Promise<void> {
     await deleteStoredFile(file);
   }
   await database.collection('driverPositions').doc(uid).delete();
-  const receipts = await database
-    .collection('commandReceipts')
-    .where('uid', '==', uid)
-    .select()
-    .get();
-  const writer = database.bulkWriter();
-  await Promise.all([...receipts.docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
+  await deleteByIdPrefix('commandReceipts', `${uid}_`);
+  await deleteByIdPrefix('guessCounters', `${uid}_`);
 }
 
 /** Resumes the account's deletion where it stopped. shouldStop is asked before each page. */

@@ -31,7 +31,7 @@ export const deleteAccount = defineAuthenticatedCallable(async (_data, uid, sign
 
 /** Follows deleteAccount, and also an operator's deletion of the user in the console. */
 export const deleteAccountData = region(FUNCTIONS_REGION)
-  .runWith({ timeoutSeconds: TIMEOUT_SECONDS })
+  .runWith({ timeoutSeconds: TIMEOUT_SECONDS, failurePolicy: true })
   .auth.user()
   .onDelete(async ({ uid }) => {
     await startAccountDeletion(uid);

@@ -8,7 +8,7 @@ import { deleteStoredFile } from './deleteStoredFile';
 /** The owner writes these records directly, so a trigger deletes the file that an edit replaces. */
 function defineFileCleanup(collection: CollectionName, fileField: string) {
   return onDocumentUpdated(
-    { region: FUNCTIONS_REGION, document: `${collection}/{id}` },
+    { region: FUNCTIONS_REGION, document: `${collection}/{id}`, retry: true },
     async ({ data, params }) => {
       const previousFileId = idSchema.safeParse(data?.before.get(fileField)).data;
       if (!previousFileId || previousFileId === data?.after.get(fileField)) {
