@@ -55,11 +55,15 @@ export const newBusinessSchema = positionSchema.extend({
 export const businessSchema = syncedRecordSchema.extend({
   ...newBusinessSchema.shape,
   ownerId: idSchema,
+  /** Its owner dropped the role. It is off the directory and takes no new work. */
+  isClosed: z.boolean().default(false),
   ratingAvg: z.number(),
   ratingCount: z.number().int(),
 });
 export type Business = z.infer<typeof businessSchema>;
 export type BusinessKind = Business['kind'];
+
+export const OWNER_ROLES_BY_KIND = { garage: 'owner', retailer: 'retailer' } as const;
 
 export const businessesCollection = defineCollection({
   schema: businessSchema,

@@ -95,6 +95,8 @@ export async function findNotificationTarget(
         }
       );
     }
+    case 'staffMembers':
+      return { roles: ['owner'], openScreen: ({ navigate }) => navigate('Staff') };
     case 'offers':
       return {
         roles: ['driver'],

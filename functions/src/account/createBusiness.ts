@@ -1,3 +1,4 @@
+import { OWNER_ROLES_BY_KIND } from '../../../domain/business/business';
 import { CommandError } from '../../../domain/commands/CommandError';
 import { createRecord, updateRecord } from '../../../domain/records/recordWrites';
 import { getOwnerScope, getStaffScope } from '../../../domain/records/scopes';
@@ -8,7 +9,7 @@ import { getDatabase } from '../database/getDatabase';
 /** An account owns at most one business of each kind, so a retry returns the existing one. */
 export const createBusiness = defineCallable(callables.createBusiness, async (input, context) => {
   const { actor } = context;
-  const requiredRole = input.kind === 'garage' ? 'owner' : 'retailer';
+  const requiredRole = OWNER_ROLES_BY_KIND[input.kind];
   if (!actor.roles.includes(requiredRole)) {
     throw new CommandError('role_required', { requiredRole });
   }
@@ -33,6 +34,7 @@ export const createBusiness = defineCallable(callables.createBusiness, async (in
       id: businessId,
       readScopes: [getStaffScope(businessId)],
       ownerId: actor.id,
+      isClosed: false,
       ratingAvg: 0,
       ratingCount: 0,
     }),

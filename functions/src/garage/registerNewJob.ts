@@ -10,7 +10,7 @@ export const registerNewJob = defineEffect('jobs', async ({ before, after: job }
     return [];
   }
   const garage = await context.findRecord('businesses', job.businessId);
-  if (garage?.kind !== 'garage') {
+  if (garage?.kind !== 'garage' || garage.isClosed) {
     throw new CommandError('garage_unavailable', { businessId: job.businessId });
   }
 

@@ -33,7 +33,7 @@ export const verifySentOrder = defineEffect('orders', async ({ before, after: or
     return [];
   }
   const retailer = await context.findRecord('businesses', order.retailerId);
-  if (retailer?.kind !== 'retailer') {
+  if (retailer?.kind !== 'retailer' || retailer.isClosed) {
     throw new CommandError('retailer_unavailable', { retailerId: order.retailerId });
   }
 
