@@ -26,4 +26,5 @@ export const accountCallables = {
   },
 };
 
-export type AccountErrorCode = 'role_required' | 'role_in_use';
+export type AccountErrorCode =
+  'role_required' | 'role_in_use' | 'business_has_open_work' | 'password_incorrect';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { CommandError, type Rejection } from '../../domain/commands/CommandError';
-import { getErrorCode, isNetworkError } from '../utils/errorCodes';
+import { getErrorCode, isCredentialError, isNetworkError } from '../utils/errorCodes';
 
 /** Returns the message that the user sees for any thrown value. */
 export function translateError(t: TFunction, error: unknown): string {
@@ -10,16 +10,19 @@ export function translateError(t: TFunction, error: unknown): string {
   if (isNetworkError(error)) {
     return t('common.networkError');
   }
+  if (isCredentialError(error)) {
+    return t('account.wrongCredentials');
+  }
   switch (getErrorCode(error)) {
-    // Production reports invalid-credential for both of the next two.
-    case 'auth/invalid-credential':
-    case 'auth/wrong-password':
-    case 'auth/user-not-found':
-      return t('account.wrongCredentials');
     case 'auth/email-already-in-use':
       return t('account.emailInUse');
     case 'auth/invalid-email':
       return t('common.validation.email');
+    case 'auth/weak-password':
+    case 'auth/password-does-not-meet-requirements':
+      return t('account.weakPassword');
+    case 'auth/user-token-expired':
+      return t('account.sessionExpired');
     case 'auth/too-many-requests':
       return t('account.tooManyAttempts');
     case 'auth/user-disabled':

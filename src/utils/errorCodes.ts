@@ -13,6 +13,13 @@ const NETWORK_ERROR_CODES = new Set([
   'auth/network-request-failed',
 ]);
 
+/** Production reports the first code where the emulator reports the other two. */
+const CREDENTIAL_ERROR_CODES = new Set([
+  'auth/invalid-credential',
+  'auth/wrong-password',
+  'auth/user-not-found',
+]);
+
 export function getErrorCode(error: unknown): string | null {
   const code = (error as { code?: unknown } | null)?.code;
   return typeof code === 'string' ? code : null;
@@ -20,6 +27,10 @@ export function getErrorCode(error: unknown): string | null {
 
 export function isNetworkError(error: unknown): boolean {
   return error instanceof TimeoutError || NETWORK_ERROR_CODES.has(getErrorCode(error) ?? '');
+}
+
+export function isCredentialError(error: unknown): boolean {
+  return CREDENTIAL_ERROR_CODES.has(getErrorCode(error) ?? '');
 }
 
 export function isPermissionDenied(error: unknown): boolean {

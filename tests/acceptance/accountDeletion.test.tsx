@@ -27,7 +27,7 @@ it('rejects a wrong password', async () => {
 
   await submitDeletion(app, 'incorrect');
 
-  expect(await app.findByText('The email or password is not right.')).toBeOnTheScreen();
+  expect(await app.findByText('That is not your current password.')).toBeOnTheScreen();
 });
 
 it('returns to sign-in once the account is closed', async () => {

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { addVehicle } from '../../dev/client/factories';
 import { renderApp } from '../support/renderApp';
 import { createTestAccount } from '../support/testClients';
 
@@ -47,4 +48,20 @@ it('keeps typed input behind the lock', async () => {
   await app.press('Unlock');
 
   expect(await app.findByDisplayValue('RAB 123 A')).toBeOnTheScreen();
+});
+
+it('opens a pressed notification only after unlocking', async () => {
+  const client = await createTestAccount();
+  const data = { subjectCollection: 'vehicles', subjectId: await addVehicle(client) };
+  await client.session.lock.setEnabled(true, {});
+  const app = renderApp(client);
+  await app.findByText('Aline');
+  await returnFromBackground(client, 61_000);
+
+  client.device.notifier.pressNotification({ data });
+  await app.findByLabelText('Back', { includeHiddenElements: true });
+
+  expect(app.queryByText(/RAD 482 K/)).toBeNull();
+  await app.press('Unlock');
+  expect(await app.findByLabelText('Back')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { addVehicle } from '../../dev/client/factories';
 import { shareAccountData } from '../../src/services/account/shareAccountData';
 import { changePassword } from '../../src/services/auth/accountSecurity';
 import { fetchServerRecord } from '../support/serverRecords';
-import { createTestAccount, createTestClient, createTestGarage } from '../support/testClients';
+import { createTestAccount, createTestClient } from '../support/testClients';
 
 it('grants no scope for adding the mechanic role', async () => {
   const { account } = await createTestAccount();
@@ -14,14 +14,6 @@ it('grants no scope for adding the mechanic role', async () => {
     roles: ['mechanic'],
     grantedScopes: [`user:${account.id}`],
   });
-});
-
-it('keeps the role that owns a business', async () => {
-  const { owner } = await createTestGarage();
-
-  await expect(
-    owner.account.callFunction('updateRoles', { roles: ['customer'] }),
-  ).rejects.toMatchObject({ code: 'role_in_use' });
 });
 
 it('signs in with a changed password', async () => {

@@ -34,6 +34,18 @@ it("hides one account's pending changes from the next account", async () => {
   expect(await client.account.database.queryRecords('vehicles')).toEqual([]);
 });
 
+it("cancels a locked-out account's reminders when the next account opens", async () => {
+  const client = await createTestAccount();
+  const { notifier } = client.device;
+  const reminder = { id: 'reminder', title: 'Insurance', body: 'RAD 482 K', data: {} };
+  await notifier.scheduleNotification(reminder, Date.now() + 60_000);
+  await client.session.requirePassword();
+
+  await client.session.continueAsGuest();
+
+  expect(await notifier.getScheduledIds()).toEqual([]);
+});
+
 it('clears cached records at sign-out', async () => {
   const client = await createTestAccount();
   const storage = client.device.openStorage(`records-${client.account.id}`);

@@ -37,6 +37,15 @@ export const accountScenes: Scene[] = [
       await phone.press(new RegExp(t('sync.title')));
       await captureScreen('synced');
       await phone.press(t('common.back'));
+      await phone.press(new RegExp(TEST_LOGINS.owner.name));
+      await phone.press(new RegExp(t('account.yourRoles')));
+      await phone.press(t('account.roles.driver'), 'checkbox');
+      await phone.press(t('account.roles.owner'), 'checkbox');
+      await phone.press(t('account.saveRoles'));
+      await captureScreen('close-business');
+      await phone.press(t('common.notNow'));
+      await phone.press(t('common.close'));
+      await phone.press(t('common.back'));
       await phone.press(t('account.signOut'));
       await captureScreen('sign-out');
     },

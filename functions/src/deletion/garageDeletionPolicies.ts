@@ -1,11 +1,9 @@
 import { ANONYMIZED_TEXT } from '../../../domain/account/anonymization';
 import { isBusinessOwner } from '../../../domain/commands/authorization';
 import { deleteRecord, updateRecord, type RecordWrite } from '../../../domain/records/recordWrites';
-import { getOwnerScope } from '../../../domain/records/scopes';
 import { garageCollections } from '../../../domain/registry/garage';
-import { deactivateStaffMember } from '../../../domain/staff/deactivateStaffMember';
-import type { StaffMember } from '../../../domain/staff/staffMember';
 import type { ServerContext } from '../commands/ServerContext';
+import { deactivateMember } from '../garage/deactivateMember';
 import { anonymizeNotifications } from './anonymizeNotifications';
 import {
   deleteMatches,
@@ -103,8 +101,12 @@ export const GARAGE_DELETION_POLICIES: DeletionPolicies<keyof typeof garageColle
     // A record that another account has since taken over is theirs.
     {
       getFilters: matchStaffRecord,
-      handleRecord: member =>
-        member.profileId ? [] : [updateRecord('staffMembers', member, { name: ANONYMIZED_TEXT })],
+      handleRecord: async (member, context) => [
+        ...(member.profileId
+          ? []
+          : [updateRecord('staffMembers', member, { name: ANONYMIZED_TEXT })]),
+        ...(await anonymizeNotifications(context, member.id, 'senderName')),
+      ],
     },
     deleteMatches('staffMembers', matchOwnedBusiness()),
   ],
@@ -112,17 +114,6 @@ export const GARAGE_DELETION_POLICIES: DeletionPolicies<keyof typeof garageColle
   savedServices: [deleteMatches('savedServices', matchOwnedBusiness())],
   accessCodes: [deleteMatches('accessCodes', matchUser('redeemedBy'))],
 };
-
-/** Executes the owner's command on their behalf, which also unassigns jobs and removes future shifts. */
-async function deactivateMember(
-  member: StaffMember,
-  context: ServerContext,
-): Promise<RecordWrite[]> {
-  const actor = { ...context.actor, grantedScopes: [getOwnerScope(member.businessId)] };
-  return member.active
-    ? deactivateStaffMember.execute({ staffId: member.id }, { ...context, actor })
-    : [];
-}
 
 async function anonymizeWalkInJobs(
   context: ServerContext,

@@ -28,7 +28,9 @@ export function startAccountDeletion(uid: string): Promise<void> {
     }
     const businesses = await reader.findRecords('businesses', { ownerId: uid });
     const entries = await Promise.all(
-      businesses.map(({ id }) => reader.getRecord('directoryEntries', id)),
+      businesses
+        .filter(({ isClosed }) => !isClosed)
+        .map(({ id }) => reader.getRecord('directoryEntries', id)),
     );
     const staffRecords = await Promise.all(
       profile.staffIds.map(id => transaction.loadRecord('staffMembers', id)),

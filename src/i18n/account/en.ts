@@ -64,7 +64,11 @@ export const en = {
   },
   errors: {
     role_required: "Your account doesn't have the role that this needs.",
-    role_in_use: "You need this role for {{businessName}}, so it can't be removed.",
+    role_in_use:
+      'Finish or release your trip for {{businessName}} before you remove the driver role.',
+    business_has_open_work:
+      '{{businessName}} still has open jobs or orders ({{openCount}}). Finish or cancel them first.',
+    password_incorrect: 'That is not your current password.',
   },
   changes: {
     updateProfile: 'Update profile',
@@ -142,4 +146,12 @@ export const en = {
     confirm: 'Delete for good',
     accepted: 'Your account is closed',
   },
+  weakPassword: 'Choose a stronger password.',
+  rolesSaved: 'Roles saved',
+  removeRoleTitle: 'Remove this role?',
+  removeRole: 'Remove the role',
+  leaveGarageWarning:
+    'You leave {{businessName}}, and its owner is told. Your open jobs there become unassigned. To come back you need a new invite.',
+  closeBusinessWarning:
+    '{{businessName}} closes: customers can no longer find it, and any staff lose access. Its records and balances are kept. Add the role again to reopen it.',
 };

@@ -70,7 +70,11 @@ export const fr: Translation<typeof en> = {
   },
   errors: {
     role_required: 'Votre compte n’a pas le rôle nécessaire.',
-    role_in_use: 'Ce rôle est nécessaire pour {{businessName}} et ne peut pas être retiré.',
+    role_in_use:
+      'Terminez ou libérez votre course pour {{businessName}} avant de retirer le rôle de livreur.',
+    business_has_open_work:
+      '{{businessName}} a encore des interventions ou commandes en cours ({{openCount}}). Terminez-les ou annulez-les d’abord.',
+    password_incorrect: 'Ce n’est pas votre mot de passe actuel.',
   },
   changes: {
     updateProfile: 'Modifier le profil',
@@ -148,4 +152,12 @@ export const fr: Translation<typeof en> = {
     confirm: 'Supprimer définitivement',
     accepted: 'Votre compte est fermé',
   },
+  weakPassword: 'Choisissez un mot de passe plus sûr.',
+  rolesSaved: 'Rôles enregistrés',
+  removeRoleTitle: 'Retirer ce rôle ?',
+  removeRole: 'Retirer le rôle',
+  leaveGarageWarning:
+    'Vous quittez {{businessName}} et son responsable est prévenu. Vos interventions en cours ne vous sont plus attribuées. Il faudra une nouvelle invitation pour revenir.',
+  closeBusinessWarning:
+    '{{businessName}} ferme : les clients ne le trouvent plus et le personnel perd son accès. Ses données et ses soldes sont conservés. Ajoutez à nouveau le rôle pour le rouvrir.',
 };

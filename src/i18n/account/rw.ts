@@ -67,7 +67,11 @@ export const rw: Translation<typeof en> = {
   },
   errors: {
     role_required: 'Konti yawe ntifite inshingano ibi bisaba.',
-    role_in_use: 'Iyi nshingano uyikeneye muri {{businessName}}, ntiyakurwaho.',
+    role_in_use:
+      'Banza urangize cyangwa urekure urugendo rwa {{businessName}} mbere yo kureka kuba umushoferi.',
+    business_has_open_work:
+      '{{businessName}} iracyafite akazi cyangwa komande bitararangira ({{openCount}}). Banza ubirangize cyangwa ubihagarike.',
+    password_incorrect: "Iri si ryo jambo ry'ibanga ukoresha ubu.",
   },
   changes: {
     updateProfile: 'Hindura umwirondoro',
@@ -144,4 +148,12 @@ export const rw: Translation<typeof en> = {
     confirm: 'Siba burundu',
     accepted: 'Konti yawe yafunzwe',
   },
+  weakPassword: "Hitamo ijambo ry'ibanga rikomeye kurushaho.",
+  rolesSaved: 'Inshingano zabitswe',
+  removeRoleTitle: 'Gukuraho iyi nshingano?',
+  removeRole: 'Kuraho inshingano',
+  leaveGarageWarning:
+    'Uvuye muri {{businessName}}, kandi nyirayo arabimenyeshwa. Akazi wari ufiteyo urakakurwaho. Kugaruka bisaba ubutumire bushya.',
+  closeBusinessWarning:
+    "{{businessName}} irafungwa: abakiriya ntibazongera kuyibona, n'abakozi ntibazongera kuyinjiramo. Amakuru n'imyenda byayo birabikwa. Ongeraho iyi nshingano kugira ngo yongere ifungure.",
 };

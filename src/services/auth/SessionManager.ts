@@ -75,7 +75,8 @@ export class SessionManager {
     return this.switchAccount(GUEST_ACCOUNT_ID);
   }
 
-  sendPasswordReset(email: string): Promise<void> {
+  sendPasswordReset(email: string, language: string): Promise<void> {
+    this.firebase.auth.languageCode = language;
     return withTimeout(sendPasswordResetEmail(this.firebase.auth, email), AUTH_TIMEOUT_MS);
   }
 
@@ -130,6 +131,8 @@ export class SessionManager {
 
   private switchAccount(accountId: string): Promise<Account> {
     return this.mutex.runExclusive(async () => {
+      // A session that expired or was locked out leaves its notifications on the device.
+      await this.device.notifier.cancelAllNotifications();
       await this.storage.setItem(ACCOUNT_ID_KEY, accountId);
       await this.lock.openAccount(accountId, { hasEnteredPassword: true });
       return this.activateAccount(accountId);

@@ -5,6 +5,8 @@ import {
   updatePassword,
 } from 'firebase/auth';
 import { z } from 'zod';
+import { CommandError } from '../../../domain/commands/CommandError';
+import { isCredentialError } from '../../utils/errorCodes';
 import { ServerConnection } from '../firebase/ServerConnection';
 
 export const emailStatusSchema = z.object({ email: z.string(), isVerified: z.boolean() });
@@ -18,7 +20,11 @@ export function fetchEmailStatus(
   });
 }
 
-export function sendVerificationEmail(connection: ServerConnection): Promise<void> {
+export function sendVerificationEmail(
+  connection: ServerConnection,
+  language: string,
+): Promise<void> {
+  connection.firebase.auth.languageCode = language;
   return connection.sendRequest(user => sendEmailVerification(user));
 }
 
@@ -27,9 +33,13 @@ export async function verifyPassword(
   connection: ServerConnection,
   password: string,
 ): Promise<void> {
-  await connection.sendRequest(user =>
-    reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email ?? '', password)),
-  );
+  try {
+    await connection.sendRequest(user =>
+      reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email ?? '', password)),
+    );
+  } catch (error) {
+    throw isCredentialError(error) ? new CommandError('password_incorrect') : error;
+  }
 }
 
 export async function changePassword(

@@ -12,7 +12,7 @@ import { emailSchema } from '../../../services/auth/credentials';
 const formSchema = z.object({ email: emailSchema });
 
 export function PasswordResetSheet({ email, onClose }: { email: string; onClose(): void }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const session = useSession();
   const showToast = useToast();
   const { runAction, errorMessage } = useAction();
@@ -20,7 +20,7 @@ export function PasswordResetSheet({ email, onClose }: { email: string; onClose(
 
   const submitForm = form.handleSubmit(values =>
     runAction(async () => {
-      await session.sendPasswordReset(values.email);
+      await session.sendPasswordReset(values.email, i18n.language);
       showToast(t('account.resetLinkSent'));
       onClose();
     }),

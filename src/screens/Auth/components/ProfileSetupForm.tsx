@@ -50,7 +50,7 @@ export function ProfileSetupForm({ headerActions }: { headerActions: ReactNode }
         language: i18n.language as Language,
         acceptedPrivacyVersion: PRIVACY_NOTICE_VERSION,
       });
-      await sendVerificationEmail(account.connection);
+      await sendVerificationEmail(account.connection, i18n.language);
     }),
   );
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../../components/content/Pill';
 import { Button } from '../../../components/controls/Button';
@@ -7,6 +8,7 @@ import { useToast } from '../../../components/overlays/ToastProvider';
 import { useAccount } from '../../../hooks/useAccount';
 import type { RunAction } from '../../../hooks/useAction';
 import { useServerQuery } from '../../../hooks/useServerQuery';
+import { usePlatform } from '../../../hooks/useServices';
 import {
   emailStatusSchema,
   fetchEmailStatus,
@@ -14,18 +16,25 @@ import {
 } from '../../../services/auth/accountSecurity';
 
 export function EmailRow({ runAction }: { runAction: RunAction }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { connection } = useAccount();
+  const { isForeground } = usePlatform();
   const showToast = useToast();
-  const { data: status } = useServerQuery({
+  const { data: status, refetch } = useServerQuery({
     name: 'emailStatus',
     schema: emailStatusSchema,
     fetchData: fetchEmailStatus,
   });
 
+  // The user verifies the address in their mail app, and then returns to this screen.
+  useEffect(
+    () => isForeground.subscribe(hasReturned => hasReturned && refetch()),
+    [isForeground, refetch],
+  );
+
   const resendEmail = () =>
     runAction(async () => {
-      await sendVerificationEmail(connection);
+      await sendVerificationEmail(connection, i18n.language);
       showToast(t('account.resetLinkSent'));
     });
 
