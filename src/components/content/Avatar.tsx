@@ -17,14 +17,19 @@ function getInitials(name: string): string {
 export const Avatar = memo(function AvatarContent({
   name,
   tone = 'info',
+  isLarge,
 }: {
   name: string;
   tone?: Tone;
+  isLarge?: boolean;
 }) {
   const { tones } = useTheme();
   return (
-    <View aria-hidden style={[styles.circle, { backgroundColor: tones[tone].fill }]}>
-      <AppText variant="subheading" color={tone} allowFontScaling={false}>
+    <View
+      aria-hidden
+      style={[styles.circle, isLarge && styles.largeCircle, { backgroundColor: tones[tone].fill }]}
+    >
+      <AppText variant={isLarge ? 'display' : 'subheading'} color={tone} allowFontScaling={false}>
         {getInitials(name)}
       </AppText>
     </View>
@@ -39,4 +44,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  largeCircle: { width: 88, height: 88 },
 });

@@ -25,9 +25,18 @@ const LABEL_COLORS = {
 interface ButtonProps extends LabelledAction {
   variant?: keyof typeof LABEL_COLORS;
   isDisabled?: boolean;
+  /** For an action that was started elsewhere, such as by the keyboard's submit key. */
+  isLoading?: boolean;
 }
 
-export function Button({ label, icon, onPress, variant = 'primary', isDisabled }: ButtonProps) {
+export function Button({
+  label,
+  icon,
+  onPress,
+  variant = 'primary',
+  isDisabled,
+  isLoading,
+}: ButtonProps) {
   const styles = useStyles();
   const { handlePress, isBusy, isPending } = useGuardedPress(onPress);
   const color = isDisabled ? 'neutral' : LABEL_COLORS[variant];
@@ -37,13 +46,13 @@ export function Button({ label, icon, onPress, variant = 'primary', isDisabled }
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isBusy}
-      disabled={isDisabled}
+      aria-busy={isBusy || isLoading}
+      disabled={isDisabled || isLoading}
       onPress={handlePress}
       style={[styles.button, isDisabled && !isLink ? styles.disabled : styles[variant]]}
     >
       {variant === 'primary' && !isDisabled && <Gradient borderRadius={radius.control} />}
-      {isPending ? (
+      {isPending || isLoading ? (
         <ActivityIndicator color={spinnerColor} />
       ) : (
         icon && <Icon name={icon} size={18} color={color} />

@@ -5,7 +5,7 @@ import { Column } from '../../components/layout/Column';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 /** The button of an action that cannot be queued. Offline, it is disabled and says why. */
-export function OnlineButton(action: LabelledAction) {
+export function OnlineButton(action: LabelledAction & { isLoading?: boolean }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
