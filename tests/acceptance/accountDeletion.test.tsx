@@ -1,5 +1,6 @@
 import { renderApp } from '../support/renderApp';
-import { createTestAccount, createTestRepair } from '../support/testClients';
+import { fetchServerRecord } from '../support/serverRecords';
+import { createTestAccount, createTestGarage, createTestRepair } from '../support/testClients';
 
 async function openDeletionScreen(client) {
   const app = renderApp(client);
@@ -37,4 +38,20 @@ it('returns to sign-in once the account is closed', async () => {
   await submitDeletion(app, client.login.password);
 
   expect(await app.findByText('Create an account')).toBeOnTheScreen();
+});
+
+it('closes a garage without deleting the account, once its owner confirms', async () => {
+  const { owner, businessId } = await createTestGarage();
+  const app = renderApp(owner);
+  await app.press('Settings', 'tab');
+  await app.press(/Claude Habimana/);
+  await app.press(/Your roles/);
+
+  await app.press(/^Customer/, 'checkbox');
+  await app.press(/^Garage owner/, 'checkbox');
+  await app.press('Save roles');
+  await app.press('Remove the role');
+
+  expect(await app.findByText('Roles saved')).toBeOnTheScreen();
+  expect(await fetchServerRecord('businesses', businessId)).toMatchObject({ isClosed: true });
 });

@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { getPorts } from '../../dev/emulators/ports';
 import { renderApp } from '../support/renderApp';
 import { startFaultProxy } from '../support/startFaultProxy';
@@ -16,6 +17,17 @@ it('accepts an email with capitals and a trailing space', async () => {
   await submitCredentials(app, { ...login, email: `${login.email.toUpperCase()} ` });
 
   expect(await app.findByText('Aline')).toBeOnTheScreen();
+});
+
+it('shows progress for a sign-in submitted from the keyboard', async () => {
+  const app = renderApp(createTestClient());
+  await app.fill('Email', createTestLogin().email);
+  await app.fill('Password', 'incorrect');
+
+  fireEvent(app.getByLabelText('Password'), 'submitEditing');
+
+  expect(app.getByRole('button', { name: 'Sign in' })).toBeBusy();
+  await app.findByText('The email or password is not right.');
 });
 
 it('offers a retry when the network fails', async () => {

@@ -11,6 +11,7 @@ import { createStyles } from '../../components/theme/createStyles';
 import { radius, spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useBiometricLock } from '../../hooks/useBiometricLock';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useServices';
 
 /** Android's back button leaves the app, instead of navigating the screens behind the lock. */
@@ -29,6 +30,8 @@ export function LockScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The password cannot be checked offline, and choosing it signs the account out.
+  const isOnline = useIsOnline();
   const session = useSession();
   const { requestUnlock, remainingAttemptCount } = useBiometricLock();
   const { runAction, errorMessage } = useAction();
@@ -61,6 +64,7 @@ export function LockScreen() {
         <Button
           variant="link"
           label={t('account.usePassword')}
+          isDisabled={!isOnline}
           onPress={() => runAction(() => session.requirePassword())}
         />
       </View>

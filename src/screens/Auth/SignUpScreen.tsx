@@ -26,7 +26,13 @@ export function SignUpScreen() {
       title={t('account.createAccount')}
       subtitle={t('common.stepOfTotal', { step: 1, total: 2 })}
       errorMessage={errorMessage}
-      footer={<Button label={t('common.continue')} onPress={submitForm} />}
+      footer={
+        <Button
+          label={t('common.continue')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <ListCard>
         <ListRow

@@ -73,6 +73,7 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>) {
         <ErrorBanner message={errorMessage} />
         <Button
           label={t(isNetworkError(error) ? 'common.retry' : 'account.signIn')}
+          isLoading={form.formState.isSubmitting}
           onPress={submitForm}
         />
         <Button

@@ -50,6 +50,7 @@ export function AccountDeletionScreen() {
         <OnlineButton
           icon="trash-outline"
           label={t('account.deletion.title')}
+          isLoading={form.formState.isSubmitting}
           onPress={submitForm}
         />
       }

@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Profile } from '../../../domain/account/profile';
 import { formatPhone } from '../../../domain/input/phoneNumber';
+import { AppText } from '../../components/content/AppText';
 import { Avatar } from '../../components/content/Avatar';
-import { IconButton } from '../../components/controls/IconButton';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Column } from '../../components/layout/Column';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/layout/ListRow';
 import { SectionTitle } from '../../components/layout/SectionTitle';
@@ -23,20 +26,22 @@ function ProfileDetails({ profile }: { profile: Profile }) {
 
   return (
     <Screen title={t('account.profile')} errorMessage={errorMessage}>
-      <ListCard>
-        <ListRow
-          leading={<Avatar name={profile.name} tone="brand" />}
-          title={profile.name}
-          subtitle={formatPhone(profile.phone)}
-          trailing={
-            <IconButton
-              icon="create-outline"
-              tone="brand"
-              accessibilityLabel={t('account.editDetails')}
-              onPress={() => setOpenSheet('details')}
-            />
-          }
+      <Card>
+        <Column align="center" gap="xs">
+          <Avatar name={profile.name} tone="brand" isLarge />
+          <AppText variant="heading" align="center">
+            {profile.name}
+          </AppText>
+          <AppText color="muted">{formatPhone(profile.phone)}</AppText>
+        </Column>
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          label={t('account.editDetails')}
+          onPress={() => setOpenSheet('details')}
         />
+      </Card>
+      <ListCard>
         <ListRow
           icon="people-outline"
           title={t('account.yourRoles')}

@@ -31,7 +31,13 @@ export function PasswordResetSheet({ email, onClose }: { email: string; onClose(
       title={t('account.resetPassword')}
       errorMessage={errorMessage}
       onClose={onClose}
-      footer={<Button label={t('account.sendResetLink')} onPress={submitForm} />}
+      footer={
+        <Button
+          label={t('account.sendResetLink')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <FormTextField
         form={form}

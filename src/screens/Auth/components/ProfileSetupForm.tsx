@@ -17,6 +17,7 @@ import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { Screen } from '../../../components/screen/Screen';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
+import { useSession } from '../../../hooks/useServices';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { sendVerificationEmail } from '../../../services/auth/accountSecurity';
 import { phoneField } from '../../../utils/formFields';
@@ -35,6 +36,7 @@ export function ProfileSetupForm({ headerActions }: { headerActions: ReactNode }
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
+  const { lock } = useSession();
   const { runAction, errorMessage } = useAction();
   const form = useZodForm(formSchema, { name: '', phone: '', roles: [], hasConsented: false });
   const roles = useController({ control: form.control, name: 'roles' });
@@ -50,6 +52,9 @@ export function ProfileSetupForm({ headerActions }: { headerActions: ReactNode }
         language: i18n.language as Language,
         acceptedPrivacyVersion: PRIVACY_NOTICE_VERSION,
       });
+      if (lock.state.getValue().isEnabled) {
+        await account.outbox.submitCommand('updateProfile', { biometricOn: true });
+      }
       await sendVerificationEmail(account.connection, i18n.language);
     }),
   );
@@ -77,10 +82,6 @@ export function ProfileSetupForm({ headerActions }: { headerActions: ReactNode }
         label={t('common.phone')}
         hint={t('account.phoneHint')}
       />
-      <SectionTitle title={t('account.rolesQuestion')} />
-      <RoleChecklist roles={roles.field.value} onChange={roles.field.onChange} />
-      <SectionTitle title={t('account.yourData')} />
-      <BiometricLockCard runAction={runAction} />
       <ListCard>
         <OptionRow
           role="checkbox"
@@ -98,6 +99,9 @@ export function ProfileSetupForm({ headerActions }: { headerActions: ReactNode }
           onPress={() => navigation.navigate('Privacy')}
         />
       </ListCard>
+      <SectionTitle title={t('account.rolesQuestion')} />
+      <RoleChecklist roles={roles.field.value} onChange={roles.field.onChange} />
+      <BiometricLockCard runAction={runAction} />
     </Screen>
   );
 }

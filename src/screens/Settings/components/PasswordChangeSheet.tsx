@@ -32,8 +32,15 @@ export function PasswordChangeSheet({ onClose }: { onClose(): void }) {
     <Sheet
       title={t('account.changePassword')}
       errorMessage={errorMessage}
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
-      footer={<OnlineButton label={t('account.changePassword')} onPress={submitForm} />}
+      footer={
+        <OnlineButton
+          label={t('account.changePassword')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <FormTextField
         form={form}
