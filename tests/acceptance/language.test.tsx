@@ -10,7 +10,7 @@ import { createI18n } from '../../src/i18n/createI18n';
 import { RoleTabs } from '../../src/navigation/RoleTabs';
 import { TabBar } from '../../src/navigation/TabBar';
 import { createRouteVisits } from '../support/createRouteVisits';
-import { findEnglishTexts } from '../support/findEnglishTexts';
+import { findEnglishTexts, getVisibleTexts } from '../support/findEnglishTexts';
 import { renderApp } from '../support/renderApp';
 import {
   createTestAccount,
@@ -41,12 +41,13 @@ async function restartInFrench(client) {
 }
 
 /** Waits for the focused screen's content, and returns its English texts with the route's name. */
-async function inspectRoute(app, routeName) {
-  await waitFor(() => expect(app.queryAllByLabelText(t('common.loading'))).toHaveLength(0));
-  expect(app.queryByText(t('common.unavailableTitle')) && routeName).toBeNull();
+async function inspectRoute(routeName) {
+  await waitFor(() => expect(getVisibleTexts()).not.toContain(t('common.loading')));
+  expect(getVisibleTexts().includes(t('common.unavailableTitle')) && routeName).toBe(false);
+  expect(getVisibleTexts().length).toBeGreaterThan(2);
   return {
     routeName,
-    englishTexts: findEnglishTexts(app).filter(text => !USER_TEXTS.includes(text)),
+    englishTexts: findEnglishTexts().filter(text => !USER_TEXTS.includes(text)),
   };
 }
 
@@ -58,12 +59,12 @@ async function visitRoleRoutes(app, role, paramsByRouteName) {
 
   for (const [routeName, params] of Object.entries(paramsByRouteName)) {
     await act(async () => navigation.navigate(routeName, params));
-    results.push(await inspectRoute(app, navigation.getState().routes.at(-1).name));
+    results.push(await inspectRoute(navigation.getState().routes.at(-1).name));
     await act(async () => navigation.popToTop());
   }
   for (const { name } of app.UNSAFE_getByType(TabBar).props.tabs.toReversed()) {
     await app.press(t(`common.tabs.${name}`), 'tab');
-    results.push(await inspectRoute(app, name));
+    results.push(await inspectRoute(name));
   }
   return results;
 }
@@ -90,14 +91,14 @@ it('check 10: the signed-out routes are French after a restart', async () => {
   await app.press(t('account.signOut'));
   await app.press(t('account.signOut'));
   await app.findByText(t('account.forgotPassword'));
-  const englishTexts = findEnglishTexts(app);
+  const englishTexts = findEnglishTexts();
   await app.press(t('account.createAccount'));
-  englishTexts.push(...findEnglishTexts(app));
+  englishTexts.push(...findEnglishTexts());
   await app.fill(t('account.email'), email);
   await app.fill(t('account.password'), password);
   await app.press(t('common.continue'));
   await app.findByLabelText(t('account.fullName'));
-  englishTexts.push(...findEnglishTexts(app));
+  englishTexts.push(...findEnglishTexts());
 
   expect(englishTexts).toEqual([]);
 });
@@ -150,5 +151,5 @@ it('detects the texts of an English screen', async () => {
 
   await app.findByLabelText('Password');
 
-  expect(findEnglishTexts(app)).toContain('Password');
+  expect(findEnglishTexts()).toContain('Password');
 });

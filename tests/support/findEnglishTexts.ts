@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { resources } from '../../src/i18n/resources';
 
 const PLACEHOLDER_PATTERN = /\{\{.*?\}\}/;
@@ -26,18 +27,31 @@ const englishPatterns = listTexts(resources.en)
   .concat(ENGLISH_DATE_PATTERN);
 
 function getTextContent(node) {
-  return typeof node === 'string' ? node : node.children.map(getTextContent).join('');
+  return typeof node === 'string' ? node : (node.children ?? []).map(getTextContent).join('');
 }
 
-/** Returns the visible texts, labels and placeholders that are an English translation or date. */
-export function findEnglishTexts(app) {
+/** One pass that skips hidden screens, which a query would visit element by element. */
+function listVisibleTexts(node) {
+  if (typeof node === 'string' || node.props['aria-hidden']) {
+    return [];
+  }
+  const { type, props, children } = node;
   return [
-    ...app.queryAllByText(/./).map(getTextContent),
-    ...app
-      .queryAllByLabelText(/./)
-      .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel),
-    ...app.queryAllByPlaceholderText(/./).map(({ props }) => props.placeholder),
-  ]
+    type === 'Text' && getTextContent(node),
+    props['aria-label'] ?? props.accessibilityLabel,
+    props.placeholder,
+    ...(children ?? []).flatMap(listVisibleTexts),
+  ].filter(Boolean);
+}
+
+/** Returns the rendered app's visible texts, labels and placeholders. */
+export function getVisibleTexts() {
+  return listVisibleTexts(screen.toJSON());
+}
+
+/** Returns the visible texts that are an English translation or date. */
+export function findEnglishTexts() {
+  return getVisibleTexts()
     .flatMap(text => text.split(' · '))
     .filter(text => !frenchTexts.has(text) && englishPatterns.some(pattern => pattern.test(text)));
 }

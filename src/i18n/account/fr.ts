@@ -80,7 +80,7 @@ export const fr: Translation<typeof en> = {
     updateProfile: 'Modifier le profil',
   },
   profile: 'Profil',
-  editDetails: 'Modifier le nom et le téléphone',
+  editDetails: 'Modifier le profil',
   yourRoles: 'Vos rôles',
   saveRoles: 'Enregistrer les rôles',
   manageRoles: 'Ajouter ou retirer un rôle',

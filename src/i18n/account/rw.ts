@@ -77,7 +77,7 @@ export const rw: Translation<typeof en> = {
     updateProfile: 'Hindura umwirondoro',
   },
   profile: 'Umwirondoro',
-  editDetails: 'Hindura izina na telefoni',
+  editDetails: 'Hindura umwirondoro',
   yourRoles: 'Inshingano zawe',
   saveRoles: 'Bika inshingano',
   manageRoles: 'Ongeraho cyangwa ukureho inshingano',
