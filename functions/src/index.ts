@@ -6,3 +6,4 @@ export { getServerTime } from './commands/getServerTime';
 export * from './account/callables';
 export * from './delivery/callables';
 export * from './messaging/callables';
+export { refreshRemainingThreads } from './messaging/refreshRemainingThreads';

@@ -14,6 +14,7 @@ const TRIGGER_NAMES = [
   'deleteAccountData',
   'deleteReplacedDocumentFile',
   'deleteReplacedVehiclePhoto',
+  'refreshRemainingThreads',
   'expireOffers',
   'resumeAccountDeletions',
 ];

@@ -3,10 +3,13 @@ import { waitUntil } from '../../dev/client/waitUntil';
 import { createSamplePhoto } from '../../dev/seed/createSamplePhoto';
 import { getThreadId } from '../../domain/messaging/threadSubject';
 import { COLLECTION_NAMES } from '../../domain/registry/collections';
+import { THREAD_BATCH_SIZE } from '../../functions/src/messaging/refreshProfileThreads';
 import { loadThreadPage } from '../../src/services/messaging/loadThreadPage';
 import { subscribeToPushFeed } from '../../src/services/notifications/subscribeToPushFeed';
+import { createId } from '../../src/utils/createId';
 import { registerCleanup } from '../support/cleanup';
 import { createTestChat, readTestThread, sendTestMessage } from '../support/messagingFixtures';
+import { seedServerRecord } from '../support/rulesActors';
 import { fetchServerRecord, fetchServerRecords } from '../support/serverRecords';
 import {
   createSecondDevice,
@@ -158,4 +161,33 @@ it('pushes a new message without its text, and nothing from before the first syn
   expect(pushMessages.map(({ subjectId, parameters }) => [subjectId, parameters])).toEqual([
     [threadId, { senderName: 'Aline Uwase' }],
   ]);
+});
+
+it('copies a new key to more threads than one transaction holds', async () => {
+  const { owner, threadId } = await createTestChat();
+  owner.account.sync.stop();
+  const thread = await fetchServerRecord('threads', threadId);
+  await Promise.all(
+    Array.from({ length: THREAD_BATCH_SIZE }, () =>
+      seedServerRecord('threads', {
+        ...thread,
+        id: createId(),
+        customerId: null,
+        memberIds: [owner.account.id],
+        readScopes: [],
+      }),
+    ),
+  );
+  const publicKey = `${'A'.repeat(43)}=`;
+
+  await owner.account.callFunction('publishPublicKey', { publicKey });
+
+  const threads = await waitUntil(async () => {
+    const ownerThreads = await fetchServerRecords('threads', { businessOwnerId: owner.account.id });
+    return (
+      ownerThreads.every(({ members }) => JSON.stringify(members).includes(publicKey)) &&
+      ownerThreads
+    );
+  });
+  expect(threads).toHaveLength(THREAD_BATCH_SIZE + 1);
 });

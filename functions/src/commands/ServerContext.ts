@@ -6,6 +6,7 @@ import { RecordTransaction } from '../database/RecordTransaction';
 
 /** A CommandContext whose reads are not limited to the actor's scopes. */
 export interface ServerContext extends CommandContext {
+  findFirstRecords: RecordTransaction['findFirstRecords'];
   /** Later reads in the transaction see these writes. */
   stageWrites(writes: RecordWrite[]): void;
 }
@@ -19,6 +20,8 @@ export function createServerContext(
   return {
     ...invocation,
     ...createRecordReader(transaction),
+    findFirstRecords: (collection, filter, maxCount) =>
+      transaction.findFirstRecords(collection, filter, maxCount),
     stageWrites: writes => transaction.stageWrites(writes),
   };
 }

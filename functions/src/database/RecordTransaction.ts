@@ -26,10 +26,10 @@ function getRecordPath(collection: CollectionName, id: string): string {
   return `${collection}/${id}`;
 }
 
-function parseSnapshot(
-  collection: CollectionName,
+export function parseSnapshot<Name extends CollectionName>(
+  collection: Name,
   snapshot: DocumentSnapshot,
-): StoredRecord | null {
+): StoredRecord<Name> | null {
   const data = snapshot.data();
   if (!data) {
     return null;
@@ -63,8 +63,28 @@ export class RecordTransaction implements RecordSource {
     return record as StoredRecord<Name> | null;
   }
 
-  async findRecords<Name extends CollectionName>(collection: Name, filter: RecordFilter<Name>) {
-    let query: Query = getDatabase().collection(collection);
+  findRecords<Name extends CollectionName>(collection: Name, filter: RecordFilter<Name>) {
+    return this.queryRecords(collection, filter, getDatabase().collection(collection));
+  }
+
+  findFirstRecords<Name extends CollectionName>(
+    collection: Name,
+    filter: RecordFilter<Name>,
+    maxCount: number,
+  ) {
+    return this.queryRecords(
+      collection,
+      filter,
+      getDatabase().collection(collection).limit(maxCount),
+    );
+  }
+
+  private async queryRecords<Name extends CollectionName>(
+    collection: Name,
+    filter: RecordFilter<Name>,
+    baseQuery: Query,
+  ) {
+    let query = baseQuery;
     for (const [field, value] of Object.entries(filter)) {
       query = query.where(field, '==', value);
     }

@@ -154,4 +154,5 @@ export const en = {
     'You leave {{businessName}}, and its owner is told. Your open jobs there become unassigned. To come back you need a new invite.',
   closeBusinessWarning:
     '{{businessName}} closes: customers can no longer find it, and any staff lose access. Its records and balances are kept. Add the role again to reopen it.',
+  exportProgress: 'Preparing the file: {{value}} records so far',
 };

@@ -160,4 +160,5 @@ export const fr: Translation<typeof en> = {
     'Vous quittez {{businessName}} et son responsable est prévenu. Vos interventions en cours ne vous sont plus attribuées. Il faudra une nouvelle invitation pour revenir.',
   closeBusinessWarning:
     '{{businessName}} ferme : les clients ne le trouvent plus et le personnel perd son accès. Ses données et ses soldes sont conservés. Ajoutez à nouveau le rôle pour le rouvrir.',
+  exportProgress: 'Préparation du fichier : {{value}} éléments',
 };

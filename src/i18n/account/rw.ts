@@ -156,4 +156,5 @@ export const rw: Translation<typeof en> = {
     'Uvuye muri {{businessName}}, kandi nyirayo arabimenyeshwa. Akazi wari ufiteyo urakakurwaho. Kugaruka bisaba ubutumire bushya.',
   closeBusinessWarning:
     "{{businessName}} irafungwa: abakiriya ntibazongera kuyibona, n'abakozi ntibazongera kuyinjiramo. Amakuru n'imyenda byayo birabikwa. Ongeraho iyi nshingano kugira ngo yongere ifungure.",
+  exportProgress: 'Dosiye irategurwa: inyandiko {{value}} zarangiye',
 };

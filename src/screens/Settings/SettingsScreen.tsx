@@ -18,10 +18,10 @@ import { useIdentity } from '../../hooks/useIdentity';
 import { usePreferences } from '../../hooks/usePreferences';
 import { LANGUAGE_NAMES } from '../../i18n/createI18n';
 import { THEME_MODES } from '../../redux/preferencesSlice';
-import { shareAccountData } from '../../services/account/shareAccountData';
 import { LanguageSheet } from '../Common/LanguageSheet';
 import { AboutSheet } from './components/AboutSheet';
 import { BiometricLockCard } from './components/BiometricLockCard';
+import { DataExportRow } from './components/DataExportRow';
 import { SignOutButton } from './components/SignOutButton';
 import { SyncStatusRow } from './components/SyncStatusRow';
 
@@ -96,12 +96,7 @@ export function SettingsScreen() {
       <SectionTitle title={t('account.yourData')} />
       <ListCard>
         {profile && <SyncStatusRow />}
-        <ListRow
-          icon="download-outline"
-          title={t('account.exportData')}
-          subtitle={t('account.exportHint')}
-          onPress={() => runAction(() => shareAccountData(account))}
-        />
+        <DataExportRow runAction={runAction} />
         <ListRow
           icon="shield-checkmark-outline"
           title={t('account.privacyNotice')}
