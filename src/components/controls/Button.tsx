@@ -27,6 +27,8 @@ interface ButtonProps extends LabelledAction {
   isDisabled?: boolean;
   /** Narrows the padding and fills the parent's height, for a button beside another. */
   isPaired?: boolean;
+  /** For an action that was started elsewhere, such as by the keyboard's submit key. */
+  isLoading?: boolean;
 }
 
 export function Button({
@@ -36,6 +38,7 @@ export function Button({
   variant = 'primary',
   isDisabled,
   isPaired,
+  isLoading,
 }: ButtonProps) {
   const styles = useStyles();
   const { handlePress, isBusy, isPending } = useGuardedPress(onPress);
@@ -46,8 +49,8 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isBusy}
-      disabled={isDisabled}
+      aria-busy={isBusy || isLoading}
+      disabled={isDisabled || isLoading}
       onPress={handlePress}
       style={[
         styles.button,
@@ -56,7 +59,7 @@ export function Button({
       ]}
     >
       {variant === 'primary' && !isDisabled && <Gradient borderRadius={radius.control} />}
-      {isPending ? (
+      {isPending || isLoading ? (
         <ActivityIndicator color={spinnerColor} />
       ) : (
         icon && <Icon name={icon} size={18} color={color} />
