@@ -21,12 +21,8 @@ it('opens the subject of the notification that launched the app', async () => {
   const reminder = await waitForReminder(guest);
   firstLaunch.unmount();
   await guest.restart();
-  // The phone's notifier delivers the launching press to its first subscriber.
-  jest.spyOn(guest.device.notifier, 'subscribeToPresses').mockImplementationOnce(listener => {
-    listener(reminder.data);
-    return () => undefined;
-  });
 
+  guest.device.notifier.pressNotification(reminder);
   const app = renderApp(guest);
 
   expect(await app.findByRole('radio', { name: 'Health', checked: true })).toBeOnTheScreen();

@@ -49,42 +49,45 @@ export function TripScreen({ navigation }: RouteProps<'Trip'>) {
   }
 
   return (
-    <Screen
-      title={t('delivery.trip')}
-      subtitle={
-        selectedStop &&
-        joinDetails(
-          t('delivery.stopCount', { count: stops.length }),
-          position && formatDistance(totalDistanceKm),
-        )
-      }
-      actions={selectedStop && <MessageButton subject={{ orderId: selectedStop.trip.orderId }} />}
-      isScrollable={!selectedStop}
-      hasPadding={!selectedStop}
-      errorMessage={errorMessage}
-      footer={selectedStop && renderFooter(selectedStop)}
-    >
-      <QueryBoundary query={query}>
-        {() =>
-          selectedStop ? (
-            <TripRouteView
-              stops={stops}
-              selectedStop={selectedStop}
-              position={position}
-              runAction={runAction}
-              onSelect={setSelectedStopId}
-            />
-          ) : (
-            <EmptyState
-              icon="checkmark-done"
-              title={t('delivery.noStopsTitle')}
-              message={t('delivery.noStopsMessage')}
-              action={{ label: t('common.done'), onPress: navigation.goBack }}
-            />
+    <>
+      <Screen
+        title={t('delivery.trip')}
+        subtitle={
+          selectedStop &&
+          joinDetails(
+            t('delivery.stopCount', { count: stops.length }),
+            position && formatDistance(totalDistanceKm),
           )
         }
-      </QueryBoundary>
+        actions={selectedStop && <MessageButton subject={{ orderId: selectedStop.trip.orderId }} />}
+        isScrollable={!selectedStop}
+        hasPadding={!selectedStop}
+        errorMessage={errorMessage}
+        footer={selectedStop && renderFooter(selectedStop)}
+      >
+        <QueryBoundary query={query}>
+          {() =>
+            selectedStop ? (
+              <TripRouteView
+                stops={stops}
+                selectedStop={selectedStop}
+                position={position}
+                runAction={runAction}
+                onSelect={setSelectedStopId}
+              />
+            ) : (
+              <EmptyState
+                icon="checkmark-done"
+                title={t('delivery.noStopsTitle')}
+                message={t('delivery.noStopsMessage')}
+                action={{ label: t('common.done'), onPress: navigation.goBack }}
+              />
+            )
+          }
+        </QueryBoundary>
+      </Screen>
+      {/* Outside Screen, whose children remount when the last stop changes isScrollable. */}
       {dropoffStop && <DropoffSheet stop={dropoffStop} onClose={() => setDropoffStop(undefined)} />}
-    </Screen>
+    </>
   );
 }
