@@ -1,10 +1,9 @@
-import { assertBusinessOwner } from '../commands/authorization';
-import { CommandError } from '../commands/CommandError';
 import { defineCommand } from '../commands/defineCommand';
 import { appendJobEvent } from '../jobs/jobWrites';
 import { idSchema, noteSchema } from '../records/fieldSchemas';
 import { updateRecord } from '../records/recordWrites';
 import { createInvoice, invoiceInputSchema } from './createInvoice';
+import { loadIssuedInvoice } from './loadIssuedInvoice';
 
 const inputSchema = invoiceInputSchema.extend({
   voidedInvoiceId: idSchema,
@@ -13,13 +12,8 @@ const inputSchema = invoiceInputSchema.extend({
 
 /** Voids a sent invoice and issues its replacement. Payments name the job, so they carry over. */
 export const reissueInvoice = defineCommand(inputSchema, async (input, context) => {
-  const invoice = await context.getRecord('invoices', input.voidedInvoiceId);
+  const invoice = await loadIssuedInvoice(context, input.voidedInvoiceId);
   const job = await context.getRecord('jobs', invoice.jobId);
-
-  assertBusinessOwner(context.actor, job.businessId);
-  if (invoice.status === 'void') {
-    throw new CommandError('invoice_already_void');
-  }
 
   return [
     await createInvoice(context, job, input),

@@ -10,6 +10,7 @@ import { saveService } from '../billing/saveService';
 import { sendInvoice } from '../billing/sendInvoice';
 import { sendQuote } from '../billing/sendQuote';
 import { sendSupplementaryQuote } from '../billing/sendSupplementaryQuote';
+import { setEbmReceiptNumber } from '../billing/setEbmReceiptNumber';
 import { withdrawQuote } from '../billing/withdrawQuote';
 import {
   accessCodesCollection,
@@ -88,6 +89,7 @@ export const garageCommands = {
   declineQuote,
   sendInvoice,
   reissueInvoice,
+  setEbmReceiptNumber,
   saveService,
   deleteSavedService,
   recordJobPayment,

@@ -64,6 +64,7 @@ export const en = {
     reissueInvoice: 'Void and reissue',
     saveService: 'Save service',
     deleteSavedService: 'Delete service',
+    setEbmReceiptNumber: 'Save EBM receipt number',
   },
   supplement: 'Extra work quote {{number}}',
   newInvoice: 'Corrected invoice',
@@ -137,4 +138,7 @@ export const en = {
   lineCount_other: '{{count}} lines',
   sharePdf: 'Share a PDF',
   documentLanguage: 'Language of the document',
+  ebmReceipt: 'EBM receipt',
+  addEbmNumber: 'Add its number once you have it',
+  ebmHint: 'It is printed on the invoice, which keeps its own number.',
 };

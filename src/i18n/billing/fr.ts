@@ -67,6 +67,7 @@ export const fr: Translation<typeof en> = {
     reissueInvoice: 'Annuler et réémettre',
     saveService: 'Enregistrer la prestation',
     deleteSavedService: 'Supprimer la prestation',
+    setEbmReceiptNumber: 'Enregistrer le numéro du reçu EBM',
   },
   supplement: 'Devis complémentaire {{number}}',
   newInvoice: 'Facture corrigée',
@@ -142,4 +143,7 @@ export const fr: Translation<typeof en> = {
   lineCount_many: '{{count}} lignes',
   sharePdf: 'Partager un PDF',
   documentLanguage: 'Langue du document',
+  ebmReceipt: 'Reçu EBM',
+  addEbmNumber: 'Ajoutez son numéro dès réception',
+  ebmHint: 'Il figure sur la facture, qui garde son propre numéro.',
 };

@@ -67,6 +67,7 @@ export const rw: Translation<typeof en> = {
     reissueInvoice: 'Simbuza fagitire',
     saveService: 'Bika serivisi',
     deleteSavedService: 'Siba serivisi',
+    setEbmReceiptNumber: 'Bika nimero ya EBM',
   },
   supplement: "Proforma y'inyongera {{number}}",
   newInvoice: 'Fagitire ikosoye',
@@ -140,4 +141,7 @@ export const rw: Translation<typeof en> = {
   lineCount_other: 'Imirongo: {{count}}',
   sharePdf: 'Sangiza PDF',
   documentLanguage: "Ururimi rw'inyandiko",
+  ebmReceipt: 'Inyemezabwishyu ya EBM',
+  addEbmNumber: 'Andika nimero yayo niboneka',
+  ebmHint: 'Yandikwa kuri fagitire, igumana nimero yayo.',
 };

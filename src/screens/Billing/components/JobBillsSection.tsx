@@ -5,12 +5,14 @@ import type { Quote } from '../../../../domain/billing/quote';
 import { AmountRow } from '../../../components/content/AmountRow';
 import { Button, type LabelledAction } from '../../../components/controls/Button';
 import { Card } from '../../../components/layout/Card';
+import { ListCard } from '../../../components/layout/ListCard';
 import { useConfirmation } from '../../../components/overlays/ConfirmProvider';
 import { useAccount } from '../../../hooks/useAccount';
 import type { RunAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useJobViewer } from '../../../hooks/useJobViewer';
 import type { JobRecords } from '../../../services/jobs/loadJobRecords';
+import { EbmReceiptRow } from './EbmReceiptRow';
 import { InvoiceDifferences } from './InvoiceDifferences';
 import { InvoiceSection } from './InvoiceSection';
 import { QuoteSection } from './QuoteSection';
@@ -56,6 +58,11 @@ export function JobBillsSection({
       {invoice && (
         <>
           <InvoiceSection invoice={invoice} payments={payments} />
+          {isOwner && (
+            <ListCard>
+              <EbmReceiptRow invoice={invoice} />
+            </ListCard>
+          )}
           <InvoiceDifferences invoice={invoice} quotes={quotes} />
           <VoidInvoiceList invoices={invoices} />
         </>
