@@ -11,6 +11,7 @@ import { shipOrder } from '../orders/shipOrder';
 import { updateCart } from '../orders/updateCart';
 import { adjustStock } from '../stock/adjustStock';
 import { archivePart } from '../stock/archivePart';
+import { changePartSku } from '../stock/changePartSku';
 import { counterSalesCollection } from '../stock/counterSale';
 import { countStock } from '../stock/countStock';
 import { createPart } from '../stock/createPart';
@@ -34,6 +35,7 @@ export const stockCollections = {
 export const stockCommands = {
   createPart,
   updatePart,
+  changePartSku,
   archivePart,
   adjustStock,
   countStock,

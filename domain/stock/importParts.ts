@@ -5,7 +5,8 @@ import { LIMITS } from '../limits';
 import { amountSchema, idSchema, nameSchema } from '../records/fieldSchemas';
 import { updateRecord, type RecordWrite } from '../records/recordWrites';
 import { calculateCountDelta, stockCountSchema } from './countStock';
-import { getPartId, normalizeSku, partDetailsSchema, skuSchema } from './part';
+import { findPartBySku } from './findPartBySku';
+import { normalizeSku, partDetailsSchema, skuSchema } from './part';
 import { buildEmptyPart, moveStock, setPartCost } from './stockWrites';
 
 const importRowSchema = z.object({
@@ -37,7 +38,7 @@ export const importParts = defineCommand(
 
     async function importRow(row: PartImportRow, index: number): Promise<RecordWrite[]> {
       const { sku, countedQty, expectedQty, cost, ...details } = row;
-      const existingPart = await context.findRecord('parts', getPartId(businessId, sku));
+      const existingPart = await findPartBySku(context, businessId, sku);
       const part = existingPart ?? buildEmptyPart(businessId, { sku, ...details });
       const isNew = !existingPart || existingPart.isArchived;
       const changes = isNew ? { ...details, isListed, isArchived: false } : details;

@@ -1,5 +1,6 @@
 import { Base64 } from 'js-base64';
 import { z } from 'zod';
+import { CommandError } from '../commands/CommandError';
 import { LIMITS } from '../limits';
 import { defineCollection } from '../records/defineCollection';
 import { amountSchema, idSchema, nameSchema } from '../records/fieldSchemas';
@@ -36,7 +37,7 @@ export const partDescriptionSchema = z.object({
   condition: z.enum(PART_CONDITIONS),
 });
 
-/** The fields that an edit may change. sku determines the id, and only movements change qty. */
+/** The fields that updatePart may change. Only changePartSku changes sku, and only movements qty. */
 export const partDetailsSchema = partDescriptionSchema.omit({ sku: true }).extend({
   photoId: idSchema.nullable(),
   price: amountSchema,
@@ -53,6 +54,8 @@ const partSchema = syncedRecordSchema.extend({
   qty: stockQtySchema,
   /** A removed part keeps its record, so that its SKU and history can be used again. */
   isArchived: z.boolean(),
+  /** Set by changePartSku: the part that now has the SKU from which this record's id derives. */
+  skuRedirectId: idSchema.nullable().default(null),
 });
 export type Part = z.infer<typeof partSchema>;
 
@@ -61,9 +64,16 @@ export function normalizeSku(sku: string): string {
   return sku.normalize('NFC').replace(/\s/g, '').toUpperCase();
 }
 
-/** The id derives from the SKU, so phones, imports and deliveries cannot duplicate a part. */
+/** The id derives from the first SKU, so phones, imports and deliveries cannot duplicate a part. */
 export function getPartId(businessId: string, sku: string): string {
   return `${businessId}_${Base64.encodeURI(normalizeSku(sku))}`;
+}
+
+/** existingPart is the result of findPartBySku. */
+export function assertSkuUnused(existingPart: Part | null): void {
+  if (existingPart && !existingPart.isArchived) {
+    throw new CommandError('sku_in_use', { sku: existingPart.sku, partName: existingPart.name });
+  }
 }
 
 export function isLowStock(part: Pick<Part, 'qty' | 'reorderLevel'>): boolean {

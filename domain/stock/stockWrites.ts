@@ -16,11 +16,19 @@ type NewMovement = Pick<StockMovement, 'id' | 'delta' | 'reason'> &
 
 type NewPartFields = Pick<Part, 'sku' | 'name' | 'price'> & Partial<PartDetails>;
 
-/** Returns a part that is not stored yet. Its version is 0, so its first update creates it. */
-export function buildEmptyPart(businessId: string, fields: NewPartFields): Part {
+/**
+ * Returns a part that its first update stores. With archivedPart, whose qty is 0, it takes over that
+ * record and continues its history.
+ */
+export function buildEmptyPart(
+  businessId: string,
+  fields: NewPartFields,
+  archivedPart: Part | null = null,
+): Part {
   return {
-    id: getPartId(businessId, fields.sku),
-    version: 0,
+    id: archivedPart?.id ?? getPartId(businessId, fields.sku),
+    version: archivedPart?.version ?? 0,
+    skuRedirectId: archivedPart?.skuRedirectId ?? null,
     updatedAt: 0,
     isDeleted: false,
     readScopes: [getStaffScope(businessId)],

@@ -1,4 +1,5 @@
-import { getPartId, partDescriptionSchema } from '../../../domain/stock/part';
+import { findPartBySku } from '../../../domain/stock/findPartBySku';
+import { partDescriptionSchema } from '../../../domain/stock/part';
 import { buildEmptyPart, moveStock, setPartCost } from '../../../domain/stock/stockWrites';
 import { defineEffect, type RecordChange } from '../effects/defineEffect';
 
@@ -15,9 +16,12 @@ export const receiveOrderStock = defineEffect('orders', async (change, context) 
 
   const writes = await Promise.all(
     lines.map(async (line, index) => {
+      const existingPart = await findPartBySku(context, garageId, line.sku);
+      const fields = { ...partDescriptionSchema.parse(line), price: line.unitPrice };
       const part =
-        (await context.findRecord('parts', getPartId(garageId, line.sku))) ??
-        buildEmptyPart(garageId, { ...partDescriptionSchema.parse(line), price: line.unitPrice });
+        existingPart && !existingPart.isArchived
+          ? existingPart
+          : buildEmptyPart(garageId, fields, existingPart);
       return [
         ...moveStock(context, part, {
           id: `${orderId}_received_${index}`,

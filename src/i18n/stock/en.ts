@@ -15,6 +15,7 @@ export const en = {
     importParts: 'Import parts',
     recordCounterSale: 'Counter sale',
     returnCounterSale: 'Undo sale',
+    changePartSku: 'Change SKU',
   },
   part: 'Part',
   photo: 'Photo of the part',
@@ -51,8 +52,7 @@ export const en = {
   nothingLowMessage: 'You have enough of every part.',
   savePart: 'Save part',
   savedToast: 'Part saved',
-  skuHint:
-    "Use the maker's part number, or leave it blank to get a code. It can't be changed later.",
+  skuHint: "The maker's part number. Leave it blank to get a code.",
   costHint: 'Only you see this',
   reorderLevelHint: 'Low at or below this',
   fitmentHint: 'For example: Toyota Corolla 2003–2008, Vitz',

@@ -19,6 +19,7 @@ export const fr: Translation<typeof en> = {
     importParts: 'Import de pièces',
     recordCounterSale: 'Vente au comptoir',
     returnCounterSale: 'Annuler la vente',
+    changePartSku: 'Changer la référence',
   },
   part: 'Pièce',
   photo: 'Photo de la pièce',
@@ -58,8 +59,7 @@ export const fr: Translation<typeof en> = {
   nothingLowMessage: 'Toutes vos pièces sont en quantité suffisante.',
   savePart: 'Enregistrer la pièce',
   savedToast: 'Pièce enregistrée',
-  skuHint:
-    'Indiquez la référence du fabricant, ou laissez vide pour obtenir un code. Elle ne pourra plus changer.',
+  skuHint: 'La référence du fabricant. Laissez vide pour obtenir un code.',
   costHint: 'Visible par vous seul',
   reorderLevelHint: 'Alerte dès ce niveau',
   fitmentHint: 'Par exemple : Toyota Corolla 2003–2008, Vitz',

@@ -5,6 +5,7 @@ import { QueryScreen } from '../../components/screen/QueryScreen';
 import { useAccount } from '../../hooks/useAccount';
 import { useRecord } from '../../hooks/useRecords';
 import type { RouteProps } from '../../navigation/routes';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import { IntakeEditor } from './components/IntakeEditor';
 import type { IntakeValues } from './intakeFormSchema';
 
@@ -14,11 +15,8 @@ function JobEditor({ job }: { job: Job }) {
   const [initialValues] = useState<IntakeValues>(job);
 
   function saveChangedFields(values: IntakeValues) {
-    const changedEntries = Object.entries(values).filter(
-      ([name, value]) => value !== initialValues[name as keyof IntakeValues],
-    );
     return outbox.submitCommand('updateJobDetails', {
-      ...Object.fromEntries(changedEntries),
+      ...pickChangedFields(values, initialValues),
       jobId: job.id,
     });
   }

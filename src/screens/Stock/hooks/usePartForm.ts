@@ -9,6 +9,7 @@ import { useIdentity } from '../../../hooks/useIdentity';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { createId } from '../../../utils/createId';
 import { allowBlank, integerField, moneyField } from '../../../utils/formFields';
+import { pickChangedFields } from '../../../utils/pickChangedFields';
 
 const GENERATED_SKU_LENGTH = 6;
 
@@ -48,7 +49,7 @@ export function usePartForm(businessId: string, part?: PartWithCost) {
     isListed: part?.isListed ?? role === 'retailer',
   });
 
-  function savePart({ sku, qty, ...details }: z.output<typeof formSchema>): Promise<void> {
+  async function savePart({ sku, qty, ...details }: z.output<typeof formSchema>): Promise<void> {
     if (!initialPart) {
       return outbox.submitCommand('createPart', {
         ...details,
@@ -57,12 +58,13 @@ export function usePartForm(businessId: string, part?: PartWithCost) {
         sku: sku ?? generateSku(),
       });
     }
-    const changedEntries = Object.entries(details).filter(
-      ([field, value]) => initialPart[field as keyof typeof details] !== value,
-    );
+    const partId = initialPart.id;
+    if (sku !== initialPart.sku) {
+      await outbox.submitCommand('changePartSku', { partId, sku: sku ?? generateSku() });
+    }
     return outbox.submitCommand('updatePart', {
-      ...Object.fromEntries(changedEntries),
-      partId: initialPart.id,
+      ...pickChangedFields(details, initialPart),
+      partId,
     });
   }
 
