@@ -54,13 +54,17 @@ export const GARAGE_DELETION_POLICIES: DeletionPolicies<keyof typeof garageColle
   payments: [
     {
       getFilters: matchAccountScope,
-      handleRecord(payment, { actor }) {
+      async handleRecord(payment, context) {
+        const { actor } = context;
         const hasOtherPayerAccount =
           isBusinessOwner(actor, payment.businessId) &&
           payment.readScopes.some(scope => !actor.grantedScopes.includes(scope));
         return hasOtherPayerAccount
           ? []
-          : [updateRecord('payments', payment, { payerName: ANONYMIZED_TEXT })];
+          : [
+              updateRecord('payments', payment, { payerName: ANONYMIZED_TEXT }),
+              ...(await anonymizeNotifications(context, payment.id, 'payerName')),
+            ];
       },
     },
   ],
@@ -143,7 +147,7 @@ async function anonymizeWalkInJobs(
         updateRecord('invoices', invoice, { ...ANONYMOUS_BILL_FIELDS, customerTin: null }),
       ),
       ...payments.map(payment => updateRecord('payments', payment, { payerName: ANONYMIZED_TEXT })),
-      ...(await anonymizeNotifications(context, job.id, 'plate')),
+      ...(await anonymizeNotifications(context, job.id, 'plate', 'customerName')),
     );
   }
   return writes;

@@ -58,7 +58,7 @@ export const JOB_DELETION_STEPS: DeletionStep<'jobs'>[] = [
         ...anonymizeCustomer(job),
         ...removeActorTraces(job, context.actor.id),
       }),
-      ...(await anonymizeNotifications(context, job.id, 'plate')),
+      ...(await anonymizeNotifications(context, job.id, 'plate', 'customerName')),
     ],
   },
   {

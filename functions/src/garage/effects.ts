@@ -1,7 +1,6 @@
 import type { Effect } from '../effects/defineEffect';
 import { assignInvoiceNumber } from './assignInvoiceNumber';
-import { notifyAssignedMechanic } from './notifyAssignedMechanic';
-import { notifyJobEvent } from './notifyJobEvent';
+import { notifyAssignedMechanic, notifyJobEvent } from './jobNotifications';
 import { notifyPaymentStatus } from './notifyPaymentStatus';
 import { refreshJobBusinessFields, refreshUnpaidJobFields } from './refreshJobBusinessFields';
 import { registerJobCustomer } from './registerJobCustomer';

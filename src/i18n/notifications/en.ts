@@ -63,5 +63,6 @@ export const en = {
     trip_failed: 'Delivery failed',
     settlement_requested: 'A driver asks to be paid',
     settlement_paid: 'Your earnings were paid',
+    job_parts_arrived: 'The parts have arrived',
   },
 };

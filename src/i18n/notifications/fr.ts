@@ -67,5 +67,6 @@ export const fr: Translation<typeof en> = {
     trip_failed: 'Échec de la livraison',
     settlement_requested: 'Un livreur demande son paiement',
     settlement_paid: 'Vos gains ont été payés',
+    job_parts_arrived: 'Les pièces sont arrivées',
   },
 };

@@ -66,5 +66,6 @@ export const rw: Translation<typeof en> = {
     trip_failed: 'Kugeza komande byanze',
     settlement_requested: 'Umushoferi arasaba kwishyurwa',
     settlement_paid: 'Wishyuwe ayo wakoreye',
+    job_parts_arrived: 'Piyese zahageze',
   },
 };

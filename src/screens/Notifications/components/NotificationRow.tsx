@@ -7,7 +7,6 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { createStyles } from '../../../components/theme/createStyles';
 import { radius } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIdentity } from '../../../hooks/useIdentity';
 import { describeNotification } from '../../../services/notifications/describeNotification';
 import { CATEGORY_APPEARANCES } from '../categoryAppearances';
 
@@ -21,12 +20,7 @@ export function NotificationRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const formatters = useFormatters();
-  const { business } = useIdentity();
-  // Both parties get the same parameters, so the reader's own business name is left out.
-  const parameters = Object.fromEntries(
-    Object.entries(notification.parameters).filter(([, value]) => value !== business?.name),
-  );
-  const { title, body } = describeNotification(t, formatters, { ...notification, parameters });
+  const { title, body } = describeNotification(t, formatters, notification);
   const { icon, tone } = CATEGORY_APPEARANCES[getNotificationCategory(notification.type)];
   const isUnread = notification.readAt === null;
 
