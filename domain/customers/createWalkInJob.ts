@@ -7,6 +7,8 @@ import { createJob } from '../jobs/jobWrites';
 import { idSchema } from '../records/fieldSchemas';
 import { createRecord, type RecordWrite } from '../records/recordWrites';
 import { getStaffScope } from '../records/scopes';
+import { findActorStaffMember } from '../staff/findActorStaffMember';
+import { getJobMechanicFields } from '../staff/staffMember';
 import { getJobPartyFields } from './customerVehicle';
 import { customerDetailsSchema } from './garageCustomer';
 import { garageVehicleDetailsSchema } from './garageVehicle';
@@ -19,7 +21,10 @@ const inputSchema = jobSchema
     vehicle: garageVehicleDetailsSchema,
   });
 
-/** Opens a job at the garage. The customer and the vehicle are created unless their ids exist. */
+/**
+ * Opens a job at the garage. The customer and the vehicle are created unless their ids exist. A job
+ * that a mechanic opens is assigned to them.
+ */
 export const createWalkInJob = defineCommand(inputSchema, async (input, context) => {
   const { jobId, customer: customerDetails, vehicle: vehicleDetails, ...jobFields } = input;
   const { businessId } = input;
@@ -59,6 +64,7 @@ export const createWalkInJob = defineCommand(inputSchema, async (input, context)
       ...jobFields,
       ...getJobBusinessFields(garage),
       ...getJobPartyFields(customer, vehicle),
+      ...getJobMechanicFields(await findActorStaffMember(context, businessId)),
       id: jobId,
     }),
     ...partyWrites,

@@ -20,6 +20,14 @@ describe('createWalkInJob', () => {
     });
   });
 
+  it('assigns the job to the mechanic who opens it', async () => {
+    const records = await createGarageRecords();
+
+    await records.runCommand(MECHANIC, 'createWalkInJob', WALK_IN);
+
+    expect(records.getRecord('jobs', 'job').mechanicId).toBe('eric');
+  });
+
   it("reuses a returning customer's vehicle record", async () => {
     const records = await createWalkInRecords();
 

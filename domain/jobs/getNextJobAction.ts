@@ -8,6 +8,7 @@ import { canInvoiceJob, isOpenJobStatus } from './jobStatus';
 export type JobViewer = 'customer' | 'owner' | 'mechanic';
 
 export type JobAction =
+  | 'inspectVehicle'
   | 'writeQuote'
   | 'reviseQuote'
   | 'answerQuote'
@@ -38,11 +39,17 @@ function getCustomerAction(job: Job, { quote, invoice, payments }: JobBilling): 
     : null;
 }
 
-function getMechanicAction(job: Job): JobAction | null {
+function getWorkAction(job: Job): JobAction | null {
   if (job.status === 'approved') {
     return 'startWork';
   }
   return job.status === 'in_progress' ? 'markJobReady' : null;
+}
+
+/** Until the quote is approved, the inspection is the only work that a mechanic can do. */
+function getMechanicAction(job: Job): JobAction | null {
+  const isBeforeApproval = job.status === 'requested' || job.status === 'quoted';
+  return isBeforeApproval && !job.inspectionSummary ? 'inspectVehicle' : getWorkAction(job);
 }
 
 function getOwnerAction(job: Job, { quote, invoice, payments }: JobBilling): JobAction | null {
@@ -59,7 +66,7 @@ function getOwnerAction(job: Job, { quote, invoice, payments }: JobBilling): Job
     return 'reviseQuote';
   }
   if (!canInvoiceJob(job.status)) {
-    return getMechanicAction(job);
+    return getWorkAction(job);
   }
   if (!invoice) {
     return 'writeInvoice';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCommand } from '../commands/defineCommand';
 import { idSchema } from '../records/fieldSchemas';
+import { findActorStaffMember } from '../staff/findActorStaffMember';
 import { getJobMechanicFields } from '../staff/staffMember';
 import { transitionJob } from './jobWrites';
 import { loadStaffJob } from './loadStaffJob';
@@ -9,10 +10,7 @@ import { loadStaffJob } from './loadStaffJob';
 export const startWork = defineCommand(z.object({ jobId: idSchema }), async (input, context) => {
   const { id: profileId, name } = context.actor;
   const job = await loadStaffJob(context, input.jobId);
-  const [member] = await context.findRecords('staffMembers', {
-    businessId: job.businessId,
-    profileId,
-  });
+  const member = await findActorStaffMember(context, job.businessId);
 
   const changes = job.mechanicId
     ? {}

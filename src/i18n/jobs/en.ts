@@ -72,6 +72,7 @@ export const en = {
     writeQuote: 'Write quote',
     reviseQuote: 'Revise quote',
     writeInvoice: 'Create invoice',
+    inspectVehicle: 'Inspect the vehicle',
   },
   confirmations: {
     cancelJob: {
@@ -160,4 +161,9 @@ export const en = {
   everyone: 'Everyone',
   unassigned: 'Unassigned',
   create: 'Create job',
+  mechanicHints: {
+    requested: 'The owner writes the quote. Work can start once the customer approves it.',
+    quoted: 'Work can start once the customer approves the quote.',
+    ready: 'The owner sends the invoice and hands the vehicle over.',
+  },
 };

@@ -75,6 +75,7 @@ export const fr: Translation<typeof en> = {
     writeQuote: 'Rédiger le devis',
     reviseQuote: 'Réviser le devis',
     writeInvoice: 'Créer la facture',
+    inspectVehicle: 'Inspecter le véhicule',
   },
   confirmations: {
     cancelJob: {
@@ -168,4 +169,9 @@ export const fr: Translation<typeof en> = {
   everyone: 'Tous',
   unassigned: 'Non attribué',
   create: 'Créer',
+  mechanicHints: {
+    requested: 'Le patron fait le devis. Le travail commence dès l’accord du client.',
+    quoted: 'Le travail commence dès que le client accepte le devis.',
+    ready: 'Le patron envoie la facture et remet le véhicule.',
+  },
 };

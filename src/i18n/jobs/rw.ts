@@ -75,6 +75,7 @@ export const rw: Translation<typeof en> = {
     writeQuote: 'Kora proforma',
     reviseQuote: 'Vugurura proforma',
     writeInvoice: 'Kora fagitire',
+    inspectVehicle: 'Suzuma ikinyabiziga',
   },
   confirmations: {
     cancelJob: {
@@ -164,4 +165,9 @@ export const rw: Translation<typeof en> = {
   everyone: 'Bose',
   unassigned: 'Nta mukanishi',
   create: 'Bika',
+  mechanicHints: {
+    requested: 'Nyiri igaraje ni we ukora proforma. Akazi gatangira umukiriya amaze kuyemera.',
+    quoted: 'Akazi gatangira umukiriya amaze kwemera proforma.',
+    ready: 'Nyiri igaraje ni we wohereza fagitire akanatanga ikinyabiziga.',
+  },
 };

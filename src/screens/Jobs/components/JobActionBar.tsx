@@ -30,6 +30,11 @@ export function JobActionBar({ action, details, runAction }: JobActionBarProps) 
 
   function getButtonProps(singleAction: Exclude<JobAction, 'answerQuote'>): LabelledAction {
     switch (singleAction) {
+      case 'inspectVehicle':
+        return {
+          label: t('jobs.actions.inspectVehicle'),
+          onPress: () => navigation.navigate('InspectionEditor', { jobId }),
+        };
       case 'writeQuote':
       case 'reviseQuote':
         return {

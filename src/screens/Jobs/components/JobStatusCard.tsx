@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Quote } from '../../../../domain/billing/quote';
 import { getLastEventTime, type Job } from '../../../../domain/jobs/job';
-import { isApprovedOpenStatus, JOB_STEPS } from '../../../../domain/jobs/jobStatus';
+import { isApprovedOpenStatus, JOB_STEPS, type JobStatus } from '../../../../domain/jobs/jobStatus';
 import { AppText } from '../../../components/content/AppText';
 import { StepProgress } from '../../../components/content/StepProgress';
 import { Timeline } from '../../../components/content/Timeline';
@@ -27,11 +27,17 @@ function getHeadlineState(job: Job, quote: Quote | null) {
   return isApprovedOpenStatus(job.status) && quote?.status === 'sent' ? 'extra_quoted' : job.status;
 }
 
+/** In these statuses the next step is the owner's, which the card explains to a mechanic. */
+function isOwnerStep(status: JobStatus) {
+  return status === 'requested' || status === 'quoted' || status === 'ready';
+}
+
 export function JobStatusCard({ details: { job, quote } }: { details: JobDetails }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const [isTimelineVisible, setIsTimelineVisible] = useState(false);
-  const headlines = useJobViewer(job) === 'customer' ? 'customerHeadlines' : 'garageHeadlines';
+  const viewer = useJobViewer(job);
+  const headlines = viewer === 'customer' ? 'customerHeadlines' : 'garageHeadlines';
   const stepNumber = JOB_STEPS.findIndex(step => step === job.status) + 1;
 
   return (
@@ -48,6 +54,9 @@ export function JobStatusCard({ details: { job, quote } }: { details: JobDetails
         </Row>
         <PendingSyncLabel recordId={job.id} />
       </Column>
+      {viewer === 'mechanic' && isOwnerStep(job.status) && (
+        <AppText color="muted">{t(`jobs.mechanicHints.${job.status}`)}</AppText>
+      )}
       <JobFlags job={job} />
       <StepProgress completedCount={stepNumber} stepCount={JOB_STEPS.length} />
       <View style={styles.footer}>
