@@ -1,4 +1,5 @@
 import type { Browser, BrowserContextOptions, Locator, Page } from 'playwright-core';
+import type { Position } from '../../domain/records/fieldSchemas';
 import type { PickedFile } from '../../src/platform/files';
 import type { Credentials } from '../../src/services/auth/credentials';
 import { getPorts, LOOPBACK_HOST } from '../emulators/ports';
@@ -68,6 +69,10 @@ export class PreviewPhone {
     await this.page.evaluate(adoptStyleSheet, css);
   }
 
+  setPosition(position: Position): Promise<void> {
+    return this.page.evaluate(value => window.previewControls?.setPosition(value), position);
+  }
+
   async restartApp(): Promise<void> {
     await this.page.reload();
   }
@@ -75,10 +80,13 @@ export class PreviewPhone {
   /** Presses the first matching control, in the open sheet when there is one. */
   async press(name: string | RegExp, role: ControlRole = 'button'): Promise<void> {
     const control = this.page.getByRole(role, { name, exact: true });
-    await this.filterInteractive(control)
-      .and(this.page.locator(':not([aria-busy="true"])'))
-      .first()
-      .click();
+    await this.filterInteractive(control).first().click();
+  }
+
+  async pressEach(...buttonNames: (string | RegExp)[]): Promise<void> {
+    for (const name of buttonNames) {
+      await this.press(name);
+    }
   }
 
   async fill(label: string, text: string): Promise<void> {
@@ -105,10 +113,12 @@ export class PreviewPhone {
     return this.page.getByText(text, { exact: true }).filter({ visible: true }).first().innerText();
   }
 
-  /** Excludes inactive tabs and screens, and everything behind an open sheet. */
+  /** Excludes busy controls, inactive tabs and screens, and everything behind an open sheet. */
   private filterInteractive(locator: Locator): Locator {
-    const selector =
-      '[aria-modal="true"] *, body:not(:has([aria-modal="true"])) *:not([aria-hidden="true"] *)';
-    return locator.filter({ visible: true }).and(this.page.locator(selector));
+    const isInSheet = 'ancestor::*[@aria-modal="true"]';
+    const isUncovered = 'not(//*[@aria-modal="true"] or ancestor::*[@aria-hidden="true"])';
+    return locator
+      .filter({ visible: true })
+      .locator(`xpath=self::*[not(@aria-busy="true")][${isInSheet} or ${isUncovered}]`);
   }
 }

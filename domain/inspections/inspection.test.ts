@@ -5,7 +5,7 @@ import {
 } from '../../tests/support/garageFixtures';
 import { CUSTOMER, MECHANIC, OWNER } from '../../tests/support/jobFixtures';
 import { getChecklist } from './checklists';
-import { createFailedItemLine, findUnquotedFailedItems } from './failedItemLines';
+import { findUnquotedFailedItems, getFailedItemLineId } from './failedItemLines';
 import { groupItemsByResult } from './inspection';
 
 const ITEMS = [
@@ -70,5 +70,5 @@ it.each([
 });
 
 it('does not offer a failed item that has its line', () => {
-  expect(findUnquotedFailedItems(ITEMS, [createFailedItemLine(ITEMS[1], 'Wipers')])).toEqual([]);
+  expect(findUnquotedFailedItems(ITEMS, [{ id: getFailedItemLineId(ITEMS[1]) }])).toEqual([]);
 });

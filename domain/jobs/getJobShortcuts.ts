@@ -1,4 +1,4 @@
-import type { JobBilling, JobViewer } from './getNextJobAction';
+import { getNextJobAction, type JobBilling, type JobViewer } from './getNextJobAction';
 import type { Job } from './job';
 import { isApprovedOpenStatus, isOpenJobStatus } from './jobStatus';
 
@@ -12,11 +12,8 @@ export type JobShortcut =
   | 'createRework';
 
 /** Returns what the viewer can do on the job besides the next action. */
-export function getJobShortcuts(
-  viewer: JobViewer,
-  job: Job,
-  { quote, invoice }: JobBilling,
-): JobShortcut[] {
+export function getJobShortcuts(viewer: JobViewer, job: Job, billing: JobBilling): JobShortcut[] {
+  const { quote, invoice } = billing;
   const isEditable = viewer !== 'customer' && isOpenJobStatus(job.status);
   const isOwner = viewer === 'owner';
   const isBeforeInvoice = isOwner && isEditable && !invoice;
@@ -24,7 +21,10 @@ export function getJobShortcuts(
 
   const availability: Record<JobShortcut, boolean> = {
     postUpdate: isEditable,
-    reviseQuote: isBeforeInvoice && isAwaitingAnswer,
+    reviseQuote:
+      isBeforeInvoice &&
+      isAwaitingAnswer &&
+      getNextJobAction(viewer, job, billing) !== 'reviseQuote',
     quoteExtraWork: isBeforeInvoice && !isAwaitingAnswer && isApprovedOpenStatus(job.status),
     takeDeposit: isBeforeInvoice,
     reissueInvoice: isOwner && invoice !== null,

@@ -18,7 +18,7 @@ export function useFormSubmission<Input extends FieldValues, Output extends Fiel
 ) {
   const navigation = useNavigation();
   const showToast = useToast();
-  const { runAction, errorMessage } = useAction();
+  const { runAction, clearError, errorMessage } = useAction();
   const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
 
   const runAndExit = (action: () => Promise<unknown>) =>
@@ -37,5 +37,5 @@ export function useFormSubmission<Input extends FieldValues, Output extends Fiel
     }),
   );
 
-  return { submitForm, runAndExit, errorMessage };
+  return { submitForm, runAndExit, clearError, errorMessage };
 }

@@ -4,6 +4,10 @@ import { InvoiceEditorScreen } from '../screens/Billing/InvoiceEditorScreen';
 import { QuoteEditorScreen } from '../screens/Billing/QuoteEditorScreen';
 import { SavedServiceEditorScreen } from '../screens/Billing/SavedServiceEditorScreen';
 import { SavedServiceListScreen } from '../screens/Billing/SavedServiceListScreen';
+import {
+  BusinessEditorScreen,
+  type BusinessSection,
+} from '../screens/Business/BusinessEditorScreen';
 import { BusinessProfileScreen } from '../screens/Business/BusinessProfileScreen';
 import { BusinessSetupScreen } from '../screens/Business/BusinessSetupScreen';
 import { ClaimVehicleScreen } from '../screens/Customers/ClaimVehicleScreen';
@@ -39,6 +43,7 @@ export type GarageTabParams = {
 export type GarageRouteParams = {
   BusinessSetup: { kind: BusinessKind };
   BusinessProfile: undefined;
+  BusinessEditor: { section: BusinessSection };
   NewJob: { garageVehicleId: string } | undefined;
   JobDetail: { jobId: string };
   JobEditor: { jobId: string };
@@ -68,6 +73,7 @@ export const garageRoutes = (
   <>
     <Stack.Screen name="BusinessSetup" component={BusinessSetupScreen} />
     <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
+    <Stack.Screen name="BusinessEditor" component={BusinessEditorScreen} />
     <Stack.Screen name="NewJob" component={NewJobScreen} />
     <Stack.Screen name="JobDetail" component={JobDetailScreen} />
     <Stack.Screen name="JobEditor" component={JobEditorScreen} />

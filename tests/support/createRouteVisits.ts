@@ -67,6 +67,7 @@ export async function createRouteVisits() {
     owner: {
       BusinessSetup: { kind: 'garage' },
       BusinessProfile: undefined,
+      BusinessEditor: { section: 'payments' },
       NewJob: undefined,
       JobDetail: paidJob,
       JobEditor: newJob,

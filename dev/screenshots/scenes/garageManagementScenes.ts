@@ -10,31 +10,18 @@ export const garageManagementScenes: Scene[] = [
       await captureScreen('links');
       await phone.press(new RegExp(t('business.profile.garage')));
       await captureScreen('top');
-      await scrollToText(phone, t('business.openingHours'));
+      await phone.press(new RegExp(t('business.sections.payments')));
+      await captureScreen('payments');
+      await phone.pressEach(t('common.back'), new RegExp(t('business.sections.hours')));
       await captureScreen('hours');
       await phone.press(/08:00–13:00/);
       await captureScreen('day');
       await phone.press(t('common.close'));
-      await phone.press(t('common.back'));
+      await phone.pressEach(t('common.back'), t('common.back'));
       await phone.press(new RegExp(t('billing.savedServices')));
       await captureScreen('services');
       await phone.press(/Oil service/);
       await captureScreen('service');
-    },
-  },
-  {
-    name: 'garage-empty',
-    login: 'secondOwner',
-    async run({ phone, t, captureScreen }) {
-      await captureScreen('home');
-      await phone.press(t('staff.title'));
-      await captureScreen('staff');
-      await phone.press(t('staff.add'));
-      await captureScreen('staff-form');
-      await phone.press(t('common.close'));
-      await phone.press(t('common.back'));
-      await phone.press(new RegExp(t('reports.linkHint')));
-      await captureScreen('reports');
     },
   },
   {
@@ -63,6 +50,17 @@ export const garageManagementScenes: Scene[] = [
       await phone.press(t('common.back'));
       await phone.press(t('common.tabs.Shifts'), 'tab');
       await captureScreen('shifts');
+      await phone.press(t('common.tabs.Jobs'), 'tab');
+      await phone.press(/Air conditioning/);
+      await captureScreen('requested');
+      await phone.pressEach(
+        t('jobs.actions.inspectVehicle'),
+        t('inspections.nextCategory', { name: t('inspections.categories.tyres') }),
+      );
+      await phone.press(t('inspections.results.attention'), 'radio');
+      await phone.setFault('camera');
+      await phone.pressEach(t('common.addPhoto'), t('common.takePhoto'));
+      await captureScreen('camera-denied');
     },
   },
   {

@@ -1,18 +1,9 @@
 import type { Scene } from '../Scene';
 import { garageManagementScenes } from './garageManagementScenes';
+import { scrollToText } from './scrollToText';
 import { walkInScenes } from './walkInScenes';
 
 export const jobScenes: Scene[] = [
-  {
-    name: 'garage-setup',
-    login: 'newOwner',
-    async run({ phone, t, captureScreen }) {
-      await captureScreen('home');
-      await phone.press(t('business.getStarted'));
-      await phone.press(t('business.useCurrentPosition'));
-      await captureScreen('form');
-    },
-  },
   {
     name: 'garage',
     login: 'owner',
@@ -22,6 +13,8 @@ export const jobScenes: Scene[] = [
       await captureScreen('job-invoiced');
       await phone.press(t('payments.review'));
       await captureScreen('payment-review');
+      await phone.press(t('payments.notReceived'));
+      await captureScreen('payment-not-received');
       await phone.press(t('common.close'));
       await phone.press(t('jobs.timeline'));
       await captureScreen('job-timeline');
@@ -38,6 +31,7 @@ export const jobScenes: Scene[] = [
     async run({ phone, t, captureScreen }) {
       await phone.setFault('offline');
       await phone.press(/Air conditioning/);
+      await captureScreen('requested');
       await phone.press(t('jobs.actions.writeQuote'));
       await phone.press(t('billing.sendToCustomer'));
       await captureScreen('empty');
@@ -54,6 +48,9 @@ export const jobScenes: Scene[] = [
       await phone.fill(t('billing.unitPrice'), '18 000');
       await phone.press(t('billing.saveLine'));
       await captureScreen('editor');
+      await phone.press(t('common.tomorrow'), 'radio');
+      await scrollToText(phone, t('billing.terms'));
+      await captureScreen('terms');
       await phone.press(t('billing.sendToCustomer'));
       await captureScreen('sent-offline');
       await phone.press(t('common.back'));

@@ -16,7 +16,6 @@ async function approveExtraWork({ phone, t, captureScreen }: SceneContext): Prom
   await phone.press(t('jobs.shortcuts.quoteExtraWork'));
   await captureScreen('extra-editor');
   await phone.press(t('inspections.addLine'));
-  await phone.press(new RegExp(t('billing.setPrice')));
   await phone.fill(t('billing.unitPrice'), '28 000');
   await captureScreen('extra-line');
   await phone.press(t('billing.saveLine'));
@@ -55,7 +54,7 @@ export const walkInScenes: Scene[] = [
       await phone.setFault('offline');
       await phone.press(t('jobs.newJob'));
       await captureScreen('empty');
-      await phone.fill(t('customers.plate'), 'rad77');
+      await phone.fill(t('vehicles.plate'), 'rad77');
       await captureScreen('match');
       await phone.press(/Chantal/);
       await phone.fill(t('jobs.problem'), 'Pulls to the left');
@@ -131,6 +130,10 @@ export const walkInScenes: Scene[] = [
       await phone.press(t('common.close'));
       await scrollToText(phone, t('billing.beforeDiscount'));
       await captureScreen('invoice');
+      await phone.press(new RegExp(t('billing.addEbmNumber')));
+      await phone.fill(t('billing.ebmReceiptNumber'), '1204/1310 NS');
+      await captureScreen('ebm');
+      await phone.press(t('common.save'));
       await phone.press(new RegExp(t('payments.methods.cash')));
       await captureScreen('reversal');
       await phone.press(t('common.close'));

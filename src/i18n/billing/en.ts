@@ -116,10 +116,6 @@ export const en = {
     rounding: 'Rounding',
     roundingDetail: 'VAT is rounded once on the invoice.',
   },
-  setPrice: 'Tap to set the price',
-  unpricedTitle: 'Send without a price?',
-  unpricedMessage: 'The customer would get this for free: {{descriptions}}.',
-  sendAnyway: 'Send it as free',
   fromStock: 'Taken from your stock',
   unlinkStock: 'Unlink',
   savedServices: 'Saved services',
@@ -141,4 +137,5 @@ export const en = {
   ebmReceipt: 'EBM receipt',
   addEbmNumber: 'Add its number once you have it',
   ebmHint: 'It is printed on the invoice, which keeps its own number.',
+  terms: 'Terms',
 };

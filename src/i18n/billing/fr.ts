@@ -120,10 +120,6 @@ export const fr: Translation<typeof en> = {
     rounding: 'Arrondi',
     roundingDetail: 'La TVA est arrondie une seule fois sur la facture.',
   },
-  setPrice: 'Touchez pour saisir le prix',
-  unpricedTitle: 'Envoyer sans prix ?',
-  unpricedMessage: 'Le client l’obtiendrait gratuitement : {{descriptions}}.',
-  sendAnyway: 'Envoyer comme gratuit',
   fromStock: 'Pris dans votre stock',
   unlinkStock: 'Dissocier',
   savedServices: 'Prestations enregistrées',
@@ -146,4 +142,5 @@ export const fr: Translation<typeof en> = {
   ebmReceipt: 'Reçu EBM',
   addEbmNumber: 'Ajoutez son numéro dès réception',
   ebmHint: 'Il figure sur la facture, qui garde son propre numéro.',
+  terms: 'Conditions',
 };

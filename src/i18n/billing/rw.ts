@@ -119,10 +119,6 @@ export const rw: Translation<typeof en> = {
     rounding: 'Kuzuza imibare',
     roundingDetail: 'TVA yuzuzwa rimwe kuri fagitire.',
   },
-  setPrice: 'Kanda ushyireho igiciro',
-  unpricedTitle: 'Wohereze nta giciro?',
-  unpricedMessage: 'Umukiriya yabikorerwa ku buntu: {{descriptions}}.',
-  sendAnyway: 'Ohereza ari ubuntu',
   fromStock: 'Iva mu bubiko bwawe',
   unlinkStock: 'Tandukanya',
   savedServices: 'Serivisi zibitswe',
@@ -144,4 +140,5 @@ export const rw: Translation<typeof en> = {
   ebmReceipt: 'Inyemezabwishyu ya EBM',
   addEbmNumber: 'Andika nimero yayo niboneka',
   ebmHint: 'Yandikwa kuri fagitire, igumana nimero yayo.',
+  terms: 'Ibindi bisobanuro',
 };

@@ -87,4 +87,5 @@ export const en = {
     mirrors: 'Mirrors',
     frame: 'Frame, stand and footrests',
   },
+  nextCategory: 'Next: {{name}}',
 };

@@ -91,4 +91,5 @@ export const fr: Translation<typeof en> = {
     mirrors: 'Rétroviseurs',
     frame: 'Cadre, béquille et repose-pieds',
   },
+  nextCategory: 'Suite : {{name}}',
 };

@@ -90,4 +90,5 @@ export const rw: Translation<typeof en> = {
     mirrors: 'Retorovizeri',
     frame: "Kadere, bekiye n'aho ibirenge bijya",
   },
+  nextCategory: 'Ibikurikira: {{name}}',
 };

@@ -80,4 +80,5 @@ export const en = {
   reversedToast: 'Payment reversed',
   payByUssd: 'To pay by mobile money, dial {{ussdCode}}',
   payDeposit: 'Pay a deposit',
+  failureMessage: '{{name}} is told that the money did not arrive, and still owes it.',
 };

@@ -84,4 +84,5 @@ export const fr: Translation<typeof en> = {
   reversedToast: 'Paiement annulé',
   payByUssd: 'Pour payer par mobile money, composez {{ussdCode}}',
   payDeposit: 'Verser un acompte',
+  failureMessage: '{{name}} apprend que l’argent n’est pas arrivé, et le doit toujours.',
 };

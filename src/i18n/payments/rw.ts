@@ -81,4 +81,5 @@ export const rw: Translation<typeof en> = {
   reversedToast: 'Ubwishyu bwasubijwe',
   payByUssd: 'Kwishyura na MoMo, kanda {{ussdCode}}',
   payDeposit: 'Tanga avansi',
+  failureMessage: '{{name}} amenyeshwa ko amafaranga atageze, kandi aracyayarimo.',
 };

@@ -22,7 +22,7 @@ export const en = {
   emptyMessage: 'Add your mechanics by name. Those with a smartphone can join with a code.',
   former: 'Former staff',
   hasApp: 'Uses the app',
-  hasNoApp: 'No app',
+  hasNoApp: 'Not in the app',
   accessHint: 'Sees jobs and their own shifts, never prices or payments.',
   invite: 'Invite to the app',
   inviteInstructions:
@@ -45,7 +45,7 @@ export const en = {
   unassign: 'Leave unassigned',
   assignedJobs: 'Assigned jobs',
   yourJobs: 'Your jobs',
-  noAssignedJobs: 'Jobs appear here when the owner assigns them to you.',
+  noAssignedJobs: 'Jobs appear here when you create one, or the owner assigns you one.',
   freeToStart: 'Free to start',
   todayShifts: "Today's shifts",
   schedule: 'Schedule',
@@ -60,7 +60,6 @@ export const en = {
   shiftsCopied: "Last week's shifts copied",
   noShiftsTitle: 'No shifts this week',
   noShiftsMessage: 'Your shifts appear here once the owner plans them.',
-  weekHours: '{{hours}} h scheduled',
   performance: 'Performance',
   performanceHint: 'The average runs from starting work to marking it ready.',
   jobsDone: 'Jobs done',
@@ -71,4 +70,6 @@ export const en = {
     lastMonth: 'Last month',
     allTime: 'All time',
   },
+  scheduledTime: 'Scheduled',
+  inviteHint: 'With a code, they see jobs and their shifts, never prices or payments.',
 };

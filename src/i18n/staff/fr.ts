@@ -27,7 +27,7 @@ export const fr: Translation<typeof en> = {
     'Ajoutez vos mécaniciens par leur nom. Ceux qui ont un smartphone vous rejoignent avec un code.',
   former: 'Anciens employés',
   hasApp: 'Utilise l’application',
-  hasNoApp: 'Sans application',
+  hasNoApp: 'Pas dans l’appli',
   accessHint: 'Voit les interventions et ses horaires, jamais les prix ni les paiements.',
   invite: 'Inviter dans l’application',
   inviteInstructions:
@@ -50,7 +50,8 @@ export const fr: Translation<typeof en> = {
   unassign: 'Ne pas attribuer',
   assignedJobs: 'Interventions attribuées',
   yourJobs: 'Vos interventions',
-  noAssignedJobs: 'Les interventions apparaissent ici quand elles vous sont attribuées.',
+  noAssignedJobs:
+    'Les interventions que vous créez ou que le propriétaire vous confie apparaissent ici.',
   freeToStart: 'À prendre',
   todayShifts: 'Horaires du jour',
   schedule: 'Planning',
@@ -65,7 +66,6 @@ export const fr: Translation<typeof en> = {
   shiftsCopied: 'Semaine précédente copiée',
   noShiftsTitle: 'Aucun horaire cette semaine',
   noShiftsMessage: 'Vos horaires apparaîtront ici une fois planifiés.',
-  weekHours: '{{hours}} h sur la semaine',
   performance: 'Performance',
   performanceHint: 'La moyenne va du début des travaux au véhicule prêt.',
   jobsDone: 'Terminés',
@@ -76,4 +76,7 @@ export const fr: Translation<typeof en> = {
     lastMonth: 'Mois dernier',
     allTime: 'Depuis le début',
   },
+  scheduledTime: 'Heures prévues',
+  inviteHint:
+    'Avec un code, cette personne voit les interventions et ses horaires, jamais les prix ni les paiements.',
 };

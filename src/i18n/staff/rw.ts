@@ -27,7 +27,7 @@ export const rw: Translation<typeof en> = {
     'Ongeraho abakanishi bawe mu mazina. Abafite telefoni igezweho binjira bakoresheje kode.',
   former: 'Abahoze ari abakozi',
   hasApp: 'Akoresha porogaramu',
-  hasNoApp: 'Nta porogaramu',
+  hasNoApp: 'Ntakoresha porogaramu',
   accessHint: "Abona akazi n'amasaha ye, ntabona ibiciro cyangwa ubwishyu.",
   invite: 'Mutumire muri porogaramu',
   inviteInstructions:
@@ -50,7 +50,7 @@ export const rw: Translation<typeof en> = {
   unassign: 'Kuraho umukanishi',
   assignedJobs: 'Akazi yahawe',
   yourJobs: 'Akazi kawe',
-  noAssignedJobs: 'Akazi kagaragara hano iyo ugahawe.',
+  noAssignedJobs: 'Akazi wanditse cyangwa uhawe na nyiri igaraje kagaragara hano.',
   freeToStart: 'Akazi katarahabwa umuntu',
   todayShifts: 'Abakora uyu munsi',
   schedule: 'Gahunda',
@@ -65,7 +65,6 @@ export const rw: Translation<typeof en> = {
   shiftsCopied: "Amasaha y'icyumweru gishize yakoporowe",
   noShiftsTitle: 'Nta masaha muri iki cyumweru',
   noShiftsMessage: 'Amasaha yawe azagaragara hano namara gutegurwa.',
-  weekHours: "Amasaha y'icyumweru: {{hours}}",
   performance: 'Umusaruro',
   performanceHint: 'Impuzandengo ibarwa kuva akazi gatangiye kugeza karangiye.',
   jobsDone: 'Kakozwe',
@@ -76,4 +75,6 @@ export const rw: Translation<typeof en> = {
     lastMonth: 'Ukwezi gushize',
     allTime: 'Igihe cyose',
   },
+  scheduledTime: 'Amasaha ateganyijwe',
+  inviteHint: "Afite kode, abona akazi n'amasaha ye, ntabona ibiciro cyangwa ubwishyu.",
 };

@@ -181,4 +181,9 @@ export const en = {
       'The spreadsheet shortened this code to “{{text}}”. Format the column as text and type it again.',
     condition_unknown: 'Write New or Used instead of “{{text}}”.',
   },
+  priceAndStock: 'Price and stock',
+  moreDetails: 'More details',
+  unitProfit: 'You make {{amount, money}} on each.',
+  unitLoss: 'The price is {{amount, money}} below your cost.',
+  buyForJob: 'Buy parts for this job',
 };

@@ -194,4 +194,9 @@ export const fr: Translation<typeof en> = {
       'Le tableur a abrégé ce code en « {{text}} ». Mettez la colonne au format texte et ressaisissez-le.',
     condition_unknown: 'Écrivez Neuf ou Occasion au lieu de « {{text}} ».',
   },
+  priceAndStock: 'Prix et stock',
+  moreDetails: 'Autres détails',
+  unitProfit: 'Vous gagnez {{amount, money}} par pièce.',
+  unitLoss: 'Le prix est inférieur de {{amount, money}} à votre coût.',
+  buyForJob: 'Acheter les pièces nécessaires',
 };

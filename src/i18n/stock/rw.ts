@@ -182,4 +182,9 @@ export const rw: Translation<typeof en> = {
     sku_rounded: 'Iyi kode yahinduwe “{{text}}”. Hindura inkingi ibe inyandiko, wongere uyandike.',
     condition_unknown: 'Andika Nshya cyangwa Yakoreshejwe aho kuba “{{text}}”.',
   },
+  priceAndStock: "Igiciro n'ububiko",
+  moreDetails: 'Ibindi bisobanuro',
+  unitProfit: 'Wunguka {{amount, money}} kuri buri piyese.',
+  unitLoss: 'Uhomba {{amount, money}} kuri buri piyese.',
+  buyForJob: "Gura piyese z'aka kazi",
 };

@@ -5,15 +5,12 @@ import { z } from 'zod';
 import type { VehicleClaimResult } from '../../../domain/customers/vehicleClaim';
 import { FUEL_TYPES, vehicleSchema } from '../../../domain/vehicles/vehicle';
 import { AppText } from '../../components/content/AppText';
-import { PlateBadge } from '../../components/content/PlateBadge';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { OptionField } from '../../components/forms/OptionField';
 import { ListCard } from '../../components/layout/ListCard';
-import { ListRow } from '../../components/layout/ListRow';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { Screen } from '../../components/screen/Screen';
-import { VEHICLE_ICONS } from '../../constants/icons';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -22,6 +19,7 @@ import { integerField } from '../../utils/formFields';
 import { AccessCodeForm } from '../Business/components/AccessCodeForm';
 import { OnlineButton } from '../Common/OnlineButton';
 import { SignInPrompt } from '../Common/SignInPrompt';
+import { VehiclePlateRow } from './components/VehiclePlateRow';
 
 const detailsFormSchema = z.object({
   year: integerField.pipe(vehicleSchema.shape.year),
@@ -50,11 +48,11 @@ function ClaimDetailsForm({ claim, onSubmit }: ClaimDetailsFormProps) {
       footer={<OnlineButton label={t('customers.addToAccount')} onPress={submitForm} />}
     >
       <ListCard>
-        <ListRow
-          icon={VEHICLE_ICONS[claim.vehicleType]}
-          title={claim.vehicleName}
+        <VehiclePlateRow
+          type={claim.vehicleType}
+          name={claim.vehicleName}
+          plate={claim.plate}
           subtitle={t('jobs.jobCount', { count: claim.jobCount })}
-          trailing={<PlateBadge plate={claim.plate} />}
         />
       </ListCard>
       <AppText color="muted">{t('customers.claimDetailsHint')}</AppText>
@@ -64,10 +62,10 @@ function ClaimDetailsForm({ claim, onSubmit }: ClaimDetailsFormProps) {
           name="year"
           kind="integer"
           autoFocus
-          label={t('customers.year')}
+          label={t('vehicles.year')}
         />
         <OptionField
-          label={t('customers.fuelType')}
+          label={t('vehicles.fuelType')}
           options={FUEL_TYPES.map(value => ({ value, label: t(`vehicles.fuelTypes.${value}`) }))}
           value={fuelType.value}
           onChange={fuelType.onChange}

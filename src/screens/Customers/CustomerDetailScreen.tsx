@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { CustomerVehicle } from '../../../domain/customers/customerVehicle';
 import { getVehicleName } from '../../../domain/vehicles/vehicle';
-import { PlateBadge } from '../../components/content/PlateBadge';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
@@ -13,7 +12,6 @@ import { SectionTitle } from '../../components/layout/SectionTitle';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
-import { VEHICLE_ICONS } from '../../constants/icons';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIdentity } from '../../hooks/useIdentity';
 import { useRecords } from '../../hooks/useRecords';
@@ -22,6 +20,7 @@ import { sortDescending } from '../../utils/sortDescending';
 import { JobCard } from '../Jobs/components/JobCard';
 import { ClaimCodeRow } from './components/ClaimCodeRow';
 import { ContactRow } from './components/ContactRow';
+import { VehiclePlateRow } from './components/VehiclePlateRow';
 import { useCustomerVehicle } from './hooks/useCustomerVehicles';
 
 function CustomerDetail({
@@ -39,10 +38,11 @@ function CustomerDetail({
     <Column gap="md">
       <ListCard>
         <ContactRow name={customer.name} phone={customer.phone} />
-        <ListRow
-          icon={VEHICLE_ICONS[vehicle.type]}
-          title={getVehicleName(vehicle)}
-          trailing={<PlateBadge plate={vehicle.plate} />}
+        <VehiclePlateRow
+          type={vehicle.type}
+          name={getVehicleName(vehicle)}
+          plate={vehicle.plate}
+          subtitle={jobsQuery.data && t('jobs.jobCount', { count: jobsQuery.data.length })}
         />
         {vehicle.accountId ? (
           <ListRow

@@ -1,5 +1,6 @@
-import { useController } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { CustomerVehicle } from '../../../domain/customers/customerVehicle';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
@@ -12,8 +13,9 @@ import { useAccount } from '../../hooks/useAccount';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { RouteProps } from '../../navigation/routes';
+import { joinDetails } from '../../utils/joinDetails';
 import { tinField } from '../Business/digitFields';
-import { VehicleTypeControl } from './components/VehicleTypeControl';
+import { VehicleModelFields } from '../Vehicles/components/VehicleModelFields';
 import { useCustomerVehicle } from './hooks/useCustomerVehicles';
 import { getPartyFormValues, partyFormSchema } from './partyFormSchema';
 
@@ -26,7 +28,6 @@ function CustomerEditor({ entry }: { entry: CustomerVehicle }) {
     ...getPartyFormValues(entry),
     tin: entry.customer.tin ?? '',
   });
-  const type = useController({ control: form.control, name: 'type' }).field;
   const { submitForm, errorMessage } = useFormSubmission(form, {
     saveValues: ({ name, phone, tin, ...vehicle }) =>
       outbox.submitCommand('updateCustomerVehicle', {
@@ -39,10 +40,12 @@ function CustomerEditor({ entry }: { entry: CustomerVehicle }) {
   return (
     <Screen
       title={t('changes.updateCustomerVehicle')}
+      subtitle={joinDetails(entry.vehicle.plate, entry.customer.name)}
       errorMessage={errorMessage}
       footer={<Button label={t('common.save')} onPress={submitForm} />}
     >
       <Banner tone="info" icon="information-circle-outline" message={t('customers.editHint')} />
+      <SectionTitle title={t('customers.customer')} />
       <FormTextField
         form={form}
         name="name"
@@ -75,19 +78,11 @@ function CustomerEditor({ entry }: { entry: CustomerVehicle }) {
         name="plate"
         nextName="make"
         kind="code"
-        label={t('customers.plate')}
+        label={t('vehicles.plate')}
       />
-      <VehicleTypeControl value={type.value} onChange={type.onChange} />
-      <FieldRow>
-        <FormTextField
-          form={form}
-          name="make"
-          nextName="model"
-          kind="name"
-          label={t('customers.make')}
-        />
-        <FormTextField form={form} name="model" kind="name" label={t('customers.model')} />
-      </FieldRow>
+      <FormProvider {...form}>
+        <VehicleModelFields onComplete={() => Keyboard.dismiss()} />
+      </FormProvider>
     </Screen>
   );
 }

@@ -1,23 +1,10 @@
-import { Card } from '../../components/layout/Card';
 import { useIdentity } from '../../hooks/useIdentity';
-import { BusinessSetupPrompt } from '../Business/components/BusinessSetupPrompt';
-import { HomeFrame } from '../Common/HomeFrame';
+import { BusinessHomeFrame } from '../Business/components/BusinessHomeFrame';
 import { MechanicDashboard } from './components/MechanicDashboard';
 import { OwnerDashboard } from './components/OwnerDashboard';
 
 export function GarageHomeScreen() {
-  const { business, role } = useIdentity();
-  const Dashboard = role === 'mechanic' ? MechanicDashboard : OwnerDashboard;
+  const Dashboard = useIdentity().role === 'mechanic' ? MechanicDashboard : OwnerDashboard;
 
-  return (
-    <HomeFrame>
-      {business ? (
-        <Dashboard business={business} />
-      ) : (
-        <Card>
-          <BusinessSetupPrompt />
-        </Card>
-      )}
-    </HomeFrame>
-  );
+  return <BusinessHomeFrame>{business => <Dashboard business={business} />}</BusinessHomeFrame>;
 }

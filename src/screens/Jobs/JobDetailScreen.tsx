@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { getNextJobAction, type JobAction } from '../../../domain/jobs/getNextJobAction';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
+import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useJobDetails } from '../../hooks/useJobDetails';
 import { useJobViewer } from '../../hooks/useJobViewer';
 import type { RouteProps } from '../../navigation/routes';
 import { listJobDocuments } from '../../services/jobs/documents/shareJobDocument';
 import type { JobRecords } from '../../services/jobs/loadJobRecords';
+import { joinDetails } from '../../utils/joinDetails';
 import { JobBillsSection } from '../Billing/components/JobBillsSection';
 import { MessageButton } from '../Messages/components/MessageButton';
 import { JobScansSection } from '../Obd/components/JobScansSection';
@@ -22,19 +24,36 @@ import { JobShortcuts } from './components/JobShortcuts';
 import { JobStatusCard } from './components/JobStatusCard';
 import { JobTicketSection } from './components/JobTicketSection';
 import { JobUpdatesSection } from './components/JobUpdatesSection';
+import { JobVehicleCard } from './components/JobVehicleCard';
 import { ReworkLinks } from './components/ReworkLinks';
 import { ShareDocumentButton } from './components/ShareDocumentButton';
 import { WorkLinesSection } from './components/WorkLinesSection';
 
-/** Actions that are decided from the bill, which therefore moves to the top. */
-const BILLING_ACTIONS: JobAction[] = ['answerQuote', 'reviewPayment', 'recordPayment'];
+/** The bills move up while the next action is decided from them. A quote follows its inspection. */
+function getBillingPosition(nextAction: JobAction | null) {
+  switch (nextAction) {
+    case 'reviewPayment':
+    case 'recordPayment':
+      return 'first';
+    case 'answerQuote':
+    case 'reviseQuote':
+    case 'completeJob':
+      return 'afterVehicle';
+    default:
+      return 'last';
+  }
+}
 
 function JobDetail({ details }: { details: JobRecords }) {
   const { job, payments } = details;
+  const { sync } = useAccount();
   const { runAction, errorMessage } = useAction();
   const viewer = useJobViewer(job);
   const nextAction = getNextJobAction(viewer, job, details);
-  const isBillingFirst = nextAction !== null && BILLING_ACTIONS.includes(nextAction);
+  const billingPosition = getBillingPosition(nextAction);
+  // Until there is a quote, the request's text and photos are what everyone needs.
+  const isTicketFirst = job.status === 'requested';
+  const ticketSection = <JobTicketSection job={job} runAction={runAction} />;
   const billingSections = (
     <>
       <JobBillsSection records={details} runAction={runAction} />
@@ -45,9 +64,10 @@ function JobDetail({ details }: { details: JobRecords }) {
   return (
     <Screen
       title={job.description}
-      subtitle={viewer === 'customer' ? job.businessName : job.customerName}
+      subtitle={viewer === 'customer' ? job.businessName : joinDetails(job.plate, job.customerName)}
       actions={<MessageButton subject={{ jobId: job.id }} />}
       errorMessage={errorMessage}
+      onRefresh={() => sync.restartTransfers()}
       footer={
         nextAction && <JobActionBar action={nextAction} details={details} runAction={runAction} />
       }
@@ -58,17 +78,20 @@ function JobDetail({ details }: { details: JobRecords }) {
       <ReworkLinks job={job} />
       {viewer === 'mechanic' && <WorkLinesSection lines={job.workLines} />}
       {viewer === 'customer' ? <JobReviewSection job={job} /> : <JobPartsSection job={job} />}
-      {isBillingFirst && billingSections}
+      {billingPosition === 'first' && billingSections}
+      <JobVehicleCard job={job} />
+      {billingPosition === 'afterVehicle' && billingSections}
       <JobPartiesCard job={job} runAction={runAction} />
+      {isTicketFirst && ticketSection}
       <JobUpdatesSection job={job} />
       <JobScansSection job={job} />
-      {!isBillingFirst && billingSections}
+      {billingPosition === 'last' && billingSections}
       <ShareDocumentButton
         placement="content"
         records={details}
         documents={listJobDocuments(details)}
       />
-      <JobTicketSection job={job} runAction={runAction} />
+      {!isTicketFirst && ticketSection}
       <JobSecondaryActions details={details} nextAction={nextAction} runAction={runAction} />
     </Screen>
   );

@@ -1,10 +1,11 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Job } from '../../../domain/jobs/job';
 import { jobUpdateSchema } from '../../../domain/jobs/postJobUpdate';
 import { photoIdsSchema } from '../../../domain/records/fieldSchemas';
 import { Button } from '../../components/controls/Button';
+import { ChipRow } from '../../components/controls/ChipRow';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { QueryScreen } from '../../components/screen/QueryScreen';
@@ -16,6 +17,9 @@ import { useZodForm } from '../../hooks/useZodForm';
 import type { RouteProps } from '../../navigation/routes';
 import { joinDetails } from '../../utils/joinDetails';
 import { PhotoField } from '../Common/photos/PhotoField';
+import { JobUpdatesSection } from './components/JobUpdatesSection';
+
+const COMMON_UPDATES = ['faultFound', 'partsOrdered', 'roadTest', 'delayed'] as const;
 
 const formSchema = z.object({ note: jobUpdateSchema.shape.note, photoIds: photoIdsSchema });
 
@@ -24,6 +28,7 @@ function JobUpdateForm({ job }: { job: Job }) {
   const { outbox } = useAccount();
   const form = useZodForm(formSchema, { note: '', photoIds: [] });
   const photoIds = useController({ control: form.control, name: 'photoIds' }).field;
+  const note = useWatch({ control: form.control, name: 'note' });
   const { submitForm, errorMessage } = useFormSubmission(form, {
     saveValues: values => outbox.submitCommand('postJobUpdate', { ...values, jobId: job.id }),
     successMessage: t('jobs.updatePosted'),
@@ -45,9 +50,21 @@ function JobUpdateForm({ job }: { job: Job }) {
         placeholder={t('jobs.updatePlaceholder')}
         hint={t(job.customerId ? 'jobs.updateHint' : 'jobs.walkInUpdateHint')}
       />
+      {note === '' && (
+        <ChipRow
+          options={COMMON_UPDATES.map((key): string => t(`jobs.commonUpdates.${key}`)).map(
+            label => ({ value: label, label }),
+          )}
+          value={null}
+          onChange={text =>
+            form.setValue('note', text, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      )}
       <FieldFrame label={t('common.photos')}>
         <PhotoField photoIds={photoIds.value} onChange={photoIds.onChange} />
       </FieldFrame>
+      <JobUpdatesSection job={job} />
     </Screen>
   );
 }

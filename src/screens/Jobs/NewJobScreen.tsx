@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useController } from 'react-hook-form';
+import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   findRepeatedRecords,
@@ -8,7 +8,6 @@ import {
 import { Button } from '../../components/controls/Button';
 import { ButtonPair } from '../../components/controls/ButtonPair';
 import { FieldFrame } from '../../components/forms/FieldFrame';
-import { FormTextField } from '../../components/forms/FormTextField';
 import { SectionTitle } from '../../components/layout/SectionTitle';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
@@ -21,8 +20,8 @@ import type { RouteProps } from '../../navigation/routes';
 import { BusinessScreen } from '../Business/components/BusinessScreen';
 import { PhotoField } from '../Common/photos/PhotoField';
 import { useCustomerVehicles } from '../Customers/hooks/useCustomerVehicles';
+import { IntakeFields } from './components/IntakeFields';
 import { NewJobPartyFields } from './components/NewJobPartyFields';
-import { PromisedTimeField } from './components/PromisedTimeField';
 import { useNewJobForm } from './hooks/useNewJobForm';
 
 interface NewJobEditorProps {
@@ -39,7 +38,6 @@ function NewJobEditor({ businessId, entries, initialVehicleId }: NewJobEditorPro
   const { runAction, errorMessage } = useAction();
   const [jobId, newCustomerId, newVehicleId] = [useNewId(), useNewId(), useNewId()];
   const form = useNewJobForm(entries.find(({ id }) => id === initialVehicleId) ?? {});
-  const promisedAt = useController({ control: form.control, name: 'promisedAt' }).field;
   const photoIds = useController({ control: form.control, name: 'photoIds' }).field;
   const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
 
@@ -88,22 +86,9 @@ function NewJobEditor({ businessId, entries, initialVehicleId }: NewJobEditorPro
     >
       <NewJobPartyFields form={form} entries={entries} />
       <SectionTitle title={t('jobs.job')} />
-      <FormTextField
-        form={form}
-        name="description"
-        kind="note"
-        label={t('jobs.problem')}
-        placeholder={t('jobs.problemPlaceholder')}
-      />
-      <FormTextField
-        form={form}
-        name="odometerKm"
-        kind="integer"
-        unit={t('common.kilometres')}
-        label={t('jobs.odometer')}
-        placeholder={t('common.optional')}
-      />
-      <PromisedTimeField value={promisedAt.value} onChange={promisedAt.onChange} />
+      <FormProvider {...form}>
+        <IntakeFields />
+      </FormProvider>
       <FieldFrame label={t('jobs.intakePhotos')}>
         <PhotoField photoIds={photoIds.value} onChange={photoIds.onChange} />
       </FieldFrame>

@@ -14,7 +14,7 @@ import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RouteProps } from '../../navigation/routes';
 import { useBuyerOrders } from '../Orders/hooks/useBuyerOrders';
-import { PartDescriptionRows } from '../Stock/components/PartDescriptionRows';
+import { PartDescription } from '../Stock/components/PartDescription';
 import { PartPhoto } from '../Stock/components/PartPhoto';
 import { ListingAvailabilityPill } from './components/ListingAvailabilityPill';
 import { RetailerRow } from './components/RetailerRow';
@@ -76,7 +76,7 @@ export function ListingScreen({ route, navigation }: RouteProps<'Listing'>) {
           <ListingAvailabilityPill listing={offer} />
         </Row>
         <Divider />
-        <PartDescriptionRows part={offer} />
+        <PartDescription part={offer} />
       </Card>
       <ListCard>
         <RetailerRow retailer={offer.retailer} jobId={jobId} />

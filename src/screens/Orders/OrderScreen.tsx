@@ -4,6 +4,7 @@ import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
+import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RouteProps } from '../../navigation/routes';
@@ -26,6 +27,7 @@ function SentOrder({ details }: { details: OrderDetails }) {
   const { order, payments, balance } = details;
   const { t } = useTranslation();
   const { formatReference } = useFormatters();
+  const { sync } = useAccount();
   const { runAction, errorMessage } = useAction();
   const { viewer, otherParty } = useOrderViewer(order);
   const paymentAction = useOrderPaymentAction(order, balance);
@@ -39,6 +41,7 @@ function SentOrder({ details }: { details: OrderDetails }) {
       subtitle={formatReference('ORD', order)}
       actions={<MessageButton subject={{ orderId: order.id }} />}
       errorMessage={errorMessage}
+      onRefresh={() => sync.restartTransfers()}
       footer={
         nextAction && <OrderActionBar action={nextAction} details={details} runAction={runAction} />
       }
@@ -76,9 +79,9 @@ export function OrderScreen({ route }: RouteProps<'Order'>) {
     <QueryScreen title={t('orders.order')} query={query}>
       {details =>
         details.order.status === 'draft' ? (
-          <CartEditor cart={details.order} />
+          <CartEditor key={details.order.id} cart={details.order} />
         ) : (
-          <SentOrder details={details} />
+          <SentOrder key={details.order.id} details={details} />
         )
       }
     </QueryScreen>

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { LabelledAction } from '../../components/controls/Button';
 import { ShortcutRow } from '../../components/controls/ShortcutRow';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
-import { Card } from '../../components/layout/Card';
-import { useIdentity } from '../../hooks/useIdentity';
-import { BusinessSetupPrompt } from '../Business/components/BusinessSetupPrompt';
-import { HomeFrame } from '../Common/HomeFrame';
+import { BusinessHomeFrame } from '../Business/components/BusinessHomeFrame';
+import { HomePromptCard } from '../Business/components/HomePromptCard';
 import { SettlementsSection } from '../Settlements/components/SettlementsSection';
 import { LowStockSection } from './components/LowStockSection';
 import { NewOrdersSection } from './components/NewOrdersSection';
@@ -19,17 +17,17 @@ function RetailerDashboard({ businessId }: { businessId: string }) {
   const navigation = useNavigation();
   const query = useRetailerOverview(businessId);
 
+  const addPartAction = {
+    label: t('changes.createPart'),
+    onPress: () => navigation.navigate('PartForm', { businessId }),
+  };
   const shortcuts: Required<LabelledAction>[] = [
     {
       icon: 'cash-outline',
       label: t('orders.shortcuts.sell'),
       onPress: () => navigation.navigate('CounterSale', { businessId }),
     },
-    {
-      icon: 'add-circle-outline',
-      label: t('changes.createPart'),
-      onPress: () => navigation.navigate('PartForm', { businessId }),
-    },
+    { icon: 'add-circle-outline', ...addPartAction },
     {
       icon: 'bar-chart-outline',
       label: t('orders.report.title'),
@@ -45,10 +43,19 @@ function RetailerDashboard({ businessId }: { businessId: string }) {
     <QueryBoundary query={query}>
       {overview => (
         <>
-          <RetailerSummaryCard overview={overview} />
+          <RetailerSummaryCard businessId={businessId} overview={overview} />
           <ShortcutRow shortcuts={shortcuts} />
           <PendingOrderPayments payments={overview.pendingPayments} />
-          <NewOrdersSection openOrders={overview.openOrders} />
+          {overview.openOrders.length === 0 && overview.soldThisWeekAmount === 0 ? (
+            <HomePromptCard
+              icon="cube"
+              title={t('orders.noNewOrders')}
+              message={t('orders.retailerEmptyMessage')}
+              action={addPartAction}
+            />
+          ) : (
+            <NewOrdersSection openOrders={overview.openOrders} />
+          )}
           <SettlementsSection title={t('earnings.driversToPay')} view="requested" />
           <LowStockSection businessId={businessId} />
         </>
@@ -58,17 +65,9 @@ function RetailerDashboard({ businessId }: { businessId: string }) {
 }
 
 export function RetailerHomeScreen() {
-  const { business } = useIdentity();
-
   return (
-    <HomeFrame>
-      {business ? (
-        <RetailerDashboard businessId={business.id} />
-      ) : (
-        <Card>
-          <BusinessSetupPrompt />
-        </Card>
-      )}
-    </HomeFrame>
+    <BusinessHomeFrame>
+      {business => <RetailerDashboard businessId={business.id} />}
+    </BusinessHomeFrame>
   );
 }

@@ -101,7 +101,7 @@ function StaffMemberDetail({ member }: { member: StaffMember }) {
       </QueryBoundary>
       {member.active ? (
         <Button
-          variant="danger"
+          variant="link"
           label={t('changes.deactivateStaffMember')}
           onPress={confirmDeactivation}
         />

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sumLineTotals } from '../../../domain/billing/calculateTotals';
@@ -5,16 +6,20 @@ import { LIMITS } from '../../../domain/limits';
 import type { PaymentMethod } from '../../../domain/payments/payment';
 import type { SaleLine } from '../../../domain/stock/counterSale';
 import type { Part } from '../../../domain/stock/part';
+import { Stat } from '../../components/content/Stat';
 import { Button } from '../../components/controls/Button';
 import { FieldFrame } from '../../components/forms/FieldFrame';
+import { Card } from '../../components/layout/Card';
 import { ListCard } from '../../components/layout/ListCard';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useNewId } from '../../hooks/useNewId';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { RouteProps } from '../../navigation/routes';
+import { joinDetails } from '../../utils/joinDetails';
 import { PaymentMethodControl } from '../Payments/components/PaymentMethodControl';
 import { PartAvailabilityPill } from './components/PartAvailabilityPill';
 import { PartPicker } from './components/PartPicker';
@@ -41,13 +46,16 @@ export function CounterSaleScreen({ route, navigation }: RouteProps<'CounterSale
   const { businessId } = route.params;
   const { t } = useTranslation();
   const { outbox } = useAccount();
+  const { formatMoney } = useFormatters();
   const showToast = useToast();
   const { runAction, clearError, errorMessage } = useAction();
   const saleId = useNewId();
   const [lines, setLines] = useState<SaleLine[]>([]);
   const [method, setMethod] = useState<PaymentMethod>('cash');
   const [isAddingPart, setIsAddingPart] = useState(false);
-  const allowExit = useUnsavedChangesGuard(lines.length > 0);
+  const allowExit = useUnsavedChangesGuard(lines.length > 0 && !isAddingPart);
+  // Going back from the picker returns to the sale.
+  usePreventRemove(isAddingPart, () => setIsAddingPart(false));
 
   function saveLine(savedLine: SaleLine) {
     const linesByPartId = new Map([...lines, savedLine].map(line => [line.partId, line]));
@@ -111,6 +119,13 @@ export function CounterSaleScreen({ route, navigation }: RouteProps<'CounterSale
         isDisabled={lines.length >= LIMITS.lineCount}
         onPress={() => setIsAddingPart(true)}
       />
+      <Card>
+        <Stat
+          size="display"
+          label={joinDetails(t('orders.total'), t('orders.itemCount', { count: lines.length }))}
+          value={formatMoney(sumLineTotals(lines))}
+        />
+      </Card>
       <FieldFrame label={t('stock.sale.paidBy')}>
         <PaymentMethodControl value={method} onChange={setMethod} />
       </FieldFrame>

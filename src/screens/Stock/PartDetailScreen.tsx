@@ -21,7 +21,7 @@ import { useIdentity } from '../../hooks/useIdentity';
 import type { RouteProps } from '../../navigation/routes';
 import { PendingSyncLabel } from '../Common/PendingSyncLabel';
 import { ListingSwitch } from './components/ListingSwitch';
-import { PartDescriptionRows } from './components/PartDescriptionRows';
+import { PartDescription } from './components/PartDescription';
 import { PartHistory } from './components/PartHistory';
 import { PartPhoto } from './components/PartPhoto';
 import { StockAdjustmentSheet, type AdjustmentKind } from './components/StockAdjustmentSheet';
@@ -100,7 +100,7 @@ function PartDetail({ part }: { part: PartWithCost }) {
       {part.photoId && <PartPhoto photoId={part.photoId} />}
       <PartLevelCard part={part} />
       <Card>
-        <PartDescriptionRows part={part} />
+        <PartDescription part={part} />
       </Card>
       {role === 'retailer' ? (
         <ListingSwitch

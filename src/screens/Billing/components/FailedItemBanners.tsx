@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import type { LineItem } from '../../../../domain/billing/pricing';
-import { createFailedItemLine } from '../../../../domain/inspections/failedItemLines';
+import { getFailedItemLineId } from '../../../../domain/inspections/failedItemLines';
 import type { InspectionItem } from '../../../../domain/inspections/inspection';
 import { Banner } from '../../../components/feedback/Banner';
 import { getInspectionItemLabel } from '../../../services/jobs/documents/getInspectionItemLabel';
+import type { DraftLineItem } from './LineItemSheet';
 
 interface FailedItemBannersProps {
   items: InspectionItem[];
-  onAdd(lines: LineItem[]): void;
+  onAdd(line: DraftLineItem): void;
 }
 
 export function FailedItemBanners({ items, onAdd }: FailedItemBannersProps) {
@@ -23,7 +23,8 @@ export function FailedItemBanners({ items, onAdd }: FailedItemBannersProps) {
         message={t('inspections.itemFailed', { label })}
         action={{
           label: t('inspections.addLine'),
-          onPress: () => onAdd([createFailedItemLine(item, label)]),
+          onPress: () =>
+            onAdd({ id: getFailedItemLineId(item), kind: 'labour', description: label }),
         }}
       />
     );

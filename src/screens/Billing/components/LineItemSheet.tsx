@@ -2,7 +2,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { LINE_KINDS, lineItemSchema, type LineItem } from '../../../../domain/billing/pricing';
-import { isUnpricedInspectionLine } from '../../../../domain/inspections/failedItemLines';
 import { idSchema } from '../../../../domain/records/fieldSchemas';
 import { Button } from '../../../components/controls/Button';
 import { ButtonPair } from '../../../components/controls/ButtonPair';
@@ -13,7 +12,6 @@ import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useNewId } from '../../../hooks/useNewId';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { moneyField, quantityField } from '../../../utils/formFields';
 import { PartSuggestions } from '../../Stock/components/PartSuggestions';
@@ -26,31 +24,27 @@ const formSchema = z.object({
   unitPrice: moneyField.pipe(lineItemSchema.shape.unitPrice),
 });
 
+/** A new line has no unitPrice yet. */
+export type DraftLineItem = Pick<LineItem, 'id' | 'kind'> & Partial<LineItem>;
+
 interface LineItemSheetProps {
-  kind: LineItem['kind'];
-  /** Omitted for a new line. */
-  line?: LineItem;
+  line: DraftLineItem;
   onSave(line: LineItem): void;
-  onRemove(line: LineItem): void;
+  onRemove(): void;
   onClose(): void;
 }
 
-export function LineItemSheet({
-  kind: initialKind,
-  line,
-  onSave,
-  onRemove,
-  onClose,
-}: LineItemSheetProps) {
+export function LineItemSheet({ line, onSave, onRemove, onClose }: LineItemSheetProps) {
   const { t } = useTranslation();
   const { formatNumber, formatQuantity } = useFormatters();
-  const newLineId = useNewId();
+  const isNew = line.unitPrice === undefined;
+  const isDescribed = line.description !== undefined;
   const form = useZodForm(formSchema, {
-    kind: initialKind,
-    description: line?.description ?? '',
-    partId: line?.partId ?? null,
-    qty: formatQuantity(line?.qty ?? 1),
-    unitPrice: line && !isUnpricedInspectionLine(line) ? formatNumber(line.unitPrice) : '',
+    kind: line.kind,
+    description: line.description ?? '',
+    partId: line.partId ?? null,
+    qty: formatQuantity(line.qty ?? 1),
+    unitPrice: line.unitPrice === undefined ? '' : formatNumber(line.unitPrice),
   });
 
   const [kind, description, partId] = useWatch({
@@ -71,9 +65,7 @@ export function LineItemSheet({
     }
   }
 
-  const submitForm = form.handleSubmit(values =>
-    onSave({ id: newLineId, currency: 'RWF', ...line, ...values }),
-  );
+  const submitForm = form.handleSubmit(values => onSave({ currency: 'RWF', ...line, ...values }));
   const saveAction = { label: t('billing.saveLine'), onPress: submitForm };
 
   return (
@@ -82,17 +74,17 @@ export function LineItemSheet({
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={
-        line ? (
+        isNew ? (
+          <Button {...saveAction} />
+        ) : (
           <ButtonPair
-            secondary={{ label: t('common.remove'), onPress: () => onRemove(line) }}
+            secondary={{ label: t('common.remove'), onPress: onRemove }}
             primary={saveAction}
           />
-        ) : (
-          <Button {...saveAction} />
         )
       }
     >
-      {line && (
+      {isDescribed && (
         <SegmentedControl
           options={LINE_KINDS.map(value => ({ value, label: t(`billing.kinds.${value}`) }))}
           value={kind}
@@ -103,7 +95,7 @@ export function LineItemSheet({
         form={form}
         name="description"
         nextName="qty"
-        autoFocus={!line}
+        autoFocus={!isDescribed}
         label={t('billing.description')}
       />
       {kind === 'part' && !partId && (
@@ -136,6 +128,7 @@ export function LineItemSheet({
             form={form}
             name="unitPrice"
             kind="integer"
+            autoFocus={isNew && isDescribed}
             unit={t('common.currency')}
             label={t('billing.unitPrice')}
             onSubmitEditing={submitForm}

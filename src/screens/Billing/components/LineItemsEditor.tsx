@@ -1,18 +1,21 @@
 import { useState } from 'react';
 import { LINE_KINDS, type LineItem } from '../../../../domain/billing/pricing';
-import { LineItemSheet } from './LineItemSheet';
+import type { InspectionItem } from '../../../../domain/inspections/inspection';
+import { createId } from '../../../utils/createId';
+import { FailedItemBanners } from './FailedItemBanners';
+import { LineItemSheet, type DraftLineItem } from './LineItemSheet';
 import { LineItemsSection } from './LineItemsSection';
 
 interface LineItemsEditorProps {
   lines: LineItem[];
+  /** Failed inspection items, each offered as a line. */
+  failedItems?: InspectionItem[];
   onChange(lines: LineItem[]): void;
 }
 
 /** The labour and parts sections, with the sheet that adds or edits a line. */
-export function LineItemsEditor({ lines, onChange }: LineItemsEditorProps) {
-  const [editedLine, setEditedLine] = useState<{ kind: LineItem['kind']; line?: LineItem } | null>(
-    null,
-  );
+export function LineItemsEditor({ lines, failedItems = [], onChange }: LineItemsEditorProps) {
+  const [editedLine, setEditedLine] = useState<DraftLineItem | null>(null);
 
   function setLines(nextLines: LineItem[]) {
     onChange(nextLines);
@@ -30,21 +33,22 @@ export function LineItemsEditor({ lines, onChange }: LineItemsEditorProps) {
 
   return (
     <>
+      <FailedItemBanners items={failedItems} onAdd={setEditedLine} />
       {LINE_KINDS.map(kind => (
         <LineItemsSection
           key={kind}
           kind={kind}
           lines={lines.filter(line => line.kind === kind)}
-          onAdd={() => setEditedLine({ kind })}
-          onEdit={line => setEditedLine({ kind, line })}
+          onAdd={() => setEditedLine({ id: createId(), kind })}
+          onEdit={setEditedLine}
           onChange={saveLine}
         />
       ))}
       {editedLine && (
         <LineItemSheet
-          {...editedLine}
+          line={editedLine}
           onSave={saveLine}
-          onRemove={removedLine => setLines(lines.filter(line => line.id !== removedLine.id))}
+          onRemove={() => setLines(lines.filter(line => line.id !== editedLine.id))}
           onClose={() => setEditedLine(null)}
         />
       )}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateLineTotal } from '../../../../domain/billing/calculateTotals';
 import type { LineItem } from '../../../../domain/billing/pricing';
-import { isUnpricedInspectionLine } from '../../../../domain/inspections/failedItemLines';
 import { LIMITS } from '../../../../domain/limits';
 import { AppText } from '../../../components/content/AppText';
 import { Stepper } from '../../../components/controls/Stepper';
@@ -48,11 +47,7 @@ export function LineItemsSection({ kind, lines, onAdd, onEdit, onChange }: LineI
           <View key={line.id}>
             <ListRow
               title={line.description}
-              subtitle={
-                isUnpricedInspectionLine(line)
-                  ? t('billing.setPrice')
-                  : formatLinePrice(formatters, line)
-              }
+              subtitle={formatLinePrice(formatters, line)}
               value={formatNumber(calculateLineTotal(line))}
               onPress={() => onEdit(line)}
             />

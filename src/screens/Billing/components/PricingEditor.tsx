@@ -2,18 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { calculateTotals } from '../../../../domain/billing/calculateTotals';
 import type { LineItem } from '../../../../domain/billing/pricing';
-import {
-  findUnquotedFailedItems,
-  isUnpricedInspectionLine,
-} from '../../../../domain/inspections/failedItemLines';
+import { findUnquotedFailedItems } from '../../../../domain/inspections/failedItemLines';
 import { LIMITS } from '../../../../domain/limits';
+import { AmountRow } from '../../../components/content/AmountRow';
 import { Button } from '../../../components/controls/Button';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { useConfirmation } from '../../../components/overlays/ConfirmProvider';
-import { useToast } from '../../../components/overlays/ToastProvider';
+import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { Screen } from '../../../components/screen/Screen';
-import { useAction } from '../../../hooks/useAction';
-import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import type { JobRecords } from '../../../services/jobs/loadJobRecords';
 import { joinDetails } from '../../../utils/joinDetails';
 import {
@@ -22,8 +19,8 @@ import {
   type BillValues,
   type InitialBillValues,
 } from '../hooks/useBillForm';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { BillTermsFields } from './BillTermsFields';
-import { FailedItemBanners } from './FailedItemBanners';
 import { InvoiceDifferences } from './InvoiceDifferences';
 import { LineItemsEditor } from './LineItemsEditor';
 import { SavedServiceChips } from './SavedServiceChips';
@@ -68,43 +65,26 @@ export function PricingEditor({
 }: PricingEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const requestConfirmation = useConfirmation();
-  const { runAction, clearError, errorMessage } = useAction();
+  const { formatMoney } = useFormatters();
   const { form, pricing } = useBillForm(kind, initialValues);
-  const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
+  const { submitForm, clearError, errorMessage } = useFormSubmission(form, {
+    saveValues: onSubmit,
+    successMessage: t(TEXT_KEYS[kind].success),
+  });
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { lines } = pricing;
+  const totals = calculateTotals(pricing);
   const isQuote = kind === 'quote' || kind === 'supplement';
+  const failedItems =
+    isQuote && inspection
+      ? findUnquotedFailedItems(inspection.items, [...job.workLines, ...lines])
+      : [];
 
   function setLines(nextLines: LineItem[]) {
     form.setValue('lines', nextLines, { shouldDirty: true, shouldValidate: true });
     clearError();
   }
   const addLines = (newLines: LineItem[]) => setLines([...lines, ...newLines]);
-
-  async function confirmUnpricedLines(): Promise<boolean> {
-    const descriptions = lines.filter(isUnpricedInspectionLine).map(line => line.description);
-    if (!isQuote || descriptions.length === 0) {
-      return true;
-    }
-    return requestConfirmation({
-      title: t('billing.unpricedTitle'),
-      message: t('billing.unpricedMessage', { descriptions: descriptions.join(', ') }),
-      confirmLabel: t('billing.sendAnyway'),
-      cancelLabel: t('common.keepEditing'),
-    });
-  }
-
-  const submitForm = form.handleSubmit(values =>
-    runAction(async () => {
-      if (await confirmUnpricedLines()) {
-        await onSubmit(values);
-        showToast(t(TEXT_KEYS[kind].success));
-        allowExit();
-        navigation.goBack();
-      }
-    }),
-  );
 
   return (
     <Screen
@@ -117,11 +97,15 @@ export function PricingEditor({
       }
       footer={
         <>
-          <TotalsSummary
-            totals={calculateTotals(pricing)}
-            taxRatePct={pricing.taxRatePct}
-            taxMode={pricing.taxMode}
-          />
+          {isKeyboardVisible ? (
+            <AmountRow isTotal label={t('billing.total')} value={formatMoney(totals.total)} />
+          ) : (
+            <TotalsSummary
+              totals={totals}
+              taxRatePct={pricing.taxRatePct}
+              taxMode={pricing.taxMode}
+            />
+          )}
           <Button icon="send" label={t(TEXT_KEYS[kind].submit)} onPress={submitForm} />
         </>
       }
@@ -134,14 +118,9 @@ export function PricingEditor({
           hint={t('billing.reissueHint')}
         />
       )}
-      {isQuote && inspection && (
-        <FailedItemBanners
-          items={findUnquotedFailedItems(inspection.items, [...job.workLines, ...lines])}
-          onAdd={addLines}
-        />
-      )}
       <SavedServiceChips businessId={job.businessId} onAdd={addLines} />
-      <LineItemsEditor lines={lines} onChange={setLines} />
+      <LineItemsEditor lines={lines} failedItems={failedItems} onChange={setLines} />
+      <SectionTitle title={t('billing.terms')} />
       <BillTermsFields form={form} kind={kind} />
       {!isQuote && <InvoiceDifferences invoice={pricing} quotes={quotes} />}
       {isQuote && lines.length > 0 && (

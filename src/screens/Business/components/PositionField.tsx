@@ -34,7 +34,7 @@ export function PositionField({ value, errorMessage, onChange }: PositionFieldPr
   return (
     <FieldFrame
       label={label}
-      hint={MapView ? t('business.mapHint') : undefined}
+      hint={MapView ? t(value ? 'business.movePinHint' : 'business.mapHint') : undefined}
       errorMessage={errorMessage}
     >
       {MapView && (

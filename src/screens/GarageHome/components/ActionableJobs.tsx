@@ -2,17 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import type { JobStatus } from '../../../../domain/jobs/jobStatus';
-import { AppText } from '../../../components/content/AppText';
-import { IconCircle } from '../../../components/content/IconCircle';
-import { Button } from '../../../components/controls/Button';
-import { Card } from '../../../components/layout/Card';
-import { Column } from '../../../components/layout/Column';
 import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
-import { Row } from '../../../components/layout/Row';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { GarageOverview } from '../../../services/jobs/loadGarageOverview';
+import { HomePromptCard } from '../../Business/components/HomePromptCard';
 import { JobCard } from '../../Jobs/components/JobCard';
 import { ANY_MECHANIC } from '../../Jobs/filterJobs';
 import { PendingPaymentCard } from './PendingPaymentCard';
@@ -47,22 +42,15 @@ export function ActionableJobs({
 
   if (openJobs.length + pendingPayments.length === 0) {
     return (
-      <Card>
-        <Row>
-          <IconCircle icon="construct" tone="gradient" size="large" />
-          <Column flex={1}>
-            <AppText variant="section">{t('jobs.noOpenJobs')}</AppText>
-            <AppText variant="caption" color="muted">
-              {t('jobs.createHint')}
-            </AppText>
-          </Column>
-        </Row>
-        <Button
-          icon="add"
-          label={t('changes.createWalkInJob')}
-          onPress={() => navigation.navigate('NewJob')}
-        />
-      </Card>
+      <HomePromptCard
+        icon="construct"
+        title={t('jobs.noOpenJobs')}
+        message={t('jobs.createHint')}
+        action={{
+          label: t('changes.createWalkInJob'),
+          onPress: () => navigation.navigate('NewJob'),
+        }}
+      />
     );
   }
   return (

@@ -20,6 +20,7 @@ import { JobCard } from '../../Jobs/components/JobCard';
 import { filterJobsByMechanic, filterJobsByStatus, NO_MECHANIC } from '../../Jobs/filterJobs';
 import { formatShiftHours } from '../../Staff/formatShiftHours';
 import { useStaffWorkloads } from '../../Staff/hooks/useStaffWorkloads';
+import { LowStockBanner } from '../../Stock/components/LowStockBanner';
 import { GarageShortcuts } from './GarageShortcuts';
 import { JobStatusTiles } from './JobStatusTiles';
 
@@ -62,6 +63,7 @@ function MechanicWork({
         <JobStatusTiles jobs={assignedJobs} statuses={TILE_STATUSES} mechanicFilter={member.id} />
       </Card>
       <GarageShortcuts />
+      <LowStockBanner businessId={business.id} />
       <SectionTitle title={t('staff.yourJobs')} />
       {assignedJobs.map(renderJob)}
       {assignedJobs.length === 0 && (

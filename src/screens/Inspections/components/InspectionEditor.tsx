@@ -48,7 +48,15 @@ export function InspectionEditor({
   const { items, setItems, updateItem } = useInspectionDraft(job, initialItems, runAction);
   const [category, setCategory] = useState<InspectionCategory>('brakes');
   const [isAddingItem, setIsAddingItem] = useState(false);
+  // Changing the Screen's key scrolls it to the top.
+  const [screenKey, setScreenKey] = useState(0);
   const checkedItems = items.filter(isChecked);
+  const nextCategory = INSPECTION_CATEGORIES[INSPECTION_CATEGORIES.indexOf(category) + 1];
+
+  function advanceToCategory(targetCategory: InspectionCategory) {
+    setCategory(targetCategory);
+    setScreenKey(screenKey + 1);
+  }
 
   async function confirmRemoval(removedItem: DraftInspectionItem) {
     const isConfirmed = await requestConfirmation({
@@ -91,6 +99,7 @@ export function InspectionEditor({
 
   return (
     <Screen
+      key={screenKey}
       title={t('inspections.title')}
       subtitle={joinDetails(
         job.plate,
@@ -132,6 +141,16 @@ export function InspectionEditor({
           icon="add"
           label={t('inspections.addOwnItem')}
           onPress={() => setIsAddingItem(true)}
+        />
+      )}
+      {nextCategory && (
+        <Button
+          variant="secondary"
+          icon="arrow-forward"
+          label={t('inspections.nextCategory', {
+            name: t(`inspections.categories.${nextCategory}`),
+          })}
+          onPress={() => advanceToCategory(nextCategory)}
         />
       )}
       {isAddingItem && (

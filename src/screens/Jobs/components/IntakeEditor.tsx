@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { Button } from '../../../components/controls/Button';
-import { FormTextField } from '../../../components/forms/FormTextField';
+import { ListCard } from '../../../components/layout/ListCard';
 import { Screen } from '../../../components/screen/Screen';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { joinDetails } from '../../../utils/joinDetails';
+import { VehiclePlateRow } from '../../Customers/components/VehiclePlateRow';
 import { intakeFormSchema, type IntakeValues } from '../intakeFormSchema';
-import { PromisedTimeField } from './PromisedTimeField';
+import { IntakeFields } from './IntakeFields';
 
 interface IntakeEditorProps {
   title: string;
@@ -33,14 +33,13 @@ export function IntakeEditor({
   children,
 }: IntakeEditorProps) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, formatReference } = useFormatters();
   const { description, odometerKm, promisedAt } = initialValues;
   const form = useZodForm(intakeFormSchema, {
     description,
     odometerKm: odometerKm === null ? '' : formatNumber(odometerKm),
     promisedAt,
   });
-  const promisedAtField = useController({ control: form.control, name: 'promisedAt' }).field;
   const { submitForm, errorMessage } = useFormSubmission(form, {
     saveValues: onSubmit,
     exitScreen: onExit,
@@ -49,21 +48,22 @@ export function IntakeEditor({
   return (
     <Screen
       title={title}
-      subtitle={joinDetails(job.plate, job.vehicleName)}
+      subtitle={formatReference('JOB', job)}
       errorMessage={errorMessage}
       footer={<Button label={submitLabel} onPress={submitForm} />}
     >
       {children}
-      <FormTextField form={form} name="description" kind="note" label={t('jobs.problem')} />
-      <FormTextField
-        form={form}
-        name="odometerKm"
-        kind="integer"
-        unit={t('common.kilometres')}
-        label={t('jobs.odometer')}
-        placeholder={t('common.optional')}
-      />
-      <PromisedTimeField value={promisedAtField.value} onChange={promisedAtField.onChange} />
+      <ListCard>
+        <VehiclePlateRow
+          type={job.vehicleType}
+          name={job.vehicleName}
+          plate={job.plate}
+          subtitle={job.customerName}
+        />
+      </ListCard>
+      <FormProvider {...form}>
+        <IntakeFields />
+      </FormProvider>
     </Screen>
   );
 }

@@ -1,16 +1,13 @@
-import { useController, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CustomerVehicle } from '../../../../domain/customers/customerVehicle';
 import { getVehicleName } from '../../../../domain/vehicles/vehicle';
-import { PlateBadge } from '../../../components/content/PlateBadge';
-import { FieldRow } from '../../../components/forms/FieldRow';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { ListCard } from '../../../components/layout/ListCard';
-import { ListRow } from '../../../components/layout/ListRow';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
-import { VEHICLE_ICONS } from '../../../constants/icons';
 import { ContactRow } from '../../Customers/components/ContactRow';
-import { VehicleTypeControl } from '../../Customers/components/VehicleTypeControl';
+import { VehiclePlateRow } from '../../Customers/components/VehiclePlateRow';
+import { VehicleModelFields } from '../../Vehicles/components/VehicleModelFields';
 import { getSelectionValues, setNewJobValues, type NewJobForm } from '../hooks/useNewJobForm';
 import { ReturningMatches } from './ReturningMatches';
 
@@ -21,8 +18,10 @@ interface NewJobPartyFieldsProps {
 
 function VehicleFields({ form, entries }: NewJobPartyFieldsProps) {
   const { t } = useTranslation();
-  const vehicleId = useWatch({ control: form.control, name: 'vehicleId' });
-  const type = useController({ control: form.control, name: 'type' }).field;
+  const [vehicleId, customerId] = useWatch({
+    control: form.control,
+    name: ['vehicleId', 'customerId'],
+  });
   const entry = entries.find(({ id }) => id === vehicleId);
 
   if (entry) {
@@ -37,10 +36,10 @@ function VehicleFields({ form, entries }: NewJobPartyFieldsProps) {
           }}
         />
         <ListCard>
-          <ListRow
-            icon={VEHICLE_ICONS[vehicle.type]}
-            title={getVehicleName(vehicle)}
-            trailing={<PlateBadge plate={vehicle.plate} />}
+          <VehiclePlateRow
+            type={vehicle.type}
+            name={getVehicleName(vehicle)}
+            plate={vehicle.plate}
           />
         </ListCard>
       </>
@@ -55,27 +54,15 @@ function VehicleFields({ form, entries }: NewJobPartyFieldsProps) {
         nextName="make"
         kind="code"
         autoFocus
-        label={t('customers.plate')}
+        label={t('vehicles.plate')}
         hint={entries.length > 0 ? t('customers.lookupHint') : undefined}
       />
       <ReturningMatches form={form} name="plate" entries={entries} />
-      <VehicleTypeControl value={type.value} onChange={type.onChange} />
-      <FieldRow>
-        <FormTextField
-          form={form}
-          name="make"
-          nextName="model"
-          kind="name"
-          label={t('customers.make')}
+      <FormProvider {...form}>
+        <VehicleModelFields
+          onComplete={() => form.setFocus(customerId ? 'description' : 'phone')}
         />
-        <FormTextField
-          form={form}
-          name="model"
-          nextName="phone"
-          kind="name"
-          label={t('customers.model')}
-        />
-      </FieldRow>
+      </FormProvider>
     </>
   );
 }

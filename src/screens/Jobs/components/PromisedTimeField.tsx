@@ -1,20 +1,39 @@
 import { useTranslation } from 'react-i18next';
-import { toKigaliMoment } from '../../../../domain/time/kigaliTime';
-import { Button } from '../../../components/controls/Button';
+import { getKigaliDate, MS_PER_DAY, toKigaliMoment } from '../../../../domain/time/kigaliTime';
+import { ChipRow } from '../../../components/controls/ChipRow';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { FieldRow } from '../../../components/forms/FieldRow';
-import { Column } from '../../../components/layout/Column';
-import { Row } from '../../../components/layout/Row';
-import { usePlatform } from '../../../hooks/useServices';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { DateField } from '../../Common/DateField';
 
 const DEFAULT_PROMISED_HOUR = 17;
+const DAY_OFFSETS = { today: 0, tomorrow: 1, other: 2 };
+type PromisedDay = keyof typeof DAY_OFFSETS | 'none';
 
 /** The end of the working day, or the next full hour when that has passed. */
-function getDefaultPromisedTime(day: number, currentTime: number): number {
+function getDefaultPromisedTime(dayOffset: number, currentTime: number): number {
   return Math.max(
-    toKigaliMoment(day).startOf('day').hour(DEFAULT_PROMISED_HOUR).valueOf(),
+    toKigaliMoment(currentTime)
+      .startOf('day')
+      .add(dayOffset, 'days')
+      .hour(DEFAULT_PROMISED_HOUR)
+      .valueOf(),
     toKigaliMoment(currentTime).startOf('hour').add(1, 'hour').valueOf(),
   );
+}
+
+function getPromisedDay(promisedAt: number | null, currentTime: number): PromisedDay {
+  if (promisedAt === null) {
+    return 'none';
+  }
+  switch (getKigaliDate(promisedAt)) {
+    case getKigaliDate(currentTime):
+      return 'today';
+    case getKigaliDate(currentTime + MS_PER_DAY):
+      return 'tomorrow';
+    default:
+      return 'other';
+  }
 }
 
 interface PromisedTimeFieldProps {
@@ -24,33 +43,40 @@ interface PromisedTimeFieldProps {
 
 export function PromisedTimeField({ value, onChange }: PromisedTimeFieldProps) {
   const { t } = useTranslation();
-  const { getCurrentTime } = usePlatform();
+  const currentTime = useCurrentTime();
+  const selectedDay = getPromisedDay(value, currentTime);
+
+  function selectDay(day: PromisedDay) {
+    if (day !== selectedDay) {
+      onChange(day === 'none' ? null : getDefaultPromisedTime(DAY_OFFSETS[day], currentTime));
+    }
+  }
 
   return (
-    <Column>
-      <FieldRow>
-        <DateField
-          label={t('jobs.promisedDate')}
-          placeholder={t('common.optional')}
-          value={value}
-          minimumValue={toKigaliMoment(getCurrentTime()).startOf('day').valueOf()}
-          onChange={day =>
-            onChange(value === null ? getDefaultPromisedTime(day, getCurrentTime()) : day)
-          }
+    <>
+      <FieldFrame label={t('jobs.promisedDate')}>
+        <ChipRow<PromisedDay>
+          options={[
+            { value: 'none', label: t('jobs.notPromised') },
+            { value: 'today', label: t('common.today') },
+            { value: 'tomorrow', label: t('common.tomorrow') },
+            { value: 'other', label: t('jobs.otherDay') },
+          ]}
+          value={selectedDay}
+          onChange={selectDay}
         />
-        {value !== null && (
-          <DateField mode="time" label={t('jobs.time')} value={value} onChange={onChange} />
-        )}
-      </FieldRow>
+      </FieldFrame>
       {value !== null && (
-        <Row justify="flex-end">
-          <Button
-            variant="link"
-            label={t('jobs.clearPromisedTime')}
-            onPress={() => onChange(null)}
+        <FieldRow>
+          <DateField
+            label={t('reports.date')}
+            value={value}
+            minimumValue={toKigaliMoment(currentTime).startOf('day').valueOf()}
+            onChange={onChange}
           />
-        </Row>
+          <DateField mode="time" label={t('jobs.time')} value={value} onChange={onChange} />
+        </FieldRow>
       )}
-    </Column>
+    </>
   );
 }

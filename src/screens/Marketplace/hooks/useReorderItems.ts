@@ -1,5 +1,6 @@
+import { sumOrderedQtyBySku } from '../../../../domain/orders/sumOrderedQtyBySku';
 import { loadJobPartNeeds } from '../../../../domain/stock/jobPartNeeds';
-import { calculateReorderQty, getPartId, type Part } from '../../../../domain/stock/part';
+import { calculateReorderQty, normalizeSku, type Part } from '../../../../domain/stock/part';
 import { useLocalQuery } from '../../../hooks/useRecords';
 import { LocalDatabase } from '../../../services/cache/LocalDatabase';
 import { loadLowParts } from '../../../services/stock/loadParts';
@@ -32,19 +33,15 @@ export function useReorderItems(garageId: string, jobId?: string) {
     ['parts', 'jobs', 'orders'],
     async (database): Promise<ReorderItem[]> => {
       const orders = await database.queryRecords('orders', { view: 'open', where: { garageId } });
-      const orderedQtyByPartId = new Map<string, number>();
       // Parts that were ordered for another job will not stay in stock.
-      for (const line of orders
-        .filter(order => !order.jobId || order.jobId === jobId)
-        .flatMap(order => order.lines)) {
-        const partId = getPartId(garageId, line.sku);
-        orderedQtyByPartId.set(partId, (orderedQtyByPartId.get(partId) ?? 0) + line.qty);
-      }
+      const orderedQtyBySku = sumOrderedQtyBySku(
+        orders.filter(order => !order.jobId || order.jobId === jobId),
+      );
 
       const items = (await loadNeeds(database, garageId, jobId)).map(({ part, qty }) => ({
         id: part.id,
         part,
-        qty: Math.max(0, qty - (orderedQtyByPartId.get(part.id) ?? 0)),
+        qty: Math.max(0, qty - (orderedQtyBySku.get(normalizeSku(part.sku)) ?? 0)),
       }));
       return sortDescending(items, item => Math.sign(item.qty));
     },

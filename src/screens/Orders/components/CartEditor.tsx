@@ -1,20 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import {
-  hasChangedLines,
-  orderSchema,
-  type Order,
-  type OrderLine,
-} from '../../../../domain/orders/order';
-import { FULFILMENTS, type Fulfilment } from '../../../../domain/orders/orderStatus';
-import {
-  idSchema,
-  nameSchema,
-  noteSchema,
-  positionSchema,
-} from '../../../../domain/records/fieldSchemas';
+import { hasChangedLines, type Order, type OrderLine } from '../../../../domain/orders/order';
+import { FULFILMENTS } from '../../../../domain/orders/orderStatus';
 import { Button } from '../../../components/controls/Button';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { Banner } from '../../../components/feedback/Banner';
@@ -25,39 +13,12 @@ import { Screen } from '../../../components/screen/Screen';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { useZodForm } from '../../../hooks/useZodForm';
 import { createId } from '../../../utils/createId';
-import { allowBlank } from '../../../utils/formFields';
 import { PositionField } from '../../Business/components/PositionField';
+import { useCartForm } from '../hooks/useCartForm';
 import { CartLines } from './CartLines';
 import { OrderConflictBanner } from './OrderConflictBanner';
 import { OrderJobField } from './OrderJobField';
-
-/** A garage receives at its own address, so only a customer's delivery needs one. */
-function createFormSchema(isCustomer: boolean) {
-  const needsAddress = (fulfilment: Fulfilment) => isCustomer && fulfilment === 'delivery';
-  const params = { code: 'required' };
-  return z
-    .object({
-      fulfilment: orderSchema.shape.fulfilment,
-      landmark: allowBlank(nameSchema),
-      position: positionSchema.nullable(),
-      note: noteSchema,
-      linkedJobId: idSchema.nullable(),
-    })
-    .refine(values => !needsAddress(values.fulfilment) || values.landmark, {
-      path: ['landmark'],
-      params,
-    })
-    .refine(values => !needsAddress(values.fulfilment) || values.position, {
-      path: ['position'],
-      params,
-    })
-    .transform(({ landmark, position, ...values }) => ({
-      ...values,
-      address: landmark && position ? { landmark, position } : null,
-    }));
-}
 
 export function CartEditor({ cart }: { cart: Order }) {
   const { garageId, retailerId, retailer } = cart;
@@ -66,13 +27,7 @@ export function CartEditor({ cart }: { cart: Order }) {
   const { outbox } = useAccount();
   const requestConfirmation = useConfirmation();
   const { runAction, errorMessage } = useAction();
-  const form = useZodForm(createFormSchema(garageId === null), {
-    fulfilment: cart.fulfilment,
-    landmark: cart.buyer.landmark ?? '',
-    position: cart.buyer.position,
-    note: cart.note,
-    linkedJobId: cart.jobId,
-  });
+  const form = useCartForm(cart);
   const fulfilment = useController({ control: form.control, name: 'fulfilment' }).field;
   const position = useController({ control: form.control, name: 'position' });
   const linkedJobId = useController({ control: form.control, name: 'linkedJobId' }).field;

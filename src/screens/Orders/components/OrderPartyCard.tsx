@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatPhone } from '../../../../domain/input/phoneNumber';
 import type { Order } from '../../../../domain/orders/order';
-import { Avatar } from '../../../components/content/Avatar';
-import { IconButton } from '../../../components/controls/IconButton';
 import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
-import { useDialer } from '../../../hooks/useDialer';
 import { useRecord } from '../../../hooks/useRecords';
 import { joinDetails } from '../../../utils/joinDetails';
+import { ContactRow } from '../../Customers/components/ContactRow';
 import { useOrderViewer } from '../hooks/useOrderViewer';
 
 function LinkedJobRow({ jobId }: { jobId: string }) {
@@ -29,26 +26,12 @@ function LinkedJobRow({ jobId }: { jobId: string }) {
 
 export function OrderPartyCard({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const dialPhone = useDialer();
   const { viewer, otherParty } = useOrderViewer(order);
-  const { name, phone } = otherParty;
   const isDelivery = order.fulfilment === 'delivery';
 
   return (
     <ListCard>
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={formatPhone(phone)}
-        trailing={
-          <IconButton
-            icon="call-outline"
-            tone="brand"
-            accessibilityLabel={t('common.callName', { name })}
-            onPress={() => dialPhone(phone)}
-          />
-        }
-      />
+      <ContactRow name={otherParty.name} phone={otherParty.phone} />
       <ListRow
         icon={isDelivery ? 'bicycle-outline' : 'storefront-outline'}
         tone="neutral"

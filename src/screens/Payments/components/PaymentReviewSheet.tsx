@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { paymentReferenceSchema, type Payment } from '../../../../domain/payments/payment';
 import { AppText } from '../../../components/content/AppText';
+import { Button } from '../../../components/controls/Button';
 import { ButtonPair } from '../../../components/controls/ButtonPair';
 import { Banner } from '../../../components/feedback/Banner';
 import { Sheet } from '../../../components/overlays/Sheet';
@@ -25,6 +26,7 @@ export function PaymentReviewSheet({ payment, onClose }: { payment: Payment; onC
   const form = useZodForm(formSchema, { reference: payment.reference ?? '' });
   const referenceField = useController({ control: form.control, name: 'reference' });
   const [smsAmount, setSmsAmount] = useState<number | null>(null);
+  const [isConfirmingFailure, setIsConfirmingFailure] = useState(false);
 
   function changeReference(reference: string) {
     referenceField.field.onChange(reference);
@@ -45,6 +47,23 @@ export function PaymentReviewSheet({ payment, onClose }: { payment: Payment; onC
       onClose();
     });
 
+  // iOS presents one modal at a time, so the question replaces the footer.
+  const failureQuestion = (
+    <>
+      <Banner
+        tone="warning"
+        icon="warning-outline"
+        message={t('payments.failureMessage', { name: payment.payerName })}
+      />
+      <Button variant="danger" label={t('changes.failPayment')} onPress={submitFailure} />
+      <Button
+        variant="secondary"
+        label={t('common.notNow')}
+        onPress={() => setIsConfirmingFailure(false)}
+      />
+    </>
+  );
+
   return (
     <Sheet
       title={t('payments.reviewTitle')}
@@ -52,10 +71,17 @@ export function PaymentReviewSheet({ payment, onClose }: { payment: Payment; onC
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <ButtonPair
-          secondary={{ label: t('payments.notReceived'), onPress: submitFailure }}
-          primary={{ label: t('changes.confirmPayment'), onPress: submitConfirmation }}
-        />
+        isConfirmingFailure ? (
+          failureQuestion
+        ) : (
+          <ButtonPair
+            secondary={{
+              label: t('payments.notReceived'),
+              onPress: () => setIsConfirmingFailure(true),
+            }}
+            primary={{ label: t('changes.confirmPayment'), onPress: submitConfirmation }}
+          />
+        )
       }
     >
       <PaymentStat payment={payment} />

@@ -1,32 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { OPEN_ORDER_STATUSES } from '../../../../domain/orders/orderStatus';
-import { Stat } from '../../../components/content/Stat';
 import { StatTile } from '../../../components/content/StatTile';
 import { Card } from '../../../components/layout/Card';
-import { Row } from '../../../components/layout/Row';
 import { ScrollRow } from '../../../components/layout/ScrollRow';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { IncomeFigures } from '../../Business/components/IncomeFigures';
 import { ORDER_STATUS_TONES } from '../../Orders/orderStatusTones';
 import type { RetailerOverview } from '../hooks/useRetailerOverview';
 
-export function RetailerSummaryCard({ overview }: { overview: RetailerOverview }) {
+export function RetailerSummaryCard({
+  businessId,
+  overview,
+}: {
+  businessId: string;
+  overview: RetailerOverview;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatNumber } = useFormatters();
+  const { formatNumber } = useFormatters();
+  const openReport = () => navigation.navigate('SalesReport', { businessId });
 
   return (
     <Card>
-      <Row justify="space-between" align="flex-end" canWrap>
-        <Stat
-          size="title"
-          label={t('orders.soldThisWeek')}
-          value={formatMoney(overview.soldThisWeekAmount)}
-        />
-        {overview.unpaidAmount > 0 && (
-          <Stat label={t('payments.unpaid')} value={formatMoney(overview.unpaidAmount)} />
-        )}
-      </Row>
+      <IncomeFigures
+        incomeLabel={t('orders.soldThisWeek')}
+        incomeAmount={overview.soldThisWeekAmount}
+        unpaidAmount={overview.unpaidAmount}
+        onPressIncome={openReport}
+        onPressUnpaid={openReport}
+      />
       <ScrollRow parentPadding="lg">
         {OPEN_ORDER_STATUSES.map(status => (
           <StatTile

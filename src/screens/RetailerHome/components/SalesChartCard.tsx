@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { SalesSummary } from '../../../../domain/orders/salesReport';
+import { DAYS_PER_WEEK } from '../../../../domain/staff/weekDates';
 import { ColumnChart } from '../../../components/charts/ColumnChart';
 import { AmountRow } from '../../../components/content/AmountRow';
 import { Stat } from '../../../components/content/Stat';
@@ -7,8 +8,6 @@ import { Card } from '../../../components/layout/Card';
 import { Divider } from '../../../components/layout/Divider';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { splitIntoBatches } from '../../../utils/splitIntoBatches';
-
-const DAYS_PER_WEEK = 7;
 
 interface SalesChartCardProps {
   summary: SalesSummary;

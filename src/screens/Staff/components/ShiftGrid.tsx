@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { Shift } from '../../../../domain/staff/shift';
 import type { StaffMember } from '../../../../domain/staff/staffMember';
+import { DAYS_PER_WEEK } from '../../../../domain/staff/weekDates';
 import { AppText } from '../../../components/content/AppText';
 import { CountBadge } from '../../../components/content/CountBadge';
+import { Icon } from '../../../components/content/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Column } from '../../../components/layout/Column';
 import { createStyles } from '../../../components/theme/createStyles';
@@ -48,10 +50,11 @@ function ShiftCell({ member, date, shifts, tone, onPress }: ShiftCellProps) {
         ]}
       >
         {times.map(time => (
-          <AppText key={time} variant="badge" color={tone} allowFontScaling={false}>
+          <AppText key={time} variant="badge" color={tone} maxFontSizeMultiplier={1.3}>
             {formatters.formatTime(time).replace(/:00$/, '')}
           </AppText>
         ))}
+        {shifts.length === 0 && <Icon name="add" size={16} color="muted" />}
       </View>
       {shifts.length > 1 && <CountBadge count={shifts.length} />}
     </Touchable>
@@ -66,13 +69,13 @@ interface ShiftGridProps {
   onSelect(member: StaffMember, date: string): void;
 }
 
-/** Spans the screen with each name above its row, so that seven cells are 48 dp wide at 360 dp. */
+/** Seven cells of 48 dp fit a 360 dp screen with each name above its row. A narrower one scrolls. */
 export function ShiftGrid({ members, dates, today, shifts, onSelect }: ShiftGridProps) {
   const styles = useStyles();
   const { formatPattern } = useFormatters();
 
   return (
-    <View style={styles.grid}>
+    <ScrollView horizontal style={styles.frame} contentContainerStyle={styles.grid}>
       <View aria-hidden style={styles.row}>
         {dates.map(date => (
           <Column key={date} flex={1} align="center">
@@ -105,16 +108,22 @@ export function ShiftGrid({ members, dates, today, shifts, onSelect }: ShiftGrid
           </View>
         </Column>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   grid: {
+    flexGrow: 1,
+    flexDirection: 'column',
     gap: spacing.md,
-    marginHorizontal: -spacing.gutter,
+    width: DAYS_PER_WEEK * sizes.touchTarget + 2 * (spacing.gutter - spacing.md),
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.lg,
+  },
+  frame: {
+    flexGrow: 0,
+    marginHorizontal: -spacing.gutter,
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,
@@ -123,7 +132,7 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', marginHorizontal: -spacing.md },
   column: { flex: 1, paddingHorizontal: 2 },
   cell: {
-    height: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: spacing.sm,

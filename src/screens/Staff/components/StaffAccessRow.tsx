@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { StaffMember } from '../../../../domain/staff/staffMember';
+import { Button } from '../../../components/controls/Button';
 import { ListRow } from '../../../components/layout/ListRow';
+import { spacing } from '../../../constants/theme';
 import { useAccount } from '../../../hooks/useAccount';
 import { useIdentity } from '../../../hooks/useIdentity';
 import { AccessCodeSheet } from '../../Business/components/AccessCodeSheet';
@@ -36,11 +39,14 @@ export function StaffAccessRow({ member }: { member: StaffMember }) {
   return (
     <>
       <ListRow
-        icon="key-outline"
-        title={t('staff.invite')}
-        subtitle={t('staff.accessHint')}
-        onPress={() => setIsInviting(true)}
+        icon="phone-portrait-outline"
+        tone="neutral"
+        title={t('staff.hasNoApp')}
+        subtitle={t('staff.inviteHint')}
       />
+      <View style={styles.action}>
+        <Button icon="key-outline" label={t('staff.invite')} onPress={() => setIsInviting(true)} />
+      </View>
       {isInviting && (
         <AccessCodeSheet
           title={t('staff.invite')}
@@ -53,3 +59,5 @@ export function StaffAccessRow({ member }: { member: StaffMember }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ action: { paddingBottom: spacing.md } });

@@ -1,78 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { isOpenJobStatus } from '../../../../domain/jobs/jobStatus';
 import { getLastOrderEventTime } from '../../../../domain/orders/order';
-import { loadJobPartNeeds, type PartNeed } from '../../../../domain/stock/jobPartNeeds';
-import { Button } from '../../../components/controls/Button';
-import { Banner } from '../../../components/feedback/Banner';
-import { FieldRow } from '../../../components/forms/FieldRow';
+import { isOpenOrderStatus } from '../../../../domain/orders/orderStatus';
+import { sumOrderedQtyBySku } from '../../../../domain/orders/sumOrderedQtyBySku';
+import { loadJobPartNeeds } from '../../../../domain/stock/jobPartNeeds';
+import { normalizeSku } from '../../../../domain/stock/part';
+import { ListCard } from '../../../components/layout/ListCard';
+import { ListRow } from '../../../components/layout/ListRow';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { useJobViewer } from '../../../hooks/useJobViewer';
 import { useLocalQuery, useRecords } from '../../../hooks/useRecords';
+import { joinDetails } from '../../../utils/joinDetails';
 import { sortDescending } from '../../../utils/sortDescending';
 import { OrderCard } from '../../Orders/components/OrderCard';
-import { StockAdjustmentSheet } from './StockAdjustmentSheet';
+import { ShortfallBanner } from './ShortfallBanner';
 
-function ShortfallBanner({ job, need }: { job: Job; need: PartNeed }) {
-  const { part, requiredQty, shortfallQty } = need;
+/** Opens the marketplace for approved part lines that name no part in stock. */
+function UnstockedPartsCard({ job }: { job: Job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canOrder = useJobViewer(job) === 'owner';
-  const [isReceiving, setIsReceiving] = useState(false);
+  const names = job.workLines
+    .filter(line => line.kind === 'part' && !line.partId)
+    .map(line => line.description);
 
   return (
-    <Banner
-      tone="warning"
-      icon="cube-outline"
-      title={part.name}
-      message={t('stock.jobShortfall', { requiredQty, shortfallQty, availableQty: part.qty })}
-    >
-      <FieldRow>
-        <Button
-          variant="secondary"
-          label={t('stock.receive')}
-          onPress={() => setIsReceiving(true)}
+    names.length > 0 && (
+      <ListCard>
+        <ListRow
+          icon="storefront-outline"
+          title={t('stock.buyForJob')}
+          subtitle={joinDetails(...names)}
+          onPress={() =>
+            navigation.navigate('Marketplace', { jobId: job.id, searchText: names[0] })
+          }
         />
-        {canOrder && (
-          <Button
-            variant="secondary"
-            label={t('stock.order')}
-            onPress={() =>
-              navigation.navigate('Reorder', { businessId: job.businessId, jobId: job.id })
-            }
-          />
-        )}
-      </FieldRow>
-      {isReceiving && (
-        <StockAdjustmentSheet
-          part={part}
-          initialKind="received"
-          initialQty={shortfallQty}
-          onClose={() => setIsReceiving(false)}
-        />
-      )}
-    </Banner>
+      </ListCard>
+    )
   );
 }
 
-/** The parts that an open job is short of, and the orders that are tied to the job. */
+/** The parts that an open job lacks, and the orders that are tied to the job. */
 export function JobPartsSection({ job }: { job: Job }) {
   const { t } = useTranslation();
+  const isOwner = useJobViewer(job) === 'owner';
   const { data: orders = [] } = useRecords('orders', { where: { jobId: job.id } });
   const { data: needs = [] } = useLocalQuery(
     ['jobPartNeeds', job.id, job.workLines],
     ['parts'],
     database => loadJobPartNeeds(database, job),
   );
-  const shortfalls = isOpenJobStatus(job.status) ? needs.filter(need => need.shortfallQty > 0) : [];
+  const orderedQtyBySku = sumOrderedQtyBySku(
+    orders.filter(order => isOpenOrderStatus(order.status)),
+  );
+  const unorderedNeeds = needs.filter(
+    ({ part, shortfallQty }) => shortfallQty > (orderedQtyBySku.get(normalizeSku(part.sku)) ?? 0),
+  );
+  const isWorkPending = job.status === 'approved' || job.status === 'in_progress';
 
   return (
     <>
-      {shortfalls.map(need => (
-        <ShortfallBanner key={need.part.id} job={job} need={need} />
-      ))}
+      {isOpenJobStatus(job.status) &&
+        unorderedNeeds.map(need => <ShortfallBanner key={need.part.id} job={job} need={need} />)}
+      {isOwner && isWorkPending && <UnstockedPartsCard job={job} />}
       {orders.length > 0 && <SectionTitle title={t('orders.partsOrders')} />}
       {sortDescending(orders, getLastOrderEventTime).map(order => (
         <OrderCard key={order.id} order={order} />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { amountSchema } from '../../../../domain/records/fieldSchemas';
 import { partDetailsSchema, skuSchema, stockQtySchema } from '../../../../domain/stock/part';
@@ -22,6 +23,12 @@ const formSchema = partDetailsSchema.extend({
   qty: stockQtyField,
   reorderLevel: stockQtyField,
 });
+
+export type PartForm = UseFormReturn<
+  z.input<typeof formSchema>,
+  unknown,
+  z.output<typeof formSchema>
+>;
 
 function generateSku(): string {
   return `P-${createId().slice(0, GENERATED_SKU_LENGTH).toUpperCase()}`;

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useController } from 'react-hook-form';
+import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { VehicleOverview } from '../../../../domain/vehicles/buildVehicleOverview';
-import { FUEL_TYPES, VEHICLE_DEFAULTS, VEHICLE_TYPES } from '../../../../domain/vehicles/vehicle';
+import { FUEL_TYPES, VEHICLE_DEFAULTS } from '../../../../domain/vehicles/vehicle';
 import { AppText } from '../../../components/content/AppText';
 import { Button } from '../../../components/controls/Button';
-import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { OptionField } from '../../../components/forms/OptionField';
@@ -23,8 +22,8 @@ import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { RouteProps } from '../../../navigation/routes';
 import { PhotoField } from '../../Common/photos/PhotoField';
 import { useVehicleForm } from '../hooks/useVehicleForm';
-import { CatalogueSearch } from './CatalogueSearch';
 import { DeleteVehicleButton } from './DeleteVehicleButton';
+import { VehicleModelFields } from './VehicleModelFields';
 
 export function VehicleEditor({ overview }: { overview?: VehicleOverview }) {
   const vehicle = overview?.vehicle;
@@ -36,14 +35,13 @@ export function VehicleEditor({ overview }: { overview?: VehicleOverview }) {
   const { runAction, errorMessage } = useAction();
   const newVehicleId = useNewId();
   const form = useVehicleForm(overview);
-  const type = useController({ control: form.control, name: 'type' }).field;
   const fuelType = useController({ control: form.control, name: 'fuelType' }).field;
   const photoId = useController({ control: form.control, name: 'photoId' }).field;
   const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
 
-  function selectModel(model: CatalogueModel) {
-    for (const name of ['type', 'make', 'model', 'fuelType'] as const) {
-      form.setValue(name, model[name], { shouldDirty: true, shouldValidate: true });
+  function continueAfterModel(model?: CatalogueModel) {
+    if (model) {
+      fuelType.onChange(model.fuelType);
     }
     form.setFocus('plate');
   }
@@ -89,28 +87,9 @@ export function VehicleEditor({ overview }: { overview?: VehicleOverview }) {
           </Column>
         </Row>
       </Card>
-      <CatalogueSearch onSelect={selectModel} />
-      <SegmentedControl
-        options={VEHICLE_TYPES.map(value => ({ value, label: t(`vehicles.types.${value}`) }))}
-        value={type.value}
-        onChange={type.onChange}
-      />
-      <FieldRow>
-        <FormTextField
-          form={form}
-          name="make"
-          nextName="model"
-          kind="name"
-          label={t('vehicles.make')}
-        />
-        <FormTextField
-          form={form}
-          name="model"
-          nextName="plate"
-          kind="name"
-          label={t('vehicles.model')}
-        />
-      </FieldRow>
+      <FormProvider {...form}>
+        <VehicleModelFields onComplete={continueAfterModel} />
+      </FormProvider>
       <FieldRow>
         <FormTextField
           form={form}

@@ -15,7 +15,7 @@ function getJobColumnTitles(t: TFunction): string[] {
     t('billing.invoice'),
     t('customers.customer'),
     t('common.phone'),
-    t('customers.plate'),
+    t('vehicles.plate'),
   ];
 }
 
