@@ -65,7 +65,12 @@ export const newBusinessScenes: Scene[] = [
       await phone.press(t('common.save'));
       await phone.findText(t('staff.invite'));
       await captureScreen('staff-member');
-      await phone.pressEach(t('common.back'), t('common.back'));
+      await phone.pressEach(t('common.back'), new RegExp(t('staff.dayOff')));
+      await phone.press(t('staff.repeatShift'), 'switch');
+      await captureScreen('first-shift');
+      await phone.press(t('changes.saveShift'));
+      await captureScreen('first-week');
+      await phone.press(t('common.back'));
 
       const linksByName = {
         reports: t('reports.linkHint'),

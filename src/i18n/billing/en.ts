@@ -117,7 +117,7 @@ export const en = {
     roundingDetail: 'VAT is rounded once on the invoice.',
   },
   fromStock: 'Taken from your stock',
-  unlinkStock: 'Unlink',
+  unlinkStock: 'Not from stock',
   savedServices: 'Saved services',
   savedServicesHint: 'Quote common work in one tap',
   saveAsService: 'Save these lines as a service',

@@ -121,7 +121,7 @@ export const fr: Translation<typeof en> = {
     roundingDetail: 'La TVA est arrondie une seule fois sur la facture.',
   },
   fromStock: 'Pris dans votre stock',
-  unlinkStock: 'Dissocier',
+  unlinkStock: 'Hors stock',
   savedServices: 'Prestations enregistrées',
   savedServicesHint: 'Chiffrez les travaux courants d’un geste',
   saveAsService: 'Enregistrer comme prestation',

@@ -120,7 +120,7 @@ export const rw: Translation<typeof en> = {
     roundingDetail: 'TVA yuzuzwa rimwe kuri fagitire.',
   },
   fromStock: 'Iva mu bubiko bwawe',
-  unlinkStock: 'Tandukanya',
+  unlinkStock: 'Si iyo mu bubiko',
   savedServices: 'Serivisi zibitswe',
   savedServicesHint: 'Kora proforma ukanze rimwe',
   saveAsService: 'Bika iyi mirongo nka serivisi',

@@ -80,7 +80,7 @@ export const en = {
     contact: 'Name and location',
     services: 'Services',
     hours: 'Opening hours',
-    payments: 'Payments and tax',
+    payments: 'Getting paid',
   },
   servicesHint: 'Customers search for garages by service.',
   hoursHint: 'Customers see whether you are open now.',

@@ -85,7 +85,7 @@ export const fr: Translation<typeof en> = {
     contact: 'Nom et emplacement',
     services: 'Services',
     hours: 'Heures d’ouverture',
-    payments: 'Paiements et taxe',
+    payments: 'Encaissement',
   },
   servicesHint: 'Les clients cherchent un garage par service.',
   hoursHint: 'Les clients voient si vous êtes ouvert.',

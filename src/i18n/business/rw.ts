@@ -83,7 +83,7 @@ export const rw: Translation<typeof en> = {
     contact: "Izina n'aho mukorera",
     services: 'Serivisi',
     hours: "Amasaha y'akazi",
-    payments: "Ubwishyu n'umusoro",
+    payments: 'Kwishyurwa',
   },
   servicesHint: 'Abakiriya bashaka igaraje bakurikije serivisi.',
   hoursHint: 'Abakiriya babona niba mufunguye.',

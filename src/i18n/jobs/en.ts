@@ -106,7 +106,7 @@ export const en = {
     createReworkJob: 'Open rework job',
   },
   shortcuts: {
-    postUpdate: 'Update',
+    postUpdate: 'Post update',
     reviseQuote: 'Edit quote',
     quoteExtraWork: 'Extra work',
     takeDeposit: 'Deposit',

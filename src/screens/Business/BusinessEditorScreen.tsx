@@ -38,7 +38,7 @@ function BusinessEditor({ business, section }: { business: Business; section: Bu
       errorMessage={errorMessage}
       footer={<Button label={t('common.save')} onPress={submitForm} />}
     >
-      <SectionFields form={form} />
+      <SectionFields form={form} kind={business.kind} />
     </Screen>
   );
 }

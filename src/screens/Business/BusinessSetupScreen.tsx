@@ -76,7 +76,7 @@ export function BusinessSetupScreen({ route, navigation }: RouteProps<'BusinessS
         </>
       )}
       <SectionTitle title={t('business.sections.payments')} />
-      <BusinessPaymentFields form={form} />
+      <BusinessPaymentFields form={form} kind={kind} />
       <SectionTitle title={t('business.sections.hours')} />
       <BusinessHoursFields form={form} />
     </Screen>

@@ -83,10 +83,10 @@ function InspectionReport({
           <Column flex={1}>
             <AppText variant="heading">{t(`inspections.verdicts.${worstResult}`)}</AppText>
             <AppText variant="caption" color="muted">
-              {joinDetails(
-                t('inspections.signedBy', { name: inspection.signedByName }),
-                formatDateTime(inspection.at),
-              )}
+              {t('inspections.signedBy', { name: inspection.signedByName })}
+            </AppText>
+            <AppText variant="caption" color="muted">
+              {formatDateTime(inspection.at)}
             </AppText>
             <PendingSyncLabel recordId={inspection.id} />
           </Column>

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STANDARD_TAX_RATE_PCT } from '../../../../domain/billing/pricing';
+import type { BusinessKind } from '../../../../domain/business/business';
 import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { ListCard } from '../../../components/layout/ListCard';
 import type { BusinessForm } from '../hooks/useBusinessForm';
 
-export function BusinessPaymentFields({ form }: { form: BusinessForm }) {
+function TaxFields({ form }: { form: BusinessForm }) {
   const { t } = useTranslation();
   const { errors } = form.formState;
   const [isVatRegistered, setIsVatRegistered] = useState(
@@ -53,6 +54,18 @@ export function BusinessPaymentFields({ form }: { form: BusinessForm }) {
           />
         )}
       </FieldRow>
+    </>
+  );
+}
+
+/** Only a garage's invoices show tax. A shop's prices are final. */
+export function BusinessPaymentFields({ form, kind }: { form: BusinessForm; kind: BusinessKind }) {
+  const { t } = useTranslation();
+  const { errors } = form.formState;
+
+  return (
+    <>
+      {kind === 'garage' && <TaxFields form={form} />}
       <FormTextField
         form={form}
         name="mobileMoneyCode"

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Business } from '../../../../domain/business/business';
+import { formatPhone } from '../../../../domain/input/phoneNumber';
 import type { IconName } from '../../../components/content/Icon';
 import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
@@ -34,11 +35,13 @@ export function BusinessSectionList({ business }: { business: Business }) {
     openDays.length > 0 && t('business.openDayCount', { count: openDays.length }),
     ...new Set(openDays.map(formatDayHours)),
   );
-  const paymentsSummary = joinDetails(
+  const taxSummary =
     defaultTaxRatePct > 0
       ? t('billing.vat', { rate: formatQuantity(defaultTaxRatePct) })
-      : t('business.noVat'),
-    mobileMoneyCode && t('business.mobileMoneyCodeValue', { code: mobileMoneyCode }),
+      : t('business.noVat');
+  const paymentsSummary = joinDetails(
+    kind === 'garage' && taxSummary,
+    t('business.mobileMoneyCodeValue', { code: mobileMoneyCode ?? formatPhone(business.phone) }),
     tin && t('billing.tinValue', { tin }),
   );
 

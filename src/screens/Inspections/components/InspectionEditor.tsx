@@ -97,6 +97,16 @@ export function InspectionEditor({
     icon: items.filter(item => item.category === value).every(isChecked) ? 'checkmark' : undefined,
   }));
 
+  const passRemainingAction = {
+    label: t('inspections.restAreOk'),
+    onPress: () => setItems(items.map(item => ({ ...item, result: item.result ?? 'ok' }))),
+  };
+  const signAction = {
+    label: t('inspections.signAndSend'),
+    isDisabled: checkedItems.length === 0,
+    onPress: () => runAction(confirmSignature),
+  };
+
   return (
     <Screen
       key={screenKey}
@@ -107,17 +117,11 @@ export function InspectionEditor({
       )}
       errorMessage={errorMessage}
       footer={
-        <ButtonPair
-          secondary={{
-            label: t('inspections.restAreOk'),
-            onPress: () => setItems(items.map(item => ({ ...item, result: item.result ?? 'ok' }))),
-          }}
-          primary={{
-            label: t('inspections.signAndSend'),
-            isDisabled: checkedItems.length === 0,
-            onPress: () => runAction(confirmSignature),
-          }}
-        />
+        checkedItems.length === items.length ? (
+          <Button {...signAction} />
+        ) : (
+          <ButtonPair secondary={passRemainingAction} primary={signAction} />
+        )
       }
     >
       <ChipRow<InspectionCategory>

@@ -23,6 +23,10 @@ function FlagPills({ job }: { job: Job }) {
     });
     flags.push({ label, tone: isLate ? 'danger' : 'neutral', icon: 'time-outline' });
   }
+  if (job.status === 'requested' && job.preferredDate) {
+    const label = t('jobs.preferredDate', { date: formatDate(job.preferredDate) });
+    flags.push({ label, tone: 'info', icon: 'calendar-outline' });
+  }
   if (isUnfinished && job.isWaitingForParts) {
     flags.push({ label: t('jobs.waitingForParts'), tone: 'warning', icon: 'cube-outline' });
   }
@@ -45,11 +49,12 @@ function FlagPills({ job }: { job: Job }) {
   );
 }
 
-/** Pills for the promised time, the wait for parts, rework and the warranty. */
+/** Pills for the promised and preferred dates, the wait for parts, rework and the warranty. */
 export function JobFlags({ job }: { job: Job }) {
   // Most cards in a list have no flag, and then need no timer or formatters.
   const hasFlag =
     job.promisedAt !== null ||
+    job.preferredDate !== null ||
     job.isWaitingForParts ||
     job.reworkOfJobId !== null ||
     job.warrantyEndsOn !== null;

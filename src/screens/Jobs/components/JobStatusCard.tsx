@@ -6,6 +6,7 @@ import { AppText } from '../../../components/content/AppText';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { JobDetails } from '../../../hooks/useJobDetails';
 import { useJobViewer } from '../../../hooks/useJobViewer';
+import { PhotoStrip } from '../../Common/photos/PhotoStrip';
 import { JobFlags } from './JobFlags';
 import { JobStatusPill } from './JobStatusPill';
 import { StatusProgressCard } from './StatusProgressCard';
@@ -40,6 +41,9 @@ export function JobStatusCard({ details: { job, quote } }: { details: JobDetails
     >
       {viewer === 'mechanic' && isOwnerStep(job.status) && (
         <AppText color="muted">{t(`jobs.mechanicHints.${job.status}`)}</AppText>
+      )}
+      {job.status === 'requested' && job.photoIds.length > 0 && (
+        <PhotoStrip photoIds={job.photoIds} />
       )}
       <JobFlags job={job} />
     </StatusProgressCard>

@@ -66,6 +66,7 @@ export function ScheduleSection({
       {selectedCell && (
         <ShiftSheet
           {...selectedCell}
+          weekDates={dates}
           weekShifts={shifts.filter(shift => shift.staffId === selectedCell.member.id)}
           onClose={() => setSelectedCell(null)}
         />

@@ -7,12 +7,14 @@ import { AppText } from '../../../components/content/AppText';
 import { Button } from '../../../components/controls/Button';
 import { ButtonPair } from '../../../components/controls/ButtonPair';
 import { ChipRow } from '../../../components/controls/ChipRow';
+import { SwitchRow } from '../../../components/controls/SwitchRow';
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNewId } from '../../../hooks/useNewId';
+import { createId } from '../../../utils/createId';
 import { capitalizeText } from '../../Business/capitalizeText';
 import { TimeOfDayField } from '../../Business/components/TimeOfDayField';
 import { formatShiftHours } from '../formatShiftHours';
@@ -22,6 +24,7 @@ interface ShiftHours {
   endMinute: number;
 }
 
+const SUNDAY_INDEX = 6;
 const DEFAULT_HOURS: ShiftHours = { startMinute: 8 * 60, endMinute: 17 * 60 };
 
 function getShiftHours(shift?: Shift): ShiftHours {
@@ -35,19 +38,25 @@ interface ShiftSheetProps {
   date: string;
   /** The member's shifts in the displayed week. A new shift starts from the hours of the last. */
   weekShifts: Shift[];
+  /** From Monday. */
+  weekDates: string[];
   onClose(): void;
 }
 
 /** Adds, changes or removes a member's shifts on one date. */
-export function ShiftSheet({ member, date, weekShifts, onClose }: ShiftSheetProps) {
+export function ShiftSheet({ member, date, weekShifts, weekDates, onClose }: ShiftSheetProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { outbox } = useAccount();
   const { runAction, errorMessage } = useAction();
   const newShiftId = useNewId();
-  const dayShifts = weekShifts.filter(shift => shift.date === date);
+  const dayShifts = weekShifts.filter(shift => shift.date === date && shift.id !== newShiftId);
   const [shiftId, setShiftId] = useState(dayShifts[0]?.id ?? newShiftId);
   const [editedHours, setEditedHours] = useState<ShiftHours | null>(null);
+  const [isRepeated, setIsRepeated] = useState(false);
+  const repeatDates = weekDates
+    .slice(weekDates.indexOf(date) + 1, SUNDAY_INDEX)
+    .filter(laterDate => !weekShifts.some(shift => shift.date === laterDate));
   const hours =
     editedHours ??
     getShiftHours(dayShifts.find(shift => shift.id === shiftId) ?? weekShifts.at(-1));
@@ -58,13 +67,22 @@ export function ShiftSheet({ member, date, weekShifts, onClose }: ShiftSheetProp
     setEditedHours(null);
   }
 
-  const submitChange = (name: 'saveShift' | 'deleteShift') =>
-    runAction(async () => {
-      await outbox.submitCommand(name, { shiftId, staffId: member.id, date, ...hours });
-      onClose();
-    });
-  const saveAction = { label: t('changes.saveShift'), onPress: () => submitChange('saveShift') };
-  const removeAction = { label: t('common.remove'), onPress: () => submitChange('deleteShift') };
+  async function saveShifts() {
+    const input = { staffId: member.id, ...hours };
+    await outbox.submitCommand('saveShift', { ...input, shiftId, date });
+    for (const repeatDate of isRepeated ? repeatDates : []) {
+      await outbox.submitCommand('saveShift', { ...input, shiftId: createId(), date: repeatDate });
+    }
+    onClose();
+  }
+
+  async function removeShift() {
+    await outbox.submitCommand('deleteShift', { shiftId });
+    onClose();
+  }
+
+  const saveAction = { label: t('changes.saveShift'), onPress: () => runAction(saveShifts) };
+  const removeAction = { label: t('common.remove'), onPress: () => runAction(removeShift) };
 
   return (
     <Sheet
@@ -107,6 +125,16 @@ export function ShiftSheet({ member, date, weekShifts, onClose }: ShiftSheetProp
           onChange={endMinute => setEditedHours({ ...hours, endMinute })}
         />
       </FieldRow>
+      {repeatDates.length > 0 && (
+        <SwitchRow
+          title={t('staff.repeatShift')}
+          subtitle={repeatDates
+            .map(repeatDate => formatters.formatPattern(repeatDate, 'ddd'))
+            .join(', ')}
+          isOn={isRepeated}
+          onChange={setIsRepeated}
+        />
+      )}
     </Sheet>
   );
 }
