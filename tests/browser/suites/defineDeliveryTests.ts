@@ -1,0 +1,69 @@
+import { waitUntil } from '../../../dev/client/waitUntil';
+import {
+  dispatchToDriver,
+  dropOffPart,
+  getDriverPinY,
+  orderMissingPart,
+  packNewOrder,
+  settleEarnings,
+  SETTLEMENT_REFERENCE,
+} from '../steps/deliverySteps';
+import { expectVisibleText } from '../steps/expectVisibleText';
+import { GARAGE_NAME } from '../steps/setupSteps';
+
+/** Starts from the approved job, whose part the garage lacks. Ends with the owner on the order. */
+export function defineDeliveryTests(day, it) {
+  const { t, phones } = day;
+
+  it("shows the order for the missing part on the shop's Home", async () => {
+    await orderMissingPart(day);
+
+    await expectVisibleText(phones.retailer, GARAGE_NAME);
+  });
+
+  it('shows the garage that its order is packed', async () => {
+    await packNewOrder(day);
+
+    await expectVisibleText(phones.owner, t('orders.headlines.buyer.packed'));
+  });
+
+  it('shows the shop that a driver took its offer', async () => {
+    await dispatchToDriver(day);
+
+    await expectVisibleText(phones.retailer, t('delivery.takenByDriver'));
+  });
+
+  it('shows the delivery code to the garage after the pick-up', async () => {
+    await day.runQueued(phones.driver, () =>
+      phones.driver.press(t('delivery.confirmations.pickup')),
+    );
+
+    await expectVisibleText(phones.owner, t('orders.headlines.buyer.out_for_delivery'));
+    await expectVisibleText(phones.owner, /^\d{4}$/);
+  });
+
+  // Position uploads are throttled, so one language is enough for this slow test.
+  if (!day.isNetworkIntermittent) {
+    it("moves the driver's pin on the garage's map", async () => {
+      const initialY = await getDriverPinY(phones.owner);
+
+      await phones.driver.page.evaluate('window.previewControls.setRiding(true)');
+
+      await waitUntil(async () => (await getDriverPinY(phones.owner)) < initialY - 3);
+      expect(await getDriverPinY(phones.owner)).toBeLessThan(initialY);
+    });
+  }
+
+  it('shows the garage that its order is delivered', async () => {
+    await dropOffPart(day);
+
+    await expectVisibleText(phones.owner, t('orders.headlines.buyer.delivered'));
+  });
+
+  it("shows the driver the reference of the shop's settlement", async () => {
+    await settleEarnings(day);
+    await day.openNotification(phones.driver, 'settlement_paid');
+
+    await expectVisibleText(phones.driver, SETTLEMENT_REFERENCE);
+  });
+}
