@@ -171,4 +171,5 @@ export const en = {
     roadTest: 'We are road-testing it.',
     delayed: 'It will take longer than planned.',
   },
+  paidInFull: 'The invoice of {{amount, money}} is paid in full.',
 };

@@ -179,4 +179,5 @@ export const fr: Translation<typeof en> = {
     roadTest: 'Nous faisons un essai sur route.',
     delayed: 'Ce sera plus long que prévu.',
   },
+  paidInFull: 'La facture de {{amount, money}} est entièrement payée.',
 };

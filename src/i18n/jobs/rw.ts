@@ -175,4 +175,5 @@ export const rw: Translation<typeof en> = {
     roadTest: 'Turi kuyigerageza mu muhanda.',
     delayed: 'Bizatinda kurusha uko byari biteganyijwe.',
   },
+  paidInFull: 'Fagitire ya {{amount, money}} yishyuwe yose.',
 };

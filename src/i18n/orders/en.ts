@@ -141,4 +141,8 @@ export const en = {
     emptyTitle: 'No sales in this period',
     emptyMessage: 'Accepted orders and counter sales are counted here.',
   },
+  fulfilmentHints: {
+    collection: 'Collect at: {{landmark}}',
+    delivery: 'Delivered to: {{landmark}}',
+  },
 };

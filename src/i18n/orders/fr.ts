@@ -147,4 +147,8 @@ export const fr: Translation<typeof en> = {
     emptyTitle: 'Aucune vente sur cette période',
     emptyMessage: 'Les commandes acceptées et les ventes au comptoir sont comptées ici.',
   },
+  fulfilmentHints: {
+    collection: 'À retirer : {{landmark}}',
+    delivery: 'Livraison : {{landmark}}',
+  },
 };

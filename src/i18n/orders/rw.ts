@@ -143,4 +143,8 @@ export const rw: Translation<typeof en> = {
     emptyTitle: 'Nta cyagurishijwe muri iki gihe',
     emptyMessage: "Komande zemewe n'ibyagurishirijwe mu iduka bibarirwa hano.",
   },
+  fulfilmentHints: {
+    collection: 'Aho uzifatira: {{landmark}}',
+    delivery: 'Aho zizanwa: {{landmark}}',
+  },
 };

@@ -81,4 +81,5 @@ export const en = {
   payByUssd: 'To pay by mobile money, dial {{ussdCode}}',
   payDeposit: 'Pay a deposit',
   failureMessage: '{{name}} is told that the money did not arrive, and still owes it.',
+  pendingAmount: 'A payment of {{amount, money}} awaits confirmation.',
 };

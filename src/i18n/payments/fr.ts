@@ -85,4 +85,5 @@ export const fr: Translation<typeof en> = {
   payByUssd: 'Pour payer par mobile money, composez {{ussdCode}}',
   payDeposit: 'Verser un acompte',
   failureMessage: '{{name}} apprend que l’argent n’est pas arrivé, et le doit toujours.',
+  pendingAmount: 'Un paiement de {{amount, money}} est à confirmer.',
 };

@@ -82,4 +82,5 @@ export const rw: Translation<typeof en> = {
   payByUssd: 'Kwishyura na MoMo, kanda {{ussdCode}}',
   payDeposit: 'Tanga avansi',
   failureMessage: '{{name}} amenyeshwa ko amafaranga atageze, kandi aracyayarimo.',
+  pendingAmount: 'Ubwishyu bwa {{amount, money}} butegereje kwemezwa.',
 };

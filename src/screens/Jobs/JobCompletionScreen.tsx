@@ -65,6 +65,13 @@ function JobCompletionForm({
           message={t('jobs.confirmations.completeJob.message')}
         />
       )}
+      {invoice && dueAmount === 0 && (
+        <Banner
+          tone="success"
+          icon="checkmark-circle-outline"
+          message={t('jobs.paidInFull', { amount: invoice.total })}
+        />
+      )}
       <Card>
         <FieldFrame
           label={t('jobs.warranty')}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { getNextJobAction, type JobAction } from '../../../domain/jobs/getNextJobAction';
+import { getNextJobAction, type JobBilling } from '../../../domain/jobs/getNextJobAction';
+import { canInvoiceJob } from '../../../domain/jobs/jobStatus';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
@@ -7,12 +8,14 @@ import { useAction } from '../../hooks/useAction';
 import { useJobDetails } from '../../hooks/useJobDetails';
 import { useJobViewer } from '../../hooks/useJobViewer';
 import type { RouteProps } from '../../navigation/routes';
+import { useNotificationDismissal } from '../../navigation/useNotificationDismissal';
 import { listJobDocuments } from '../../services/jobs/documents/shareJobDocument';
 import type { JobRecords } from '../../services/jobs/loadJobRecords';
 import { joinDetails } from '../../utils/joinDetails';
 import { JobBillsSection } from '../Billing/components/JobBillsSection';
 import { MessageButton } from '../Messages/components/MessageButton';
 import { JobScansSection } from '../Obd/components/JobScansSection';
+import { JobOrdersSection } from '../Orders/components/JobOrdersSection';
 import { PaymentsSection } from '../Payments/components/PaymentsSection';
 import { JobReviewSection } from '../Reviews/components/JobReviewSection';
 import { JobPartsSection } from '../Stock/components/JobPartsSection';
@@ -29,19 +32,12 @@ import { ReworkLinks } from './components/ReworkLinks';
 import { ShareDocumentButton } from './components/ShareDocumentButton';
 import { WorkLinesSection } from './components/WorkLinesSection';
 
-/** The bills move up while the next action is decided from them. A quote follows its inspection. */
-function getBillingPosition(nextAction: JobAction | null) {
-  switch (nextAction) {
-    case 'reviewPayment':
-    case 'recordPayment':
-      return 'first';
-    case 'answerQuote':
-    case 'reviseQuote':
-    case 'completeJob':
-      return 'afterVehicle';
-    default:
-      return 'last';
+/** The bills move up once money is due, or a quote needs an answer. A quote follows its inspection. */
+function getBillingPosition({ quote, invoice, payments }: JobBilling) {
+  if (invoice || payments.some(payment => payment.status === 'pending')) {
+    return 'first';
   }
+  return quote?.status === 'sent' ? 'afterVehicle' : 'last';
 }
 
 function JobDetail({ details }: { details: JobRecords }) {
@@ -49,8 +45,11 @@ function JobDetail({ details }: { details: JobRecords }) {
   const { sync } = useAccount();
   const { runAction, errorMessage } = useAction();
   const viewer = useJobViewer(job);
+  useNotificationDismissal([job, ...payments]);
   const nextAction = getNextJobAction(viewer, job, details);
-  const billingPosition = getBillingPosition(nextAction);
+  const billingPosition = getBillingPosition(details);
+  const isWorkDone = canInvoiceJob(job.status);
+  const ordersSection = viewer === 'owner' && <JobOrdersSection jobId={job.id} />;
   // Until there is a quote, the request's text and photos are what everyone needs.
   const isTicketFirst = job.status === 'requested';
   const ticketSection = <JobTicketSection job={job} runAction={runAction} />;
@@ -78,12 +77,14 @@ function JobDetail({ details }: { details: JobRecords }) {
       <ReworkLinks job={job} />
       {viewer === 'mechanic' && <WorkLinesSection lines={job.workLines} />}
       {viewer === 'customer' ? <JobReviewSection job={job} /> : <JobPartsSection job={job} />}
+      {!isWorkDone && ordersSection}
       {billingPosition === 'first' && billingSections}
       <JobVehicleCard job={job} />
       {billingPosition === 'afterVehicle' && billingSections}
       <JobPartiesCard job={job} runAction={runAction} />
       {isTicketFirst && ticketSection}
       <JobUpdatesSection job={job} />
+      {isWorkDone && ordersSection}
       <JobScansSection job={job} />
       {billingPosition === 'last' && billingSections}
       <ShareDocumentButton

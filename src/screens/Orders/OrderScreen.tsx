@@ -8,6 +8,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RouteProps } from '../../navigation/routes';
+import { useNotificationDismissal } from '../../navigation/useNotificationDismissal';
 import { DispatchSection } from '../Dispatch/components/DispatchSection';
 import { MessageButton } from '../Messages/components/MessageButton';
 import { PaymentsSection } from '../Payments/components/PaymentsSection';
@@ -31,6 +32,7 @@ function SentOrder({ details }: { details: OrderDetails }) {
   const { runAction, errorMessage } = useAction();
   const { viewer, otherParty } = useOrderViewer(order);
   const paymentAction = useOrderPaymentAction(order, balance);
+  useNotificationDismissal([order, ...payments]);
   const nextAction = getNextOrderAction(viewer, order, balance);
   const isVoid = order.status === 'cancelled' || order.status === 'rejected';
   const refundAmount = isVoid ? balance.paidAmount : balance.overpaidAmount;

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import type { Quote } from '../../../../domain/billing/quote';
 import { getLastEventTime, type Job } from '../../../../domain/jobs/job';
 import { isApprovedOpenStatus, JOB_STEPS, type JobStatus } from '../../../../domain/jobs/jobStatus';
+import { sumPayments } from '../../../../domain/payments/calculateBalance';
 import { AppText } from '../../../components/content/AppText';
+import { Banner } from '../../../components/feedback/Banner';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { JobDetails } from '../../../hooks/useJobDetails';
 import { useJobViewer } from '../../../hooks/useJobViewer';
@@ -23,10 +25,11 @@ function isOwnerStep(status: JobStatus) {
   return status === 'requested' || status === 'quoted' || status === 'ready';
 }
 
-export function JobStatusCard({ details: { job, quote } }: { details: JobDetails }) {
+export function JobStatusCard({ details: { job, quote, payments } }: { details: JobDetails }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const viewer = useJobViewer(job);
+  const pendingAmount = sumPayments(payments, 'pending');
   const headlines = viewer === 'customer' ? 'customerHeadlines' : 'garageHeadlines';
 
   return (
@@ -44,6 +47,13 @@ export function JobStatusCard({ details: { job, quote } }: { details: JobDetails
       )}
       {job.status === 'requested' && job.photoIds.length > 0 && (
         <PhotoStrip photoIds={job.photoIds} />
+      )}
+      {pendingAmount > 0 && (
+        <Banner
+          tone="warning"
+          icon="time-outline"
+          message={t('payments.pendingAmount', { amount: pendingAmount })}
+        />
       )}
       <JobFlags job={job} />
     </StatusProgressCard>

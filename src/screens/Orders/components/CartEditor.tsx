@@ -33,6 +33,7 @@ export function CartEditor({ cart }: { cart: Order }) {
   const linkedJobId = useController({ control: form.control, name: 'linkedJobId' }).field;
   const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
   const isDelivery = fulfilment.value === 'delivery';
+  const landmark = isDelivery ? garageId && cart.buyer.landmark : retailer.landmark;
 
   async function saveLines(lines: OrderLine[]) {
     await outbox.submitCommand('updateCart', {
@@ -86,7 +87,7 @@ export function CartEditor({ cart }: { cart: Order }) {
       <CartLines lines={cart.lines} onChange={line => runAction(() => saveLines([line]))} />
       <FieldFrame
         label={t('orders.fulfilmentLabel')}
-        hint={(isDelivery ? garageId && cart.buyer.landmark : retailer.landmark) ?? undefined}
+        hint={landmark ? t(`orders.fulfilmentHints.${fulfilment.value}`, { landmark }) : undefined}
       >
         <SegmentedControl
           options={FULFILMENTS.map(value => ({ value, label: t(`orders.fulfilments.${value}`) }))}

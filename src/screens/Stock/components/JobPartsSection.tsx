@@ -2,19 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { isOpenJobStatus } from '../../../../domain/jobs/jobStatus';
-import { getLastOrderEventTime } from '../../../../domain/orders/order';
 import { isOpenOrderStatus } from '../../../../domain/orders/orderStatus';
 import { sumOrderedQtyBySku } from '../../../../domain/orders/sumOrderedQtyBySku';
 import { loadJobPartNeeds } from '../../../../domain/stock/jobPartNeeds';
 import { normalizeSku } from '../../../../domain/stock/part';
 import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
-import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { useJobViewer } from '../../../hooks/useJobViewer';
 import { useLocalQuery, useRecords } from '../../../hooks/useRecords';
 import { joinDetails } from '../../../utils/joinDetails';
-import { sortDescending } from '../../../utils/sortDescending';
-import { OrderCard } from '../../Orders/components/OrderCard';
 import { ShortfallBanner } from './ShortfallBanner';
 
 /** Opens the marketplace for approved part lines that name no part in stock. */
@@ -41,9 +37,8 @@ function UnstockedPartsCard({ job }: { job: Job }) {
   );
 }
 
-/** The parts that an open job lacks, and the orders that are tied to the job. */
+/** The parts that an open job lacks, unless its open orders cover them. */
 export function JobPartsSection({ job }: { job: Job }) {
-  const { t } = useTranslation();
   const isOwner = useJobViewer(job) === 'owner';
   const { data: orders = [] } = useRecords('orders', { where: { jobId: job.id } });
   const { data: needs = [] } = useLocalQuery(
@@ -64,10 +59,6 @@ export function JobPartsSection({ job }: { job: Job }) {
       {isOpenJobStatus(job.status) &&
         unorderedNeeds.map(need => <ShortfallBanner key={need.part.id} job={job} need={need} />)}
       {isOwner && isWorkPending && <UnstockedPartsCard job={job} />}
-      {orders.length > 0 && <SectionTitle title={t('orders.partsOrders')} />}
-      {sortDescending(orders, getLastOrderEventTime).map(order => (
-        <OrderCard key={order.id} order={order} />
-      ))}
     </>
   );
 }
