@@ -1,6 +1,7 @@
 import { createTestSequence } from './steps/createTestSequence';
 import { Workday } from './steps/Workday';
 import { defineDeliveryTests } from './suites/defineDeliveryTests';
+import { defineManagementTests } from './suites/defineManagementTests';
 import { defineQuoteTests } from './suites/defineQuoteTests';
 import { defineRepairTests } from './suites/defineRepairTests';
 import { defineSetupTests } from './suites/defineSetupTests';
@@ -23,5 +24,6 @@ describe.each([
   describe('from repair to review', () => defineRepairTests(day, itInSequence));
   if (options.language === 'en') {
     describe('a walk-in', () => defineWalkInTests(day, itInSequence));
+    describe('stock and staff', () => defineManagementTests(day, itInSequence));
   }
 });

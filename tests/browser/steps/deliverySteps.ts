@@ -16,16 +16,23 @@ export async function packNewOrder({ t, runQueued, phones: { retailer } }) {
   await retailer.findText(GARAGE_NAME);
   await runQueued(retailer, async () => {
     await retailer.pressEach(t('changes.acceptOrder'), t('changes.packOrder'));
-    await retailer.findText(t('orders.headlines.retailer.packed'));
+    await retailer.findText(t('orders.statuses.packed'));
   });
 }
 
 export async function dispatchToDriver({ t, phones: { retailer, driver } }) {
   await retailer.press(t('delivery.findDriver'));
+  await retailer.findText(t('delivery.allDrivers'));
   await retailer.fill(t('delivery.fee'), '2,500');
   await retailer.press(t('delivery.sendOffer'));
   await driver.press(t('delivery.accept'));
   await driver.findText(t('delivery.confirmations.pickup'));
+}
+
+export async function takeOrderPaymentInCash({ t, runQueued, phones: { retailer } }) {
+  await runQueued(retailer, () =>
+    retailer.pressEach(t('payments.takePayment'), t('payments.record')),
+  );
 }
 
 /** Returns the vertical position of the driver's map pin, which shows their initial. */
