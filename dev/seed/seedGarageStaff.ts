@@ -1,4 +1,5 @@
-import { DAYS_PER_WEEK, getWeekDates, offsetDate } from '../../domain/staff/weekDates';
+import { DAYS_PER_WEEK, getWeekDates } from '../../domain/staff/weekDates';
+import { addToDate } from '../../domain/time/calendarDates';
 import { getKigaliDate } from '../../domain/time/kigaliTime';
 import { createId } from '../../src/utils/createId';
 import { addStaffMember, inviteMechanic } from '../client/garageFactories';
@@ -24,7 +25,7 @@ export async function seedGarageStaff(
   await inviteMechanic(owner, mechanic, staffIds.eric);
 
   const today = getKigaliDate(Date.now());
-  for (const [dayIndex, date] of getWeekDates(offsetDate(today, -DAYS_PER_WEEK)).entries()) {
+  for (const [dayIndex, date] of getWeekDates(addToDate(today, -DAYS_PER_WEEK, 'days')).entries()) {
     for (const name of Object.keys(WORKDAYS) as (keyof SeedStaffIds)[]) {
       if (WORKDAYS[name].includes(dayIndex)) {
         await owner.account.outbox.submitCommand('saveShift', {

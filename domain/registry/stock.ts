@@ -20,6 +20,7 @@ import { partsCollection } from '../stock/part';
 import { partCostsCollection } from '../stock/partCost';
 import { recordCounterSale } from '../stock/recordCounterSale';
 import { returnCounterSale } from '../stock/returnCounterSale';
+import { setWorkLinePart } from '../stock/setWorkLinePart';
 import { stockMovementsCollection } from '../stock/stockMovement';
 import { updatePart } from '../stock/updatePart';
 
@@ -40,6 +41,7 @@ export const stockCommands = {
   adjustStock,
   countStock,
   importParts,
+  setWorkLinePart,
   recordCounterSale,
   returnCounterSale,
   updateCart,

@@ -1,4 +1,4 @@
-import { toKigaliMoment } from '../time/kigaliTime';
+import { getKigaliDate, MS_PER_DAY, toKigaliMoment } from '../time/kigaliTime';
 
 export const REPORT_UNITS = ['day', 'week', 'month'] as const;
 export type ReportUnit = (typeof REPORT_UNITS)[number];
@@ -19,4 +19,11 @@ export function getReportPeriod(unit: ReportUnit, timestamp: number, offset = 0)
 
 export function isInReportPeriod(timestamp: number, period: ReportPeriod): boolean {
   return period.start <= timestamp && timestamp < period.end;
+}
+
+/** Returns every Kigali date of the period. */
+export function getPeriodDates({ start, end }: ReportPeriod): string[] {
+  return Array.from({ length: (end - start) / MS_PER_DAY }, (_, index) =>
+    getKigaliDate(start + index * MS_PER_DAY),
+  );
 }

@@ -4,10 +4,11 @@ import { CommandError } from '../commands/CommandError';
 import { defineCommand } from '../commands/defineCommand';
 import { dateSchema, idSchema } from '../records/fieldSchemas';
 import { createRecord } from '../records/recordWrites';
+import { addToDate } from '../time/calendarDates';
 import { MS_PER_DAY } from '../time/kigaliTime';
 import { findAdjacentShifts, findShifts } from './findShifts';
 import { buildShiftFields, findOverlappingShift } from './shift';
-import { DAYS_PER_WEEK, getWeekDates, offsetDate } from './weekDates';
+import { DAYS_PER_WEEK, getWeekDates } from './weekDates';
 
 const MS_PER_WEEK = DAYS_PER_WEEK * MS_PER_DAY;
 
@@ -22,7 +23,7 @@ export const copyLastWeekShifts = defineCommand(
     const sourceShifts = await findShifts(
       context,
       businessId,
-      getWeekDates(offsetDate(date, -DAYS_PER_WEEK)),
+      getWeekDates(addToDate(date, -DAYS_PER_WEEK, 'days')),
     );
     const existingShifts = await findAdjacentShifts(context, businessId, getWeekDates(date));
 

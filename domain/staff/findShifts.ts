@@ -1,6 +1,6 @@
 import type { RecordReader } from '../records/RecordReader';
+import { addToDate } from '../time/calendarDates';
 import type { Shift } from './shift';
-import { offsetDate } from './weekDates';
 
 /** Returns the shifts that start on any of the dates, earliest first. */
 export async function findShifts(
@@ -20,6 +20,10 @@ export function findAdjacentShifts(
   businessId: string,
   dates: string[],
 ): Promise<Shift[]> {
-  const adjacentDates = dates.flatMap(date => [offsetDate(date, -1), date, offsetDate(date, 1)]);
+  const adjacentDates = dates.flatMap(date => [
+    addToDate(date, -1, 'days'),
+    date,
+    addToDate(date, 1, 'days'),
+  ]);
   return findShifts(reader, businessId, [...new Set(adjacentDates)]);
 }

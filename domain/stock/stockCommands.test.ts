@@ -6,7 +6,7 @@ import { GARAGE_PAD_ID, PAD_FIELDS } from '../../tests/support/stockFixtures';
 import { CommandError } from '../commands/CommandError';
 import { updateRecord } from '../records/recordWrites';
 import { parsePartsCsv } from './parsePartsCsv';
-import { isLowStock } from './part';
+import { getPartId, isLowStock } from './part';
 import { planPartImport } from './planPartImport';
 
 const partId = GARAGE_PAD_ID;
@@ -45,6 +45,22 @@ describe('completing a job', () => {
       parameters: { partName: 'Brake pad set', shortfallQty: 1 },
     });
     expect(records.getRecord('parts', partId).qty).toBe(3);
+  });
+
+  it('takes the part that replaced a missing one', async () => {
+    const records = await createReadyJobRecords(0, [2]);
+    const [{ id: lineId }] = records.getRecord('jobs', 'job').workLines;
+    const substituteId = getPartId('garage', 'BP-2');
+    await records.runCommand(OWNER, 'createPart', createPartInput(3, { sku: 'BP-2' }));
+    await records.runCommand(OWNER, 'setWorkLinePart', {
+      jobId: 'job',
+      lineId,
+      partId: substituteId,
+    });
+
+    await records.runCommand(OWNER, 'completeJob', { jobId: 'job' });
+
+    expect(records.getRecord('parts', substituteId).qty).toBe(1);
   });
 
   it("records the used parts under the mechanic's name", async () => {

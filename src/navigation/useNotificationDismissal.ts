@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAccount } from '../hooks/useAccount';
 import { dismissNotifications } from '../services/notifications/dismissNotifications';
+import { loadInbox } from '../services/notifications/loadInbox';
 
 /** When the user leaves the screen, marks the notifications about the records that it showed as read. */
 export function useNotificationDismissal(shownRecords: { id: string }[]): void {
@@ -10,13 +11,13 @@ export function useNotificationDismissal(shownRecords: { id: string }[]): void {
 
   useEffect(() => {
     async function dismissShownSubjects() {
-      const notifications = await account.database.queryRecords('notifications', {
-        view: 'unread',
-      });
-      const notificationIds = notifications
+      const notificationIds = (await loadInbox(account.database))
+        .filter(notification => notification.readAt === null)
         .filter(({ subjectId }) => shownRecords.some(record => record.id === subjectId))
         .map(notification => notification.id);
-      await dismissNotifications(account, notificationIds);
+      if (notificationIds.length > 0) {
+        await dismissNotifications(account, notificationIds);
+      }
     }
 
     return navigation.addListener('beforeRemove', () =>

@@ -1,12 +1,14 @@
+import { waitFor } from '@testing-library/react-native';
 import { addVehicle, createPartLine } from '../../dev/client/factories';
 import { runOrder } from '../../dev/client/runOrder';
 import { runRepair } from '../../dev/client/runRepair';
 import { addPart, createCsvFile } from '../../dev/client/stockFactories';
 import { waitUntil } from '../../dev/client/waitUntil';
+import { getPartId } from '../../domain/stock/part';
 import { createTestShop } from '../support/createTestShop';
 import { renderApp } from '../support/renderApp';
 import { fetchServerRecord } from '../support/serverRecords';
-import { createTestAccount, createTestGarage } from '../support/testClients';
+import { createTestAccount, createTestGarage, createTestRepair } from '../support/testClients';
 
 async function completeJobInApp(app) {
   await app.press('Complete job');
@@ -53,6 +55,23 @@ describe('check 5: a job that uses 2 of a part whose stock is 1', () => {
 
     expect(await owner.waitForRecord('parts', partId, { version: 3 })).toMatchObject({ qty: 0 });
   });
+});
+
+it('links a free-text line to the part that was delivered for its job', async () => {
+  const { owner, businessId, jobId } = await createTestRepair('approved');
+  const order = { buyer: owner, garageId: businessId, jobId, qtyBySku: { 'BP-0465': 2 } };
+  await runOrder({ ...order, shop: await createTestShop() }, 'delivered');
+  const app = renderApp(owner);
+  await app.press(/Front brake pads/);
+
+  await app.press('Use for “Brake pad set”');
+
+  await waitFor(() => expect(app.queryByText('Buy parts for this job')).toBeNull());
+  await owner.waitForOutbox();
+  expect((await fetchServerRecord('jobs', jobId)).workLines).toMatchObject([
+    { kind: 'labour' },
+    { partId: getPartId(businessId, 'BP-0465') },
+  ]);
 });
 
 it('imports the good rows of a picked file, and names the bad one', async () => {

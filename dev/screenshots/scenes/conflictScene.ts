@@ -1,26 +1,24 @@
 import { createId } from '../../../src/utils/createId';
-import { addBusiness, addVehicle } from '../../client/factories';
+import { addVehicle } from '../../client/factories';
 import { HeadlessClient } from '../../client/HeadlessClient';
 import { runRepair } from '../../client/runRepair';
 import { TEST_LOGINS } from '../../seed/testLogins';
 import type { Scene } from '../Scene';
+import { createSceneBusiness } from './createSceneBusiness';
 
 /** A conflict needs the server's rejection, so this scene uses accounts of its own. */
 export const conflictScene: Scene = {
   name: 'conflict',
   async run({ phone, t, captureScreen }) {
-    const [customer, owner] = [new HeadlessClient(), new HeadlessClient()];
-    const ownerLogin = { ...TEST_LOGINS.owner, email: `${createId()}@dukanike.test` };
+    const { owner, login, businessId } = await createSceneBusiness('garage', 'Rusizi Garage');
+    const customer = new HeadlessClient();
     await customer.signUp({ ...TEST_LOGINS.customer, email: `${createId()}@dukanike.test` });
-    await owner.signUp(ownerLogin);
-    // In Rusizi, outside every radius of the finder's scenes.
-    const businessId = await addBusiness(owner, { name: 'Rusizi Garage', lat: -2.48, lng: 28.9 });
     const { jobId } = await runRepair(
       { customer, owner, businessId, vehicleId: await addVehicle(customer) },
       'approved',
     );
 
-    await phone.signIn(ownerLogin);
+    await phone.signIn(login);
     await phone.setFault('offline');
     await customer.runCommand('cancelJob', { jobId });
     await Promise.all([customer.close(), owner.close()]);

@@ -1,27 +1,15 @@
 import type { BusinessKind } from '../../../domain/business/business';
-import { createId } from '../../../src/utils/createId';
 import { PreviewPhone } from '../../browser/PreviewPhone';
-import { addBusiness } from '../../client/factories';
-import { HeadlessClient } from '../../client/HeadlessClient';
-import { TEST_LOGINS } from '../../seed/testLogins';
 import type { Scene } from '../Scene';
+import { createSceneBusiness } from './createSceneBusiness';
 import { scrollToText } from './scrollToText';
-
-/** In Rusizi, outside every radius of the other scenes. */
-const REMOTE_POSITION = { lat: -2.48, lng: 28.9 };
 
 async function signInToNewBusiness(
   phone: PreviewPhone,
   kind: BusinessKind,
   name: string,
 ): Promise<void> {
-  const owner = new HeadlessClient();
-  const login = {
-    ...TEST_LOGINS[kind === 'garage' ? 'secondOwner' : 'retailer'],
-    email: `${createId()}@dukanike.test`,
-  };
-  await owner.signUp(login);
-  await addBusiness(owner, { ...REMOTE_POSITION, kind, name, landmark: 'Kamembe', services: [] });
+  const { owner, login } = await createSceneBusiness(kind, name);
   await owner.close();
   await phone.signIn(login);
 }

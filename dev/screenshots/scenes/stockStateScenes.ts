@@ -1,7 +1,45 @@
+import { createId } from '../../../src/utils/createId';
+import { addVehicle } from '../../client/factories';
+import { HeadlessClient } from '../../client/HeadlessClient';
+import { runOrder } from '../../client/runOrder';
+import { runRepair } from '../../client/runRepair';
+import { addPart } from '../../client/stockFactories';
+import { TEST_LOGINS } from '../../seed/testLogins';
 import type { Scene } from '../Scene';
+import { createSceneBusiness } from './createSceneBusiness';
 import { scrollToText } from './scrollToText';
 
 export const stockStateScenes: Scene[] = [
+  {
+    name: 'stock-delivered',
+    async run({ phone, t, captureScreen }) {
+      const garage = await createSceneBusiness('garage', 'Gihundwe Motors');
+      const shop = await createSceneBusiness('retailer', 'Gihundwe Spares');
+      await addPart(shop, { name: 'Front pads, Akebono', isListed: true });
+      const customer = new HeadlessClient();
+      await customer.signUp({ ...TEST_LOGINS.customer, email: `${createId()}@dukanike.test` });
+      const { jobId } = await runRepair(
+        { ...garage, customer, vehicleId: await addVehicle(customer) },
+        'approved',
+      );
+      await runOrder(
+        {
+          buyer: garage.owner,
+          garageId: garage.businessId,
+          shop,
+          jobId,
+          qtyBySku: { 'BP-0465': 2 },
+        },
+        'delivered',
+      );
+      await Promise.all([customer, garage.owner, shop.owner].map(client => client.close()));
+
+      await phone.signIn(garage.login);
+      await phone.press(/Front brake pads/);
+      await phone.findText(t('stock.deliveredForJob'));
+      await captureScreen('job');
+    },
+  },
   {
     name: 'marketplace-states',
     login: 'owner',

@@ -126,10 +126,6 @@ export const en = {
   },
   report: {
     title: 'Sales',
-    units: {
-      isoWeek: 'Week',
-      month: 'Month',
-    },
     sold: 'Sold',
     counterSales: 'Counter sales',
     bestSellers: 'Best sellers',

@@ -131,10 +131,6 @@ export const fr: Translation<typeof en> = {
   },
   report: {
     title: 'Ventes',
-    units: {
-      isoWeek: 'Semaine',
-      month: 'Mois',
-    },
     sold: 'Vendu',
     counterSales: 'Ventes au comptoir',
     bestSellers: 'Meilleures ventes',

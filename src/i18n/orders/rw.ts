@@ -128,10 +128,6 @@ export const rw: Translation<typeof en> = {
   },
   report: {
     title: 'Raporo',
-    units: {
-      isoWeek: 'Icyumweru',
-      month: 'Ukwezi',
-    },
     sold: 'Ibyagurishijwe',
     counterSales: 'Mu iduka',
     bestSellers: 'Izigurwa cyane',

@@ -12,7 +12,7 @@ export const rw: Translation<typeof en> = {
   },
   changes: {
     saveStaffMember: 'Bika umukozi',
-    deactivateStaffMember: 'Hagarika',
+    deactivateStaffMember: 'Hagarika umukozi',
     reactivateStaffMember: 'Subiza mu kazi',
     saveShift: 'Bika amasaha',
     deleteShift: 'Kuraho amasaha',

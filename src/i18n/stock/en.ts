@@ -16,6 +16,7 @@ export const en = {
     recordCounterSale: 'Counter sale',
     returnCounterSale: 'Undo sale',
     changePartSku: 'Change SKU',
+    setWorkLinePart: 'Use a part on a job',
   },
   part: 'Part',
   photo: 'Photo of the part',
@@ -186,4 +187,6 @@ export const en = {
   unitProfit: 'You make {{amount, money}} on each.',
   unitLoss: 'The price is {{amount, money}} below your cost.',
   buyForJob: 'Buy parts for this job',
+  deliveredForJob: 'It was delivered for this job, and is now in your stock.',
+  useForLine: 'Use for “{{description}}”',
 };

@@ -20,6 +20,7 @@ export const fr: Translation<typeof en> = {
     recordCounterSale: 'Vente au comptoir',
     returnCounterSale: 'Annuler la vente',
     changePartSku: 'Changer la référence',
+    setWorkLinePart: 'Utiliser une pièce',
   },
   part: 'Pièce',
   photo: 'Photo de la pièce',
@@ -199,4 +200,6 @@ export const fr: Translation<typeof en> = {
   unitProfit: 'Vous gagnez {{amount, money}} par pièce.',
   unitLoss: 'Le prix est inférieur de {{amount, money}} à votre coût.',
   buyForJob: 'Acheter les pièces nécessaires',
+  deliveredForJob: 'Livrée pour cette intervention, elle est dans votre stock.',
+  useForLine: 'Utiliser pour « {{description}} »',
 };

@@ -19,6 +19,7 @@ export const rw: Translation<typeof en> = {
     recordCounterSale: 'Kugurisha mu iduka',
     returnCounterSale: 'Subiza igurisha inyuma',
     changePartSku: 'Hindura kode',
+    setWorkLinePart: 'Koresha piyese ku kazi',
   },
   part: 'Piyese',
   photo: 'Ifoto ya piyese',
@@ -187,4 +188,6 @@ export const rw: Translation<typeof en> = {
   unitProfit: 'Wunguka {{amount, money}} kuri buri piyese.',
   unitLoss: 'Uhomba {{amount, money}} kuri buri piyese.',
   buyForJob: "Gura piyese z'aka kazi",
+  deliveredForJob: 'Yazaniwe aka kazi, ubu iri mu bubiko bwawe.',
+  useForLine: 'Yikoreshe kuri “{{description}}”',
 };

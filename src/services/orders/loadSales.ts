@@ -3,20 +3,8 @@ import {
   summarizeSales,
   type BuyerBalance,
 } from '../../../domain/orders/salesReport';
-import { getKigaliDate, MS_PER_DAY, toKigaliMoment } from '../../../domain/time/kigaliTime';
 import { sortDescending } from '../../utils/sortDescending';
 import { LocalDatabase } from '../cache/LocalDatabase';
-
-export type SalesPeriodUnit = 'isoWeek' | 'month';
-
-/** Returns every Kigali date of the week or month that contains timestamp. */
-export function getSalesPeriodDates(timestamp: number, unit: SalesPeriodUnit): string[] {
-  const start = toKigaliMoment(timestamp).startOf(unit);
-  const dayCount = unit === 'month' ? start.daysInMonth() : 7;
-  return Array.from({ length: dayCount }, (_, index) =>
-    getKigaliDate(start.valueOf() + index * MS_PER_DAY),
-  );
-}
 
 /** Reads the date indexes only, so its cost does not grow with the retailer's history. */
 export async function loadSales(database: LocalDatabase, retailerId: string, dates: string[]) {

@@ -1,3 +1,4 @@
+import { waitUntil } from '../../../dev/client/waitUntil';
 import { fetchServerRecords } from '../../support/serverRecords';
 import { expectVisibleText } from '../steps/expectVisibleText';
 import {
@@ -63,5 +64,17 @@ export function defineRepairTests(day, it) {
     expect(await fetchServerRecords('publicReviews', { businessId })).toMatchObject([
       { rating: 5 },
     ]);
+  });
+
+  it("marks a job's notifications read when its screen closes", async () => {
+    await day.closeScreens(phones.mechanic, 1);
+    await phones.mechanic.findText(t('notifications.types.job_approved'));
+
+    const unreadMarkers = phones.mechanic.page.getByRole('img', {
+      name: t('notifications.unread'),
+    });
+    await waitUntil(async () => (await unreadMarkers.count()) === 0);
+
+    expect(await unreadMarkers.count()).toBe(0);
   });
 }

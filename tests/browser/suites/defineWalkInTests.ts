@@ -17,7 +17,7 @@ export function defineWalkInTests(day, it) {
   const { t, phones } = day;
 
   it("lists a mechanic's walk-in among their own jobs", async () => {
-    await day.closeScreens(phones.mechanic, 2);
+    await day.closeScreens(phones.mechanic, 1);
 
     await takeInWalkIn(day, phones.mechanic);
     await day.closeScreens(phones.mechanic, 1);

@@ -1,12 +1,9 @@
 import { getLastOrderEventTime, type Order } from '../../../../domain/orders/order';
 import type { Payment } from '../../../../domain/payments/payment';
+import { getPeriodDates, getReportPeriod } from '../../../../domain/reports/reportPeriod';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useLocalQuery } from '../../../hooks/useRecords';
-import {
-  getSalesPeriodDates,
-  loadBuyerBalances,
-  loadSales,
-} from '../../../services/orders/loadSales';
+import { loadBuyerBalances, loadSales } from '../../../services/orders/loadSales';
 import { sortDescending } from '../../../utils/sortDescending';
 
 export interface RetailerOverview {
@@ -19,7 +16,7 @@ export interface RetailerOverview {
 
 /** Reads indexes only, so its cost does not grow with the retailer's history. */
 export function useRetailerOverview(retailerId: string) {
-  const dates = getSalesPeriodDates(useCurrentTime(), 'isoWeek');
+  const dates = getPeriodDates(getReportPeriod('week', useCurrentTime()));
 
   return useLocalQuery(
     ['retailerOverview', retailerId, dates],

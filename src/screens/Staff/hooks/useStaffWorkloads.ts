@@ -1,6 +1,6 @@
 import { findShifts } from '../../../../domain/staff/findShifts';
 import { getStaffWorkloads, type StaffWorkload } from '../../../../domain/staff/getStaffWorkloads';
-import { offsetDate } from '../../../../domain/staff/weekDates';
+import { addToDate } from '../../../../domain/time/calendarDates';
 import { getKigaliDate } from '../../../../domain/time/kigaliTime';
 import type { QueryResult } from '../../../components/feedback/QueryBoundary';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
@@ -15,7 +15,10 @@ export function useStaffWorkloads(businessId: string): QueryResult<StaffWorkload
     ['staffMembers', 'shifts', 'jobs'],
     async database => ({
       members: await database.queryRecords('staffMembers', { where: { businessId } }),
-      shifts: await findShifts(database.getOverlay(), businessId, [offsetDate(today, -1), today]),
+      shifts: await findShifts(database.getOverlay(), businessId, [
+        addToDate(today, -1, 'days'),
+        today,
+      ]),
       openJobs: await database.queryRecords('jobs', { view: 'open', where: { businessId } }),
     }),
   );
