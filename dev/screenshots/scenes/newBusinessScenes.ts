@@ -57,6 +57,7 @@ export const newBusinessScenes: Scene[] = [
       await phone.press(t('staff.repeatShift'), 'switch');
       await captureScreen('first-shift');
       await phone.press(t('changes.saveShift'));
+      await phone.page.getByText(t('staff.repeatShift')).waitFor({ state: 'detached' });
       await captureScreen('first-week');
       await phone.press(t('common.back'));
 

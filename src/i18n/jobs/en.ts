@@ -7,7 +7,7 @@ export const en = {
   receivedToday: 'Received today',
   emptyTitle: 'No jobs yet',
   emptyMessage: 'Requests from customers appear here as they arrive.',
-  searchPlaceholder: 'Plate, name, phone or job no.',
+  searchPlaceholder: 'Plate, name, phone, no.',
   timeline: 'Timeline',
   preferredDate: 'Preferred date: {{date}}',
   approvedWork: 'Approved work',

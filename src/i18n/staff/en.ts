@@ -40,7 +40,6 @@ export const en = {
   deactivateMessage:
     "Their access ends, and your garage's data leaves their phone when it next connects. Their unfinished jobs become unassigned, and their future shifts are removed.",
   onShift: 'On shift',
-  offShift: 'Off shift',
   assigned: 'Assigned',
   unassign: 'Leave unassigned',
   assignedJobs: 'Assigned jobs',

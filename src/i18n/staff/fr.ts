@@ -45,7 +45,6 @@ export const fr: Translation<typeof en> = {
   deactivateMessage:
     'Son accès prend fin et les données du garage quittent son téléphone à sa prochaine connexion. Ses interventions en cours sont libérées et ses horaires à venir supprimés.',
   onShift: 'En poste',
-  offShift: 'Hors poste',
   assigned: 'Attribué',
   unassign: 'Ne pas attribuer',
   assignedJobs: 'Interventions attribuées',

@@ -45,7 +45,6 @@ export const rw: Translation<typeof en> = {
   deactivateMessage:
     "Uburenganzira bwe burarangira, amakuru y'igaraje akava kuri telefoni ye niyongera kujya kuri interineti. Akazi atarangije gasigara nta mukanishi, n'amasaha ye ari imbere agakurwaho.",
   onShift: 'Ku kazi',
-  offShift: 'Ntahari',
   assigned: 'Yagahawe',
   unassign: 'Kuraho umukanishi',
   assignedJobs: 'Akazi yahawe',

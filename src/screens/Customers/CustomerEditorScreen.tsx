@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 import type { CustomerVehicle } from '../../../domain/customers/customerVehicle';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
-import { FieldRow } from '../../components/forms/FieldRow';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SectionTitle } from '../../components/layout/SectionTitle';
 import { QueryScreen } from '../../components/screen/QueryScreen';
@@ -53,25 +52,23 @@ function CustomerEditor({ entry }: { entry: CustomerVehicle }) {
         kind="name"
         label={t('customers.name')}
       />
-      <FieldRow>
-        <FormTextField
-          form={form}
-          name="phone"
-          nextName="tin"
-          kind="phone"
-          autoComplete="off"
-          label={t('common.phone')}
-        />
-        <FormTextField
-          form={form}
-          name="tin"
-          nextName="plate"
-          kind="integer"
-          label={t('business.tin')}
-          placeholder={t('common.optional')}
-          errorMessage={form.formState.errors.tin && t('business.tinInvalid')}
-        />
-      </FieldRow>
+      <FormTextField
+        form={form}
+        name="phone"
+        nextName="tin"
+        kind="phone"
+        autoComplete="off"
+        label={t('common.phone')}
+      />
+      <FormTextField
+        form={form}
+        name="tin"
+        nextName="plate"
+        kind="integer"
+        label={t('business.tin')}
+        placeholder={t('common.optional')}
+        errorMessage={form.formState.errors.tin && t('business.tinInvalid')}
+      />
       <SectionTitle title={t('customers.vehicle')} />
       <FormTextField
         form={form}

@@ -5,12 +5,13 @@ import { findExpectedTotal } from '../../../domain/billing/approvedPricing';
 import { getWarrantyEndDate, warrantyMonthsSchema } from '../../../domain/jobs/warranty';
 import { calculateBalance } from '../../../domain/payments/calculateBalance';
 import { Button } from '../../components/controls/Button';
-import { ChipRow } from '../../components/controls/ChipRow';
+import { Chip } from '../../components/controls/Chip';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { Banner } from '../../components/feedback/Banner';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { Card } from '../../components/layout/Card';
 import { ListCard } from '../../components/layout/ListCard';
+import { Row } from '../../components/layout/Row';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
@@ -81,15 +82,17 @@ function JobCompletionForm({
               : undefined
           }
         >
-          <ChipRow
-            parentPadding="lg"
-            options={WARRANTY_MONTH_OPTIONS.map(count => ({
-              value: count,
-              label: count === 0 ? t('jobs.noWarranty') : t('jobs.monthCount', { count }),
-            }))}
-            value={warrantyMonths.value}
-            onChange={warrantyMonths.onChange}
-          />
+          <Row gap="xs" canWrap>
+            {WARRANTY_MONTH_OPTIONS.map(count => (
+              <Chip
+                key={count}
+                role="radio"
+                label={count === 0 ? t('jobs.noWarranty') : t('jobs.monthCount', { count })}
+                isSelected={count === warrantyMonths.value}
+                onPress={() => warrantyMonths.onChange(count)}
+              />
+            ))}
+          </Row>
         </FieldFrame>
       </Card>
       <ListCard>

@@ -11,7 +11,6 @@ import type { RouteProps } from '../../navigation/routes';
 import { useNotificationDismissal } from '../../navigation/useNotificationDismissal';
 import { listJobDocuments } from '../../services/jobs/documents/shareJobDocument';
 import type { JobRecords } from '../../services/jobs/loadJobRecords';
-import { joinDetails } from '../../utils/joinDetails';
 import { JobBillsSection } from '../Billing/components/JobBillsSection';
 import { MessageButton } from '../Messages/components/MessageButton';
 import { JobScansSection } from '../Obd/components/JobScansSection';
@@ -63,7 +62,7 @@ function JobDetail({ details }: { details: JobRecords }) {
   return (
     <Screen
       title={job.description}
-      subtitle={viewer === 'customer' ? job.businessName : joinDetails(job.plate, job.customerName)}
+      subtitle={viewer === 'customer' ? job.businessName : job.customerName}
       actions={<MessageButton subject={{ jobId: job.id }} />}
       errorMessage={errorMessage}
       onRefresh={() => sync.restartTransfers()}

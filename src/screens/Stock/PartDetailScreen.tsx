@@ -1,59 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isLowStock } from '../../../domain/stock/part';
 import type { PartWithCost } from '../../../domain/stock/planPartImport';
-import { Pill } from '../../components/content/Pill';
-import { Stat } from '../../components/content/Stat';
 import { Button } from '../../components/controls/Button';
 import { ButtonPair } from '../../components/controls/ButtonPair';
 import { IconButton } from '../../components/controls/IconButton';
 import { Card } from '../../components/layout/Card';
-import { Divider } from '../../components/layout/Divider';
-import { Row } from '../../components/layout/Row';
 import { useConfirmation } from '../../components/overlays/ConfirmProvider';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useIdentity } from '../../hooks/useIdentity';
 import type { RouteProps } from '../../navigation/routes';
-import { PendingSyncLabel } from '../Common/PendingSyncLabel';
 import { ListingSwitch } from './components/ListingSwitch';
 import { PartDescription } from './components/PartDescription';
 import { PartHistory } from './components/PartHistory';
+import { PartLevelCard } from './components/PartLevelCard';
 import { PartPhoto } from './components/PartPhoto';
 import { StockAdjustmentSheet, type AdjustmentKind } from './components/StockAdjustmentSheet';
 import { usePartWithCost } from './hooks/useParts';
-
-function PartLevelCard({ part }: { part: PartWithCost }) {
-  const { t } = useTranslation();
-  const { formatMoney, formatNumber } = useFormatters();
-
-  return (
-    <Card>
-      <Row justify="space-between" canWrap>
-        <Stat size="display" label={t('stock.inStock')} value={formatNumber(part.qty)} />
-        {isLowStock(part) && (
-          <Pill
-            tone={part.qty === 0 ? 'danger' : 'warning'}
-            label={t(part.qty === 0 ? 'stock.outOfStock' : 'stock.lowStock')}
-          />
-        )}
-      </Row>
-      <PendingSyncLabel recordId={part.id} />
-      <Divider />
-      <Row justify="space-between" canWrap>
-        <Stat label={t('stock.fields.price')} value={formatMoney(part.price)} />
-        {part.cost !== null && (
-          <Stat label={t('stock.fields.cost')} value={formatMoney(part.cost)} />
-        )}
-        <Stat label={t('stock.fields.reorderLevel')} value={formatNumber(part.reorderLevel)} />
-      </Row>
-    </Card>
-  );
-}
 
 function PartDetail({ part }: { part: PartWithCost }) {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
+import { preventWrapping } from '../../../utils/preventWrapping';
 import type { BusinessSection } from '../BusinessEditorScreen';
 import { formatDayHours } from '../formatDayHours';
 
@@ -41,7 +42,9 @@ export function BusinessSectionList({ business }: { business: Business }) {
       : t('business.noVat');
   const paymentsSummary = joinDetails(
     kind === 'garage' && taxSummary,
-    t('business.mobileMoneyCodeValue', { code: mobileMoneyCode ?? formatPhone(business.phone) }),
+    t('business.mobileMoneyCodeValue', {
+      code: mobileMoneyCode ?? preventWrapping(formatPhone(business.phone)),
+    }),
     tin && t('billing.tinValue', { tin }),
   );
 

@@ -4,6 +4,7 @@ import { getVehicleName } from '../../../../domain/vehicles/vehicle';
 import { PlateBadge } from '../../../components/content/PlateBadge';
 import { ListRow } from '../../../components/layout/ListRow';
 import { joinDetails } from '../../../utils/joinDetails';
+import { preventWrapping } from '../../../utils/preventWrapping';
 
 interface CustomerVehicleRowProps {
   entry: CustomerVehicle;
@@ -14,8 +15,7 @@ export function CustomerVehicleRow({
   entry: { customer, vehicle },
   onPress,
 }: CustomerVehicleRowProps) {
-  // No-break spaces keep the number on one line.
-  const phoneText = formatPhone(customer.phone ?? '').replace(/ /g, '\u00A0');
+  const phoneText = preventWrapping(formatPhone(customer.phone ?? ''));
 
   return (
     <ListRow

@@ -1,6 +1,8 @@
 import type { VehicleType } from '../../../../domain/vehicles/vehicle';
+import { AppText } from '../../../components/content/AppText';
 import { PlateBadge } from '../../../components/content/PlateBadge';
 import { ListRow } from '../../../components/layout/ListRow';
+import { Row } from '../../../components/layout/Row';
 import { VEHICLE_ICONS } from '../../../constants/icons';
 
 interface VehiclePlateRowProps {
@@ -12,11 +14,15 @@ interface VehiclePlateRowProps {
 
 export function VehiclePlateRow({ type, name, plate, subtitle }: VehiclePlateRowProps) {
   return (
-    <ListRow
-      icon={VEHICLE_ICONS[type]}
-      title={name}
-      subtitle={subtitle}
-      trailing={<PlateBadge plate={plate} />}
-    />
+    <ListRow icon={VEHICLE_ICONS[type]} title={name}>
+      <Row gap="sm" canWrap>
+        <PlateBadge plate={plate} />
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="muted">
+            {subtitle}
+          </AppText>
+        )}
+      </Row>
+    </ListRow>
   );
 }

@@ -8,6 +8,7 @@ import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
+import { preventWrapping } from '../../../utils/preventWrapping';
 import { PendingSyncLabel } from '../../Common/PendingSyncLabel';
 import { JobFlags } from './JobFlags';
 import { JobStatusPill } from './JobStatusPill';
@@ -33,7 +34,11 @@ export const JobCard = memo(function JobCardContent({ job, partyName }: JobCardP
           {job.description}
         </AppText>
         <AppText variant="caption" color="muted">
-          {joinDetails(job.vehicleName, partyName, formatElapsedTime(getLastEventTime(job)))}
+          {joinDetails(
+            job.vehicleName,
+            partyName,
+            preventWrapping(formatElapsedTime(getLastEventTime(job))),
+          )}
         </AppText>
         <PendingSyncLabel recordId={job.id} />
       </Column>

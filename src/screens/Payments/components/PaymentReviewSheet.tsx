@@ -85,7 +85,7 @@ export function PaymentReviewSheet({ payment, onClose }: { payment: Payment; onC
       }
     >
       <PaymentStat payment={payment} />
-      {payment.method !== 'cash' && (
+      {payment.method !== 'cash' && !isConfirmingFailure && (
         <>
           <AppText color="muted">{t('payments.payeeReferenceHint')}</AppText>
           <PaymentReferenceField

@@ -3,6 +3,7 @@ import type { Payment } from '../../../../domain/payments/payment';
 import { Stat } from '../../../components/content/Stat';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
+import { preventWrapping } from '../../../utils/preventWrapping';
 
 export function PaymentStat({ payment }: { payment: Payment }) {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ export function PaymentStat({ payment }: { payment: Payment }) {
       label={joinDetails(
         t(`payments.methods.${payment.method}`),
         payment.payerName,
-        formatDateTime(payment.at),
+        preventWrapping(formatDateTime(payment.at)),
       )}
       value={formatMoney(payment.amount)}
     />

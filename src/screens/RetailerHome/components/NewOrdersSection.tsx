@@ -15,6 +15,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
+import { preventWrapping } from '../../../utils/preventWrapping';
 import { OrderConflictBanner } from '../../Orders/components/OrderConflictBanner';
 import { OrderRejectButton } from '../../Orders/components/OrderRejectButton';
 
@@ -42,7 +43,7 @@ function NewOrderCard({ order }: { order: Order }) {
           subtitle={joinDetails(
             t('orders.itemCount', { count: order.lines.length }),
             t(`orders.fulfilments.${order.fulfilment}`),
-            formatElapsedTime(getLastOrderEventTime(order)),
+            preventWrapping(formatElapsedTime(getLastOrderEventTime(order))),
           )}
           value={formatNumber(order.total)}
           onPress={openOrder}

@@ -4,8 +4,10 @@ import { Avatar } from '../../../components/content/Avatar';
 import { IconCircle } from '../../../components/content/IconCircle';
 import { Pill } from '../../../components/content/Pill';
 import { ListRow } from '../../../components/layout/ListRow';
+import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
+import { preventWrapping } from '../../../utils/preventWrapping';
 import { formatShiftHours } from '../formatShiftHours';
 
 interface WorkloadRowProps {
@@ -30,16 +32,16 @@ export function WorkloadRow({
       title={member.name}
       subtitle={joinDetails(
         isAssigned && t('staff.assigned'),
-        formatShiftHours(formatters, todayShifts),
-        t('jobs.jobCount', { count: jobCount }),
+        formatShiftHours(formatters, todayShifts) || t('staff.dayOff'),
+        preventWrapping(t('jobs.jobCount', { count: jobCount })),
       )}
-      trailing={
-        <Pill
-          tone={isOnShift ? 'success' : 'neutral'}
-          label={t(isOnShift ? 'staff.onShift' : 'staff.offShift')}
-        />
-      }
       onPress={onPress}
-    />
+    >
+      {isOnShift && (
+        <Row>
+          <Pill tone="success" label={t('staff.onShift')} />
+        </Row>
+      )}
+    </ListRow>
   );
 }

@@ -56,7 +56,9 @@ export function JobPartsSection({ job }: { job: Job }) {
       {supply.unorderedNeeds.map(need => (
         <ShortfallBanner key={need.part.id} job={job} need={need} />
       ))}
-      {isOwner && job.status !== 'ready' && <UnstockedPartsCard job={job} />}
+      {isOwner && job.status !== 'ready' && supply.unusedParts.length === 0 && (
+        <UnstockedPartsCard job={job} />
+      )}
     </>
   );
 }

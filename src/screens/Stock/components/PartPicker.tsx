@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Part } from '../../../../domain/stock/part';
 import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { Skeleton } from '../../../components/feedback/Skeleton';
 import { SearchField } from '../../../components/forms/SearchField';
+import { spacing } from '../../../constants/theme';
 import { useParts } from '../hooks/useParts';
 import { AddPartPrompt } from './AddPartPrompt';
 import { PartSearchResults } from './PartSearchResults';
@@ -35,10 +37,14 @@ export function PartPicker({ businessId, onSelect }: PartPickerProps) {
               onSelect={onSelect}
             />
           ) : (
-            <AddPartPrompt businessId={businessId} />
+            <ScrollView contentContainerStyle={styles.prompt}>
+              <AddPartPrompt businessId={businessId} />
+            </ScrollView>
           )
         }
       </QueryBoundary>
     </>
   );
 }
+
+const styles = StyleSheet.create({ prompt: { flexGrow: 1, paddingBottom: spacing.xl } });
