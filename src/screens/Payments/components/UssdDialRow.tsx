@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/content/AppText';
 import { ListCard } from '../../../components/layout/ListCard';
 import { ListRow } from '../../../components/layout/ListRow';
+import { spacing } from '../../../constants/theme';
 import { useDialer } from '../../../hooks/useDialer';
 
 interface UssdDialRowProps {
@@ -23,11 +25,12 @@ export function UssdDialRow({ ussdCode, canDial = true }: UssdDialRowProps) {
         tone="warning"
         title={t(canDial ? 'payments.dialToPay' : 'payments.payerDials')}
         onPress={canDial ? () => dialPhone(ussdCode) : undefined}
-      >
-        <AppText selectable variant="caption" color="muted">
-          {ussdCode}
-        </AppText>
-      </ListRow>
+      />
+      <AppText selectable align="center" style={styles.code}>
+        {ussdCode}
+      </AppText>
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ code: { paddingVertical: spacing.md } });
