@@ -20,12 +20,15 @@ export class Workday {
 
   async openPhones() {
     this.browser = await launchBrowser();
-    for (const role of ROLES) {
-      const phone = await PreviewPhone.open(this.browser, { locale: this.language });
-      const latitudeOffset = role === 'owner' ? 0.02 : 0;
-      await phone.setPosition({ ...this.position, lat: this.position.lat + latitudeOffset });
-      this.phones[role] = phone;
-    }
+    await Promise.all(ROLES.map(role => this.openPhone(role)));
+  }
+
+  /** The garage is about 2 km north of the other phones. */
+  async openPhone(role) {
+    const phone = await PreviewPhone.open(this.browser, { locale: this.language });
+    const latitudeOffset = role === 'owner' ? 0.02 : 0;
+    await phone.setPosition({ ...this.position, lat: this.position.lat + latitudeOffset });
+    this.phones[role] = phone;
   }
 
   closePhones() {

@@ -48,17 +48,18 @@ export function defineDeliveryTests(day, it) {
     await expectVisibleText(phones.owner, t('payments.paid'));
   });
 
-  // Position uploads are throttled, so one language is enough for this slow test.
-  if (!day.isNetworkIntermittent) {
-    it("moves the driver's pin on the garage's map", async () => {
-      const initialY = await getDriverPinY(phones.owner);
+  it("moves the driver's pin on the garage's map", async () => {
+    const initialY = await getDriverPinY(phones.owner);
+    // Skips the 10 s throttle of position uploads.
+    await phones.driver.page.clock.setSystemTime(Date.now() + 10_000);
 
-      await phones.driver.page.evaluate('window.previewControls.setRiding(true)');
-
-      await waitUntil(async () => (await getDriverPinY(phones.owner)) < initialY - 3);
-      expect(await getDriverPinY(phones.owner)).toBeLessThan(initialY);
+    await waitUntil(async () => {
+      await phones.driver.setPosition({ ...day.position, lat: day.position.lat + 0.01 });
+      return (await getDriverPinY(phones.owner)) < initialY - 10;
     });
-  }
+
+    expect(await getDriverPinY(phones.owner)).toBeLessThan(initialY - 10);
+  });
 
   it('shows the garage that its order is delivered', async () => {
     await dropOffPart(day);

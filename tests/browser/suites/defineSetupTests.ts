@@ -57,6 +57,7 @@ export function defineSetupTests(day, it) {
     await phones.driver.page
       .getByText(t('delivery.vehicleRequired'))
       .waitFor({ state: 'detached' });
+    await phones.driver.waitForSync();
 
     await phones.driver.press(t('delivery.offline'), 'switch');
 
