@@ -36,6 +36,9 @@ export const garageManagementScenes: Scene[] = [
       await phone.press(t('changes.saveShift'));
       await captureScreen('overlap');
       await phone.press(t('common.close'));
+      await phone.pressEach(/Chain and sprockets/, /Olivier/);
+      await scrollToText(phone, t('changes.copyLastWeekShifts'));
+      await captureScreen('assignment');
       await phone.press(/Senior mechanic/);
       await captureScreen('member');
     },

@@ -72,4 +72,5 @@ export const en = {
   scheduledTime: 'Scheduled',
   inviteHint: 'With a code, they see jobs and their shifts, never prices or payments.',
   repeatShift: 'Repeat on',
+  jobsToAssign: 'Jobs to assign · {{jobCount}}',
 };

@@ -79,4 +79,5 @@ export const fr: Translation<typeof en> = {
   inviteHint:
     'Avec un code, cette personne voit les interventions et ses horaires, jamais les prix ni les paiements.',
   repeatShift: 'Répéter les jours suivants',
+  jobsToAssign: 'À attribuer · {{jobCount}}',
 };

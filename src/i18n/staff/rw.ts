@@ -77,4 +77,5 @@ export const rw: Translation<typeof en> = {
   scheduledTime: 'Amasaha ateganyijwe',
   inviteHint: "Afite kode, abona akazi n'amasaha ye, ntabona ibiciro cyangwa ubwishyu.",
   repeatShift: 'Subiramo kuri iyi minsi',
+  jobsToAssign: 'Akazi ko gutanga · {{jobCount}}',
 };

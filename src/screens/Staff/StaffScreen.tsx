@@ -15,6 +15,7 @@ import { BusinessScreen } from '../Business/components/BusinessScreen';
 import { PerformanceSection } from './components/PerformanceSection';
 import { ScheduleSection } from './components/ScheduleSection';
 import { StaffMemberSheet } from './components/StaffMemberSheet';
+import { UnassignedJobsSection } from './components/UnassignedJobsSection';
 
 function FormerStaffSection({ members }: { members: StaffMember[] }) {
   const { t } = useTranslation();
@@ -62,6 +63,7 @@ function StaffOverview({ businessId }: { businessId: string }) {
         ) : (
           <>
             <ScheduleSection businessId={businessId} members={activeMembers} />
+            <UnassignedJobsSection businessId={businessId} />
             <PerformanceSection businessId={businessId} members={activeMembers} />
           </>
         )}

@@ -45,7 +45,7 @@ export function BusinessSectionList({ business }: { business: Business }) {
     t('business.mobileMoneyCodeValue', {
       code: mobileMoneyCode ?? preventWrapping(formatPhone(business.phone)),
     }),
-    tin && t('billing.tinValue', { tin }),
+    tin && preventWrapping(t('billing.tinValue', { tin })),
   );
 
   return (
