@@ -11,25 +11,34 @@ import { preventWrapping } from '../../../utils/preventWrapping';
 import type { BusinessSection } from '../BusinessEditorScreen';
 import { formatDayHours } from '../formatDayHours';
 
+interface SectionRowProps {
+  section: BusinessSection;
+  icon: IconName;
+  /** Empty while the section has no value. */
+  summary: string;
+}
+
+function SectionRow({ section, icon, summary }: SectionRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      icon={icon}
+      tone={summary ? 'brand' : 'warning'}
+      title={t(`business.sections.${section}`)}
+      subtitle={summary || t('business.notSet')}
+      onPress={() => navigation.navigate('BusinessEditor', { section })}
+    />
+  );
+}
+
 /** One row per editable section, with its current values. */
 export function BusinessSectionList({ business }: { business: Business }) {
   const { kind, services, openingHours, mobileMoneyCode, tin, defaultTaxRatePct } = business;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatQuantity } = useFormatters();
   const openDays = openingHours?.filter(hours => hours !== null) ?? [];
-
-  function renderRow(section: BusinessSection, icon: IconName, summary: string) {
-    return (
-      <ListRow
-        icon={icon}
-        tone={summary ? 'brand' : 'warning'}
-        title={t(`business.sections.${section}`)}
-        subtitle={summary || t('business.notSet')}
-        onPress={() => navigation.navigate('BusinessEditor', { section })}
-      />
-    );
-  }
 
   const servicesSummary = services.map(service => t(`business.services.${service}`)).join(', ');
   const hoursSummary = joinDetails(
@@ -50,10 +59,12 @@ export function BusinessSectionList({ business }: { business: Business }) {
 
   return (
     <ListCard>
-      {renderRow('contact', 'location-outline', business.landmark)}
-      {kind === 'garage' && renderRow('services', 'construct-outline', servicesSummary)}
-      {renderRow('hours', 'time-outline', hoursSummary)}
-      {renderRow('payments', 'cash-outline', paymentsSummary)}
+      <SectionRow section="contact" icon="location-outline" summary={business.landmark} />
+      {kind === 'garage' && (
+        <SectionRow section="services" icon="construct-outline" summary={servicesSummary} />
+      )}
+      <SectionRow section="hours" icon="time-outline" summary={hoursSummary} />
+      <SectionRow section="payments" icon="cash-outline" summary={paymentsSummary} />
     </ListCard>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { Button } from '../../../components/controls/Button';
 import { ListCard } from '../../../components/layout/ListCard';
@@ -32,7 +31,6 @@ export function IntakeEditor({
   onExit,
   children,
 }: IntakeEditorProps) {
-  const { t } = useTranslation();
   const { formatNumber, formatReference } = useFormatters();
   const { description, odometerKm, promisedAt } = initialValues;
   const form = useZodForm(intakeFormSchema, {
