@@ -64,5 +64,6 @@ export const en = {
     settlement_requested: 'A driver asks to be paid',
     settlement_paid: 'Your earnings were paid',
     job_parts_arrived: 'The parts have arrived',
+    staff_left: 'A mechanic left your garage',
   },
 };

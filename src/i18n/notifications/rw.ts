@@ -67,5 +67,6 @@ export const rw: Translation<typeof en> = {
     settlement_requested: 'Umushoferi arasaba kwishyurwa',
     settlement_paid: 'Wishyuwe ayo wakoreye',
     job_parts_arrived: 'Piyese zahageze',
+    staff_left: 'Umukanishi yavuye mu igaraje ryawe',
   },
 };
