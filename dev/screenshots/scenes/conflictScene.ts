@@ -27,6 +27,7 @@ export const conflictScene: Scene = {
     await phone.findText(t('jobs.garageHeadlines.in_progress'));
     await phone.setFault('offline', false);
     await phone.findText(t('errors.job_cancelled'));
+    await phone.findText(t('jobs.garageHeadlines.cancelled'));
     await captureScreen('job');
     await phone.press(t('jobs.reviewChanges'));
     await captureScreen('sync-status');

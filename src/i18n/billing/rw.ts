@@ -137,7 +137,7 @@ export const rw: Translation<typeof en> = {
   lineCount_other: 'Imirongo: {{count}}',
   sharePdf: 'Sangiza PDF',
   documentLanguage: "Ururimi rw'inyandiko",
-  ebmReceipt: 'Inyemezabwishyu ya EBM',
+  ebmReceipt: 'Inyemezabuguzi ya EBM',
   addEbmNumber: 'Andika nimero yayo niboneka',
   ebmHint: 'Yandikwa kuri fagitire, igumana nimero yayo.',
   terms: 'Ibindi bisobanuro',

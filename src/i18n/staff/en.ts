@@ -73,4 +73,5 @@ export const en = {
   inviteHint: 'With a code, they see jobs and their shifts, never prices or payments.',
   repeatShift: 'Repeat on',
   jobsToAssign: 'Jobs to assign · {{jobCount}}',
+  workdayCount: 'Days',
 };

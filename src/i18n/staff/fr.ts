@@ -80,4 +80,5 @@ export const fr: Translation<typeof en> = {
     'Avec un code, cette personne voit les interventions et ses horaires, jamais les prix ni les paiements.',
   repeatShift: 'Répéter les jours suivants',
   jobsToAssign: 'À attribuer · {{jobCount}}',
+  workdayCount: 'Jours',
 };

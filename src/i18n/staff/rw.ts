@@ -78,4 +78,5 @@ export const rw: Translation<typeof en> = {
   inviteHint: "Afite kode, abona akazi n'amasaha ye, ntabona ibiciro cyangwa ubwishyu.",
   repeatShift: 'Subiramo kuri iyi minsi',
   jobsToAssign: 'Akazi ko gutanga · {{jobCount}}',
+  workdayCount: 'Iminsi',
 };

@@ -41,9 +41,10 @@ export function BusinessSectionList({ business }: { business: Business }) {
   const openDays = openingHours?.filter(hours => hours !== null) ?? [];
 
   const servicesSummary = services.map(service => t(`business.services.${service}`)).join(', ');
+  const hoursTexts = [...new Set(openDays.map(formatDayHours))];
   const hoursSummary = joinDetails(
     openDays.length > 0 && t('business.openDayCount', { count: openDays.length }),
-    ...new Set(openDays.map(formatDayHours)),
+    hoursTexts.length === 1 && hoursTexts[0],
   );
   const taxSummary =
     defaultTaxRatePct > 0

@@ -68,7 +68,11 @@ export function WeekShiftList({ dates, today, shifts }: WeekShiftListProps) {
       <Card>
         <Row justify="space-between" align="flex-end" canWrap>
           <Stat size="title" label={t('staff.scheduledTime')} value={formatDuration(shifts)} />
-          <Stat align="right" label={t('common.tabs.Shifts')} value={formatNumber(shifts.length)} />
+          <Stat
+            align="right"
+            label={t('staff.workdayCount')}
+            value={formatNumber(new Set(shifts.map(shift => shift.date)).size)}
+          />
         </Row>
       </Card>
       <ListCard>{dates.map(renderDay)}</ListCard>
