@@ -2,7 +2,7 @@ import { createSamplePhoto } from '../../../dev/seed/createSamplePhoto';
 import { TEST_LOGINS } from '../../../dev/seed/testLogins';
 import { PART_NAME } from './setupSteps';
 
-export const PROBLEM = 'Brakes squeal';
+const PROBLEM = 'Brakes squeal';
 export const REPAIR_TOTAL = 23_600;
 
 export async function attachSamplePhoto({ t }, phone) {

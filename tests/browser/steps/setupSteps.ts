@@ -2,7 +2,7 @@ import { TEST_LOGINS, TEST_PASSWORD } from '../../../dev/seed/testLogins';
 import { createId } from '../../../src/utils/createId';
 
 export const GARAGE_NAME = 'Huye Motors';
-export const SHOP_NAME = 'Tumba Spares';
+const SHOP_NAME = 'Tumba Spares';
 export const PART_NAME = 'Brake pad set';
 
 export async function signUpAsRole({ t, phones }, role) {
