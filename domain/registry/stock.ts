@@ -11,6 +11,7 @@ import { shipOrder } from '../orders/shipOrder';
 import { updateCart } from '../orders/updateCart';
 import { adjustStock } from '../stock/adjustStock';
 import { archivePart } from '../stock/archivePart';
+import { changePartSku } from '../stock/changePartSku';
 import { counterSalesCollection } from '../stock/counterSale';
 import { countStock } from '../stock/countStock';
 import { createPart } from '../stock/createPart';
@@ -19,6 +20,7 @@ import { partsCollection } from '../stock/part';
 import { partCostsCollection } from '../stock/partCost';
 import { recordCounterSale } from '../stock/recordCounterSale';
 import { returnCounterSale } from '../stock/returnCounterSale';
+import { setWorkLinePart } from '../stock/setWorkLinePart';
 import { stockMovementsCollection } from '../stock/stockMovement';
 import { updatePart } from '../stock/updatePart';
 
@@ -34,10 +36,12 @@ export const stockCollections = {
 export const stockCommands = {
   createPart,
   updatePart,
+  changePartSku,
   archivePart,
   adjustStock,
   countStock,
   importParts,
+  setWorkLinePart,
   recordCounterSale,
   returnCounterSale,
   updateCart,

@@ -7,12 +7,10 @@ export const en = {
   receivedToday: 'Received today',
   emptyTitle: 'No jobs yet',
   emptyMessage: 'Requests from customers appear here as they arrive.',
-  searchPlaceholder: 'Plate, name, phone or job no.',
+  searchPlaceholder: 'Plate, name, phone, no.',
   timeline: 'Timeline',
   preferredDate: 'Preferred date: {{date}}',
   approvedWork: 'Approved work',
-  mechanicName: 'Mechanic: {{name}}',
-  noMechanic: 'No mechanic yet',
   completeUnpaid: 'Complete before payment',
   notApplied: 'Not applied: {{changeNames}}.',
   reviewChanges: 'Review these changes',
@@ -72,6 +70,7 @@ export const en = {
     writeQuote: 'Write quote',
     reviseQuote: 'Revise quote',
     writeInvoice: 'Create invoice',
+    inspectVehicle: 'Inspect the vehicle',
   },
   confirmations: {
     cancelJob: {
@@ -107,7 +106,7 @@ export const en = {
     createReworkJob: 'Open rework job',
   },
   shortcuts: {
-    postUpdate: 'Update',
+    postUpdate: 'Post update',
     reviseQuote: 'Edit quote',
     quoteExtraWork: 'Extra work',
     takeDeposit: 'Deposit',
@@ -124,7 +123,6 @@ export const en = {
   odometer: 'Odometer',
   promisedDate: 'Ready by',
   time: 'Time',
-  clearPromisedTime: 'Remove promised time',
   readyBy: 'Ready by: {{time}}',
   late: 'Late · promised {{time}}',
   waitingForParts: 'Waiting for parts',
@@ -160,4 +158,18 @@ export const en = {
   everyone: 'Everyone',
   unassigned: 'Unassigned',
   create: 'Create job',
+  mechanicHints: {
+    requested: 'The owner writes the quote. Work can start once the customer approves it.',
+    quoted: 'Work can start once the customer approves the quote.',
+    ready: 'The owner sends the invoice and hands the vehicle over.',
+  },
+  notPromised: 'Not set',
+  otherDay: 'Other day',
+  commonUpdates: {
+    faultFound: 'We found the fault.',
+    partsOrdered: 'The parts are ordered.',
+    roadTest: 'We are road-testing it.',
+    delayed: 'It will take longer than planned.',
+  },
+  paidInFull: 'The invoice of {{amount, money}} is paid in full.',
 };

@@ -14,8 +14,6 @@ export const fr: Translation<typeof en> = {
   timeline: 'Historique',
   preferredDate: 'Date souhaitée : {{date}}',
   approvedWork: 'Travaux approuvés',
-  mechanicName: 'Mécanicien : {{name}}',
-  noMechanic: 'Pas de mécanicien',
   completeUnpaid: 'Terminer avant paiement',
   notApplied: 'Non appliqué : {{changeNames}}.',
   reviewChanges: 'Voir ces modifications',
@@ -75,6 +73,7 @@ export const fr: Translation<typeof en> = {
     writeQuote: 'Rédiger le devis',
     reviseQuote: 'Réviser le devis',
     writeInvoice: 'Créer la facture',
+    inspectVehicle: 'Inspecter le véhicule',
   },
   confirmations: {
     cancelJob: {
@@ -129,7 +128,6 @@ export const fr: Translation<typeof en> = {
   odometer: 'Kilométrage',
   promisedDate: 'Prêt le',
   time: 'Heure',
-  clearPromisedTime: 'Retirer le délai',
   readyBy: 'Prêt pour : {{time}}',
   late: 'En retard · prévu {{time}}',
   waitingForParts: 'En attente de pièces',
@@ -168,4 +166,18 @@ export const fr: Translation<typeof en> = {
   everyone: 'Tous',
   unassigned: 'Non attribué',
   create: 'Créer',
+  mechanicHints: {
+    requested: 'Le propriétaire fait le devis. Le travail commence dès l’accord du client.',
+    quoted: 'Le travail commence dès que le client accepte le devis.',
+    ready: 'Le propriétaire envoie la facture et remet le véhicule.',
+  },
+  notPromised: 'Non fixé',
+  otherDay: 'Autre jour',
+  commonUpdates: {
+    faultFound: 'Nous avons trouvé la panne.',
+    partsOrdered: 'Les pièces sont commandées.',
+    roadTest: 'Nous faisons un essai sur route.',
+    delayed: 'Ce sera plus long que prévu.',
+  },
+  paidInFull: 'La facture de {{amount, money}} est entièrement payée.',
 };

@@ -14,8 +14,6 @@ export const rw: Translation<typeof en> = {
   timeline: 'Uko byagenze',
   preferredDate: 'Itariki yifuzwa: {{date}}',
   approvedWork: 'Imirimo yemejwe',
-  mechanicName: 'Umukanishi: {{name}}',
-  noMechanic: 'Nta mukanishi',
   completeUnpaid: 'Rangiza mbere yo kwishyurwa',
   notApplied: 'Ibitemewe: {{changeNames}}.',
   reviewChanges: 'Reba izi mpinduka',
@@ -75,6 +73,7 @@ export const rw: Translation<typeof en> = {
     writeQuote: 'Kora proforma',
     reviseQuote: 'Vugurura proforma',
     writeInvoice: 'Kora fagitire',
+    inspectVehicle: 'Suzuma ikinyabiziga',
   },
   confirmations: {
     cancelJob: {
@@ -128,7 +127,6 @@ export const rw: Translation<typeof en> = {
   odometer: 'Kilometero',
   promisedDate: 'Kizaba cyiteguye',
   time: 'Isaha',
-  clearPromisedTime: 'Kuraho igihe cyatanzwe',
   readyBy: 'Kizarangira: {{time}}',
   late: 'Cyakererewe · {{time}}',
   waitingForParts: 'Hategerejwe piyese',
@@ -164,4 +162,18 @@ export const rw: Translation<typeof en> = {
   everyone: 'Bose',
   unassigned: 'Nta mukanishi',
   create: 'Bika',
+  mechanicHints: {
+    requested: 'Nyiri igaraje ni we ukora proforma. Akazi gatangira umukiriya amaze kuyemera.',
+    quoted: 'Akazi gatangira umukiriya amaze kwemera proforma.',
+    ready: 'Nyiri igaraje ni we wohereza fagitire akanatanga ikinyabiziga.',
+  },
+  notPromised: 'Nta gihe',
+  otherDay: 'Undi munsi',
+  commonUpdates: {
+    faultFound: 'Twabonye ikibazo.',
+    partsOrdered: 'Piyese zatumijwe.',
+    roadTest: 'Turi kuyigerageza mu muhanda.',
+    delayed: 'Bizatinda kurusha uko byari biteganyijwe.',
+  },
+  paidInFull: 'Fagitire ya {{amount, money}} yishyuwe yose.',
 };

@@ -126,10 +126,6 @@ export const en = {
   },
   report: {
     title: 'Sales',
-    units: {
-      isoWeek: 'Week',
-      month: 'Month',
-    },
     sold: 'Sold',
     counterSales: 'Counter sales',
     bestSellers: 'Best sellers',
@@ -140,5 +136,9 @@ export const en = {
     nothingOwed: 'No buyer owes you anything',
     emptyTitle: 'No sales in this period',
     emptyMessage: 'Accepted orders and counter sales are counted here.',
+  },
+  fulfilmentHints: {
+    collection: 'Collect at: {{landmark}}',
+    delivery: 'Delivered to: {{landmark}}',
   },
 };

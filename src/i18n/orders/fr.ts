@@ -131,10 +131,6 @@ export const fr: Translation<typeof en> = {
   },
   report: {
     title: 'Ventes',
-    units: {
-      isoWeek: 'Semaine',
-      month: 'Mois',
-    },
     sold: 'Vendu',
     counterSales: 'Ventes au comptoir',
     bestSellers: 'Meilleures ventes',
@@ -146,5 +142,9 @@ export const fr: Translation<typeof en> = {
     nothingOwed: 'Aucun acheteur ne vous doit d’argent',
     emptyTitle: 'Aucune vente sur cette période',
     emptyMessage: 'Les commandes acceptées et les ventes au comptoir sont comptées ici.',
+  },
+  fulfilmentHints: {
+    collection: 'À retirer : {{landmark}}',
+    delivery: 'Livraison : {{landmark}}',
   },
 };

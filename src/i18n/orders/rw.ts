@@ -128,10 +128,6 @@ export const rw: Translation<typeof en> = {
   },
   report: {
     title: 'Raporo',
-    units: {
-      isoWeek: 'Icyumweru',
-      month: 'Ukwezi',
-    },
     sold: 'Ibyagurishijwe',
     counterSales: 'Mu iduka',
     bestSellers: 'Izigurwa cyane',
@@ -142,5 +138,9 @@ export const rw: Translation<typeof en> = {
     nothingOwed: 'Nta muguzi ugufitiye ideni',
     emptyTitle: 'Nta cyagurishijwe muri iki gihe',
     emptyMessage: "Komande zemewe n'ibyagurishirijwe mu iduka bibarirwa hano.",
+  },
+  fulfilmentHints: {
+    collection: 'Aho uzifatira: {{landmark}}',
+    delivery: 'Aho zizanwa: {{landmark}}',
   },
 };

@@ -81,4 +81,6 @@ export const rw: Translation<typeof en> = {
   reversedToast: 'Ubwishyu bwasubijwe',
   payByUssd: 'Kwishyura na MoMo, kanda {{ussdCode}}',
   payDeposit: 'Tanga avansi',
+  failureMessage: '{{name}} amenyeshwa ko amafaranga atageze, kandi aracyayarimo.',
+  pendingAmount: 'Ubwishyu bwa {{amount, money}} butegereje kwemezwa.',
 };

@@ -27,7 +27,7 @@ export const fr: Translation<typeof en> = {
     'Ajoutez vos mécaniciens par leur nom. Ceux qui ont un smartphone vous rejoignent avec un code.',
   former: 'Anciens employés',
   hasApp: 'Utilise l’application',
-  hasNoApp: 'Sans application',
+  hasNoApp: 'Pas dans l’appli',
   accessHint: 'Voit les interventions et ses horaires, jamais les prix ni les paiements.',
   invite: 'Inviter dans l’application',
   inviteInstructions:
@@ -45,12 +45,12 @@ export const fr: Translation<typeof en> = {
   deactivateMessage:
     'Son accès prend fin et les données du garage quittent son téléphone à sa prochaine connexion. Ses interventions en cours sont libérées et ses horaires à venir supprimés.',
   onShift: 'En poste',
-  offShift: 'Hors poste',
   assigned: 'Attribué',
   unassign: 'Ne pas attribuer',
   assignedJobs: 'Interventions attribuées',
   yourJobs: 'Vos interventions',
-  noAssignedJobs: 'Les interventions apparaissent ici quand elles vous sont attribuées.',
+  noAssignedJobs:
+    'Les interventions que vous créez ou que le propriétaire vous confie apparaissent ici.',
   freeToStart: 'À prendre',
   todayShifts: 'Horaires du jour',
   schedule: 'Planning',
@@ -65,7 +65,6 @@ export const fr: Translation<typeof en> = {
   shiftsCopied: 'Semaine précédente copiée',
   noShiftsTitle: 'Aucun horaire cette semaine',
   noShiftsMessage: 'Vos horaires apparaîtront ici une fois planifiés.',
-  weekHours: '{{hours}} h sur la semaine',
   performance: 'Performance',
   performanceHint: 'La moyenne va du début des travaux au véhicule prêt.',
   jobsDone: 'Terminés',
@@ -76,4 +75,10 @@ export const fr: Translation<typeof en> = {
     lastMonth: 'Mois dernier',
     allTime: 'Depuis le début',
   },
+  scheduledTime: 'Heures prévues',
+  inviteHint:
+    'Avec un code, cette personne voit les interventions et ses horaires, jamais les prix ni les paiements.',
+  repeatShift: 'Répéter les jours suivants',
+  jobsToAssign: 'À attribuer · {{jobCount}}',
+  workdayCount: 'Jours',
 };

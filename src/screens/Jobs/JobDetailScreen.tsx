@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { getNextJobAction, type JobAction } from '../../../domain/jobs/getNextJobAction';
+import { getNextJobAction, type JobBilling } from '../../../domain/jobs/getNextJobAction';
+import { canInvoiceJob } from '../../../domain/jobs/jobStatus';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
+import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useJobDetails } from '../../hooks/useJobDetails';
 import { useJobViewer } from '../../hooks/useJobViewer';
 import type { RouteProps } from '../../navigation/routes';
+import { useNotificationDismissal } from '../../navigation/useNotificationDismissal';
 import { listJobDocuments } from '../../services/jobs/documents/shareJobDocument';
 import type { JobRecords } from '../../services/jobs/loadJobRecords';
 import { JobBillsSection } from '../Billing/components/JobBillsSection';
 import { MessageButton } from '../Messages/components/MessageButton';
 import { JobScansSection } from '../Obd/components/JobScansSection';
+import { JobOrdersSection } from '../Orders/components/JobOrdersSection';
 import { PaymentsSection } from '../Payments/components/PaymentsSection';
 import { JobReviewSection } from '../Reviews/components/JobReviewSection';
 import { JobPartsSection } from '../Stock/components/JobPartsSection';
@@ -22,19 +26,32 @@ import { JobShortcuts } from './components/JobShortcuts';
 import { JobStatusCard } from './components/JobStatusCard';
 import { JobTicketSection } from './components/JobTicketSection';
 import { JobUpdatesSection } from './components/JobUpdatesSection';
+import { JobVehicleCard } from './components/JobVehicleCard';
 import { ReworkLinks } from './components/ReworkLinks';
 import { ShareDocumentButton } from './components/ShareDocumentButton';
 import { WorkLinesSection } from './components/WorkLinesSection';
 
-/** Actions that are decided from the bill, which therefore moves to the top. */
-const BILLING_ACTIONS: JobAction[] = ['answerQuote', 'reviewPayment', 'recordPayment'];
+/** The bills move up once money is due, or a quote needs an answer. A quote follows its inspection. */
+function getBillingPosition({ quote, invoice, payments }: JobBilling) {
+  if (invoice || payments.some(payment => payment.status === 'pending')) {
+    return 'first';
+  }
+  return quote?.status === 'sent' ? 'afterVehicle' : 'last';
+}
 
 function JobDetail({ details }: { details: JobRecords }) {
   const { job, payments } = details;
+  const { sync } = useAccount();
   const { runAction, errorMessage } = useAction();
   const viewer = useJobViewer(job);
+  useNotificationDismissal([job, ...payments]);
   const nextAction = getNextJobAction(viewer, job, details);
-  const isBillingFirst = nextAction !== null && BILLING_ACTIONS.includes(nextAction);
+  const billingPosition = getBillingPosition(details);
+  const isWorkDone = canInvoiceJob(job.status);
+  const ordersSection = viewer === 'owner' && <JobOrdersSection jobId={job.id} />;
+  // Until there is a quote, the request's text and photos are what everyone needs.
+  const isTicketFirst = job.status === 'requested';
+  const ticketSection = <JobTicketSection job={job} runAction={runAction} />;
   const billingSections = (
     <>
       <JobBillsSection records={details} runAction={runAction} />
@@ -48,6 +65,7 @@ function JobDetail({ details }: { details: JobRecords }) {
       subtitle={viewer === 'customer' ? job.businessName : job.customerName}
       actions={<MessageButton subject={{ jobId: job.id }} />}
       errorMessage={errorMessage}
+      onRefresh={() => sync.restartTransfers()}
       footer={
         nextAction && <JobActionBar action={nextAction} details={details} runAction={runAction} />
       }
@@ -58,17 +76,22 @@ function JobDetail({ details }: { details: JobRecords }) {
       <ReworkLinks job={job} />
       {viewer === 'mechanic' && <WorkLinesSection lines={job.workLines} />}
       {viewer === 'customer' ? <JobReviewSection job={job} /> : <JobPartsSection job={job} />}
-      {isBillingFirst && billingSections}
+      {!isWorkDone && ordersSection}
+      {billingPosition === 'first' && billingSections}
+      <JobVehicleCard job={job} />
+      {billingPosition === 'afterVehicle' && billingSections}
       <JobPartiesCard job={job} runAction={runAction} />
+      {isTicketFirst && ticketSection}
       <JobUpdatesSection job={job} />
+      {isWorkDone && ordersSection}
       <JobScansSection job={job} />
-      {!isBillingFirst && billingSections}
+      {billingPosition === 'last' && billingSections}
       <ShareDocumentButton
         placement="content"
         records={details}
         documents={listJobDocuments(details)}
       />
-      <JobTicketSection job={job} runAction={runAction} />
+      {!isTicketFirst && ticketSection}
       <JobSecondaryActions details={details} nextAction={nextAction} runAction={runAction} />
     </Screen>
   );

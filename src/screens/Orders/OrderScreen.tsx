@@ -4,9 +4,11 @@ import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
+import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RouteProps } from '../../navigation/routes';
+import { useNotificationDismissal } from '../../navigation/useNotificationDismissal';
 import { DispatchSection } from '../Dispatch/components/DispatchSection';
 import { MessageButton } from '../Messages/components/MessageButton';
 import { PaymentsSection } from '../Payments/components/PaymentsSection';
@@ -26,9 +28,11 @@ function SentOrder({ details }: { details: OrderDetails }) {
   const { order, payments, balance } = details;
   const { t } = useTranslation();
   const { formatReference } = useFormatters();
+  const { sync } = useAccount();
   const { runAction, errorMessage } = useAction();
   const { viewer, otherParty } = useOrderViewer(order);
   const paymentAction = useOrderPaymentAction(order, balance);
+  useNotificationDismissal([order, ...payments]);
   const nextAction = getNextOrderAction(viewer, order, balance);
   const isVoid = order.status === 'cancelled' || order.status === 'rejected';
   const refundAmount = isVoid ? balance.paidAmount : balance.overpaidAmount;
@@ -39,6 +43,7 @@ function SentOrder({ details }: { details: OrderDetails }) {
       subtitle={formatReference('ORD', order)}
       actions={<MessageButton subject={{ orderId: order.id }} />}
       errorMessage={errorMessage}
+      onRefresh={() => sync.restartTransfers()}
       footer={
         nextAction && <OrderActionBar action={nextAction} details={details} runAction={runAction} />
       }
@@ -76,9 +81,9 @@ export function OrderScreen({ route }: RouteProps<'Order'>) {
     <QueryScreen title={t('orders.order')} query={query}>
       {details =>
         details.order.status === 'draft' ? (
-          <CartEditor cart={details.order} />
+          <CartEditor key={details.order.id} cart={details.order} />
         ) : (
-          <SentOrder details={details} />
+          <SentOrder key={details.order.id} details={details} />
         )
       }
     </QueryScreen>

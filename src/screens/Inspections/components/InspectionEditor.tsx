@@ -48,7 +48,15 @@ export function InspectionEditor({
   const { items, setItems, updateItem } = useInspectionDraft(job, initialItems, runAction);
   const [category, setCategory] = useState<InspectionCategory>('brakes');
   const [isAddingItem, setIsAddingItem] = useState(false);
+  // Changing the Screen's key scrolls it to the top.
+  const [screenKey, setScreenKey] = useState(0);
   const checkedItems = items.filter(isChecked);
+  const nextCategory = INSPECTION_CATEGORIES[INSPECTION_CATEGORIES.indexOf(category) + 1];
+
+  function advanceToCategory(targetCategory: InspectionCategory) {
+    setCategory(targetCategory);
+    setScreenKey(screenKey + 1);
+  }
 
   async function confirmRemoval(removedItem: DraftInspectionItem) {
     const isConfirmed = await requestConfirmation({
@@ -89,8 +97,19 @@ export function InspectionEditor({
     icon: items.filter(item => item.category === value).every(isChecked) ? 'checkmark' : undefined,
   }));
 
+  const passRemainingAction = {
+    label: t('inspections.restAreOk'),
+    onPress: () => setItems(items.map(item => ({ ...item, result: item.result ?? 'ok' }))),
+  };
+  const signAction = {
+    label: t('inspections.signAndSend'),
+    isDisabled: checkedItems.length === 0,
+    onPress: () => runAction(confirmSignature),
+  };
+
   return (
     <Screen
+      key={screenKey}
       title={t('inspections.title')}
       subtitle={joinDetails(
         job.plate,
@@ -98,17 +117,11 @@ export function InspectionEditor({
       )}
       errorMessage={errorMessage}
       footer={
-        <ButtonPair
-          secondary={{
-            label: t('inspections.restAreOk'),
-            onPress: () => setItems(items.map(item => ({ ...item, result: item.result ?? 'ok' }))),
-          }}
-          primary={{
-            label: t('inspections.signAndSend'),
-            isDisabled: checkedItems.length === 0,
-            onPress: () => runAction(confirmSignature),
-          }}
-        />
+        checkedItems.length === items.length ? (
+          <Button {...signAction} />
+        ) : (
+          <ButtonPair secondary={passRemainingAction} primary={signAction} />
+        )
       }
     >
       <ChipRow<InspectionCategory>
@@ -132,6 +145,16 @@ export function InspectionEditor({
           icon="add"
           label={t('inspections.addOwnItem')}
           onPress={() => setIsAddingItem(true)}
+        />
+      )}
+      {nextCategory && (
+        <Button
+          variant="secondary"
+          icon="arrow-forward"
+          label={t('inspections.nextCategory', {
+            name: t(`inspections.categories.${nextCategory}`),
+          })}
+          onPress={() => advanceToCategory(nextCategory)}
         />
       )}
       {isAddingItem && (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { amountSchema } from '../../../../domain/records/fieldSchemas';
 import { partDetailsSchema, skuSchema, stockQtySchema } from '../../../../domain/stock/part';
@@ -9,6 +10,7 @@ import { useIdentity } from '../../../hooks/useIdentity';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { createId } from '../../../utils/createId';
 import { allowBlank, integerField, moneyField } from '../../../utils/formFields';
+import { pickChangedFields } from '../../../utils/pickChangedFields';
 
 const GENERATED_SKU_LENGTH = 6;
 
@@ -21,6 +23,12 @@ const formSchema = partDetailsSchema.extend({
   qty: stockQtyField,
   reorderLevel: stockQtyField,
 });
+
+export type PartForm = UseFormReturn<
+  z.input<typeof formSchema>,
+  unknown,
+  z.output<typeof formSchema>
+>;
 
 function generateSku(): string {
   return `P-${createId().slice(0, GENERATED_SKU_LENGTH).toUpperCase()}`;
@@ -48,7 +56,7 @@ export function usePartForm(businessId: string, part?: PartWithCost) {
     isListed: part?.isListed ?? role === 'retailer',
   });
 
-  function savePart({ sku, qty, ...details }: z.output<typeof formSchema>): Promise<void> {
+  async function savePart({ sku, qty, ...details }: z.output<typeof formSchema>): Promise<void> {
     if (!initialPart) {
       return outbox.submitCommand('createPart', {
         ...details,
@@ -57,12 +65,13 @@ export function usePartForm(businessId: string, part?: PartWithCost) {
         sku: sku ?? generateSku(),
       });
     }
-    const changedEntries = Object.entries(details).filter(
-      ([field, value]) => initialPart[field as keyof typeof details] !== value,
-    );
+    const partId = initialPart.id;
+    if (sku !== initialPart.sku) {
+      await outbox.submitCommand('changePartSku', { partId, sku: sku ?? generateSku() });
+    }
     return outbox.submitCommand('updatePart', {
-      ...Object.fromEntries(changedEntries),
-      partId: initialPart.id,
+      ...pickChangedFields(details, initialPart),
+      partId,
     });
   }
 
