@@ -23,12 +23,16 @@ export const quoteSchema = billSchema.extend({
     })
     .nullable()
     .default(null),
+  /** A draft's promised time. Sending the quote moves it to the job. */
+  promisedAt: timestampSchema.nullable().default(null),
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
-/** Returns the quotes in the order in which they were first sent. */
+/** Returns the quotes in the order in which they were first sent, without the draft. */
 export function sortQuotes(quotes: Quote[]): Quote[] {
-  return [...quotes].sort((first, second) => first.supplementNumber - second.supplementNumber);
+  return quotes
+    .filter(quote => quote.status !== 'draft')
+    .sort((first, second) => first.supplementNumber - second.supplementNumber);
 }
 
 /** Returns the quote that awaits an answer, or else the latest that is not void. */

@@ -19,6 +19,7 @@ export function createQuote(
     revision: 1,
     status: 'sent',
     approval: null,
+    promisedAt: null,
   });
 }
 

@@ -3,6 +3,7 @@ import { defineCommand } from '../commands/defineCommand';
 import { assertJobNotCancelled } from '../jobs/jobStatus';
 import { appendJobEvent, transitionJob } from '../jobs/jobWrites';
 import { idSchema, timestampSchema } from '../records/fieldSchemas';
+import { deleteDraft } from './billDrafts';
 import { pricingSchema } from './pricing';
 import { sortQuotes } from './quote';
 import { createQuote, reviseQuote } from './quoteWrites';
@@ -17,7 +18,8 @@ const inputSchema = pricingSchema.extend({
 /** Sends the job's first quote. When the job has one already, this is its next revision. */
 export const sendQuote = defineCommand(inputSchema, async (input, context) => {
   const job = await context.getRecord('jobs', input.jobId);
-  const [existingQuote] = sortQuotes(await context.findRecords('quotes', { jobId: job.id }));
+  const quotes = await context.findRecords('quotes', { jobId: job.id });
+  const [existingQuote] = sortQuotes(quotes);
   const { promisedAt = job.promisedAt } = input;
 
   assertBusinessOwner(context.actor, job.businessId);
@@ -29,5 +31,9 @@ export const sendQuote = defineCommand(inputSchema, async (input, context) => {
       appendJobEvent(context, job, 'quote_revised', { promisedAt }),
     ];
   }
-  return [createQuote(context, job, input), transitionJob(context, job, 'quoted', { promisedAt })];
+  return [
+    createQuote(context, job, input),
+    transitionJob(context, job, 'quoted', { promisedAt }),
+    ...deleteDraft('quotes', quotes),
+  ];
 });

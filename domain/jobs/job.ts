@@ -76,6 +76,8 @@ export const jobSchema = syncedRecordSchema.extend({
   /** The approved work. Mechanics read the job, so these lines have no prices. */
   workLines: z.array(workLineSchema).default([]),
   isWaitingForParts: z.boolean().default(false),
+  /** True while an order for this job is on its way. Maintained by the server. */
+  hasOpenOrder: z.boolean().default(false),
   /** Set when the inspection is signed. */
   inspectionSummary: z
     .object({

@@ -31,6 +31,7 @@ export const reopenJob = defineCommand(inputSchema, async (input, context) => {
     ...job,
     id: input.newJobId,
     workLines: [],
+    hasOpenOrder: false,
     inspectionSummary: null,
     ...getJobMechanicFields(null),
   }).record;

@@ -6,6 +6,8 @@ import { invoicesCollection } from '../billing/invoice';
 import { quotesCollection } from '../billing/quote';
 import { reissueInvoice } from '../billing/reissueInvoice';
 import { savedServicesCollection } from '../billing/savedService';
+import { saveInvoiceDraft } from '../billing/saveInvoiceDraft';
+import { saveQuoteDraft } from '../billing/saveQuoteDraft';
 import { saveService } from '../billing/saveService';
 import { sendInvoice } from '../billing/sendInvoice';
 import { sendQuote } from '../billing/sendQuote';
@@ -90,6 +92,8 @@ export const garageCommands = {
   sendInvoice,
   reissueInvoice,
   setEbmReceiptNumber,
+  saveQuoteDraft,
+  saveInvoiceDraft,
   saveService,
   deleteSavedService,
   recordJobPayment,

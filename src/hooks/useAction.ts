@@ -29,11 +29,12 @@ export function useAction() {
     },
     [reportError],
   );
+  const clearError = useCallback(() => setFailure(null), []);
 
   return {
     runAction,
     error: failure?.error,
-    clearError: () => setFailure(null),
+    clearError,
     errorMessage: failure && translateError(t, failure.error),
   };
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useToast } from '../components/overlays/ToastProvider';
 import { useAction } from './useAction';
@@ -21,6 +22,12 @@ export function useFormSubmission<Input extends FieldValues, Output extends Fiel
   const { runAction, clearError, errorMessage } = useAction();
   const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
 
+  // An edit may resolve the error of the last save.
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: clearError }),
+    [form, clearError],
+  );
+
   const runAndExit = (action: () => Promise<unknown>) =>
     runAction(async () => {
       await action();
@@ -28,14 +35,20 @@ export function useFormSubmission<Input extends FieldValues, Output extends Fiel
       (exitScreen ?? navigation.goBack)();
     });
 
-  const submitForm = form.handleSubmit(values =>
-    runAndExit(async () => {
-      await saveValues(values);
-      if (successMessage) {
-        showToast(successMessage);
-      }
-    }),
-  );
+  const createSubmitHandler = (save: typeof saveValues, message?: string) =>
+    form.handleSubmit(values =>
+      runAndExit(async () => {
+        await save(values);
+        if (message) {
+          showToast(message);
+        }
+      }),
+    );
 
-  return { submitForm, runAndExit, clearError, errorMessage };
+  return {
+    submitForm: createSubmitHandler(saveValues, successMessage),
+    createSubmitHandler,
+    runAndExit,
+    errorMessage,
+  };
 }

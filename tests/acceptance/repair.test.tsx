@@ -153,3 +153,13 @@ describe('bad input', () => {
     ).toBeOnTheScreen();
   });
 });
+
+it('reopens a draft quote with its lines', async () => {
+  const { app } = await openQuoteEditor();
+  await enterLine(app, 'Add labour', { description: 'Replace pads', qty: '1', unitPrice: '10000' });
+
+  await app.press('Save draft');
+  await app.press(/Draft quote/);
+
+  expect(await app.findByLabelText('Total: RWF 11,800')).toBeOnTheScreen();
+});

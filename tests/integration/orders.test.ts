@@ -79,6 +79,18 @@ it("clears a job's waiting-for-parts flag when its last order arrives", async ()
   expect((await fetchServerRecord('jobs', jobId)).isWaitingForParts).toBe(false);
 });
 
+it('marks a job while an order for it is open', async () => {
+  const { owner, businessId, jobId } = await createTestRepair('approved');
+  const shop = await createTestShop();
+
+  await runOrder(
+    { buyer: owner, garageId: businessId, jobId, shop, qtyBySku: { 'BP-0465': 1 } },
+    'sent',
+  );
+
+  expect((await fetchServerRecord('jobs', jobId)).hasOpenOrder).toBe(true);
+});
+
 it("returns the retailer's stock when an accepted order is cancelled", async () => {
   const { shop, buyer, orderId } = await createCustomerOrder('accepted');
 

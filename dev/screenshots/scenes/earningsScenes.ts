@@ -1,4 +1,4 @@
-import { createBenchmarkAccount } from '../../../benchmarks/support/createBenchmarkAccount';
+import { createSampleAccount } from '../../client/createSampleAccount';
 import type { Scene } from '../Scene';
 import { scrollToText } from './scrollToText';
 
@@ -31,7 +31,7 @@ export const earningsScenes: Scene[] = [
   {
     name: 'delivery-new-driver',
     async run({ phone, t, captureScreen }) {
-      const driver = await createBenchmarkAccount('driver');
+      const driver = await createSampleAccount('driver');
       await driver.close();
       await phone.signIn(driver.login);
       await captureScreen('home');

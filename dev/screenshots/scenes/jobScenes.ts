@@ -48,6 +48,9 @@ export const jobScenes: Scene[] = [
       await phone.fill(t('billing.unitPrice'), '18 000');
       await phone.press(t('billing.saveLine'));
       await captureScreen('editor');
+      await phone.press(t('billing.drafts.save'));
+      await captureScreen('draft');
+      await phone.press(new RegExp(t('billing.drafts.quote')));
       await phone.press(t('common.tomorrow'), 'radio');
       await scrollToText(phone, t('billing.terms'));
       await captureScreen('terms');

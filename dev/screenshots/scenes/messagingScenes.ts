@@ -1,4 +1,4 @@
-import { createBenchmarkAccount } from '../../../benchmarks/support/createBenchmarkAccount';
+import { createSampleAccount } from '../../client/createSampleAccount';
 import { addBusiness } from '../../client/factories';
 import { waitUntil } from '../../client/waitUntil';
 import type { Scene } from '../Scene';
@@ -39,8 +39,8 @@ export const messagingScenes: Scene[] = [
     name: 'messages-new-phone',
     async run({ phone, t, captureScreen }) {
       const [customer, owner] = [
-        await createBenchmarkAccount('customer'),
-        await createBenchmarkAccount('owner'),
+        await createSampleAccount('customer'),
+        await createSampleAccount('owner'),
       ];
       const subject = { businessId: await addBusiness(owner, REMOTE_GARAGE) };
       await owner.account.keyring.publishKey();

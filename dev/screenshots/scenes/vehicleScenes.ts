@@ -1,4 +1,4 @@
-import { createBenchmarkAccount } from '../../../benchmarks/support/createBenchmarkAccount';
+import { createSampleAccount } from '../../client/createSampleAccount';
 import { addVehicle } from '../../client/factories';
 import { createSamplePhoto } from '../../seed/createSamplePhoto';
 import type { Scene } from '../Scene';
@@ -47,7 +47,7 @@ export const vehicleScenes: Scene[] = [
   {
     name: 'vehicle-deleted',
     async run({ phone, t, captureScreen }) {
-      const otherPhone = await createBenchmarkAccount('customer');
+      const otherPhone = await createSampleAccount('customer');
       const vehicleId = await addVehicle(otherPhone);
       await phone.signIn(otherPhone.login);
       await captureScreen('home');

@@ -30,7 +30,8 @@ export const GARAGE_DELETION_POLICIES: DeletionPolicies<keyof typeof garageColle
     },
     {
       getFilters: matchOwnedBusiness(),
-      handleRecord: quote => (quote.customerId ? [] : [deleteRecord('quotes', quote)]),
+      handleRecord: quote =>
+        quote.customerId && quote.status !== 'draft' ? [] : [deleteRecord('quotes', quote)],
     },
   ],
   // Invoices and payments are accounting records: they keep their amounts and lose the person.
@@ -43,10 +44,14 @@ export const GARAGE_DELETION_POLICIES: DeletionPolicies<keyof typeof garageColle
     },
     {
       getFilters: matchOwnedBusiness(),
-      handleRecord: invoice =>
-        invoice.customerId
+      handleRecord(invoice) {
+        if (invoice.status === 'draft') {
+          return [deleteRecord('invoices', invoice)];
+        }
+        return invoice.customerId
           ? []
-          : [updateRecord('invoices', invoice, { ...ANONYMOUS_BILL_FIELDS, customerTin: null })],
+          : [updateRecord('invoices', invoice, { ...ANONYMOUS_BILL_FIELDS, customerTin: null })];
+      },
     },
   ],
   payments: [

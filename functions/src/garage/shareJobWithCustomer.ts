@@ -24,14 +24,16 @@ export async function shareJobWithCustomer(
   const jobScopes = getJobScopes({ ...job, customerId });
   const billingScopes = getBillingScopes({ ...job, customerId });
   const jobChanges = { customerId, vehicleId: vehicle.id, readScopes: jobScopes };
-  const billChanges = { customerId, readScopes: billingScopes };
-  const isIssued = (bill: Quote | Invoice) => bill.status !== 'draft';
+  const getBillChanges = (bill: Quote | Invoice) => ({
+    customerId,
+    readScopes: bill.status === 'draft' ? bill.readScopes : billingScopes,
+  });
 
   return [
     updateRecord('jobs', job, jobChanges),
     ...scans.map(scan => updateRecord('garageScans', scan, jobChanges)),
-    ...quotes.filter(isIssued).map(quote => updateRecord('quotes', quote, billChanges)),
-    ...invoices.filter(isIssued).map(invoice => updateRecord('invoices', invoice, billChanges)),
+    ...quotes.map(quote => updateRecord('quotes', quote, getBillChanges(quote))),
+    ...invoices.map(invoice => updateRecord('invoices', invoice, getBillChanges(invoice))),
     ...payments.map(payment => updateRecord('payments', payment, { readScopes: billingScopes })),
     ...inspections.map(inspection =>
       updateRecord('inspections', inspection, { readScopes: jobScopes }),

@@ -6,6 +6,7 @@ import { receiveOrderStock } from './receiveOrderStock';
 import { releaseWaitingJob } from './releaseWaitingJob';
 import { returnOrderStock } from './returnOrderStock';
 import { settleOrderOnPayment } from './settleOrderOnPayment';
+import { trackJobOrders } from './trackJobOrders';
 import { verifySentOrder } from './verifySentOrder';
 
 export const stockEffects: Effect[] = [
@@ -16,6 +17,7 @@ export const stockEffects: Effect[] = [
   returnOrderStock,
   receiveOrderStock,
   releaseWaitingJob,
+  trackJobOrders,
   notifyOrderStatus,
   settleOrderOnPayment,
 ];

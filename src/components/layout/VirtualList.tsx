@@ -5,6 +5,7 @@ import { radius, spacing } from '../../constants/theme';
 import { Skeleton } from '../feedback/Skeleton';
 import { createStyles } from '../theme/createStyles';
 import { Divider } from './Divider';
+import { useRefreshControl } from './useRefreshControl';
 
 /** FlashList lays out every item whenever its data changes, so it receives them in growing pages. */
 const FIRST_PAGE_SIZE = 14;
@@ -22,7 +23,7 @@ interface VirtualListProps<Item> {
   /** True while items is only the start of the list. A skeleton stands in for the rest. */
   hasMore?: boolean;
   onEndReached?(): void;
-  onRefresh?(): void;
+  onRefresh?(): unknown;
 }
 
 /** Put it in a Screen with isScrollable={false}. */
@@ -39,6 +40,7 @@ export function VirtualList<Item extends { id: string }>({
   onRefresh,
 }: VirtualListProps<Item>) {
   const styles = useStyles();
+  const refreshControl = useRefreshControl(onRefresh);
 
   const [paging, setPaging] = useState({ pagingKey, visibleCount: FIRST_PAGE_SIZE });
   const visibleCount = paging.pagingKey === pagingKey ? paging.visibleCount : FIRST_PAGE_SIZE;
@@ -86,10 +88,11 @@ export function VirtualList<Item extends { id: string }>({
           hasMore && visibleCount >= items.length ? <Skeleton shape={layout} count={1} /> : footer
         }
         ListFooterComponentStyle={styles.spaced}
-        ListEmptyComponent={hasMore ? null : emptyState}
+        ListEmptyComponent={
+          hasMore ? null : <View style={!header && styles.emptyState}>{emptyState}</View>
+        }
         onEndReached={handleEndReached}
-        onRefresh={onRefresh}
-        refreshing={false}
+        refreshControl={refreshControl}
       />
     </View>
   );
@@ -99,6 +102,7 @@ const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1, marginHorizontal: -spacing.gutter },
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
   header: { paddingBottom: spacing.md },
+  emptyState: { paddingTop: 2 * spacing.xxl },
   spaced: { paddingTop: spacing.md },
   row: {
     paddingHorizontal: spacing.lg,

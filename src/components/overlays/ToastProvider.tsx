@@ -7,8 +7,6 @@ import { Icon, type IconName } from '../content/Icon';
 import { createStyles } from '../theme/createStyles';
 
 const TOAST_DURATION_MS = 2500;
-/** Clears a tab bar or a pinned button. */
-const TOAST_BOTTOM_OFFSET = 96;
 
 const ToastContext = createContext<(message: string, icon?: IconName) => void>(() => undefined);
 
@@ -35,8 +33,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={showToast}>
       {children}
+      {/* Over the header, where it hides neither content nor the pinned button. */}
       {toast && (
-        <View style={[styles.container, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
+        <View style={[styles.container, { top: insets.top + spacing.md }]}>
           <View style={styles.toast}>
             <Icon name={toast.icon} color="inverse" />
             <AppText variant="bodyStrong" color="inverse">

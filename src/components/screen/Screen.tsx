@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gradients, spacing } from '../../constants/theme';
 import { ConnectionBanner } from '../feedback/ConnectionBanner';
 import { ErrorBanner } from '../feedback/ErrorBanner';
+import { useRefreshControl } from '../layout/useRefreshControl';
 import { createStyles } from '../theme/createStyles';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useIsTabScreen } from './useIsTabScreen';
@@ -19,7 +20,7 @@ export interface ScreenProps extends Partial<ScreenHeaderProps> {
   isScrollable?: boolean;
   /** Set to false for edge-to-edge content, such as a map. */
   hasPadding?: boolean;
-  onRefresh?(): void;
+  onRefresh?(): unknown;
   children: ReactNode;
 }
 
@@ -39,6 +40,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useIsTabScreen() ? 0 : insets.bottom;
+  const refreshControl = useRefreshControl(onRefresh);
   const hasFooter = Boolean(footer || errorMessage);
 
   return (
@@ -59,7 +61,7 @@ export function Screen({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
-          refreshControl={onRefresh && <RefreshControl refreshing={false} onRefresh={onRefresh} />}
+          refreshControl={refreshControl}
         >
           {hero}
           <View

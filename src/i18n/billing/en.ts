@@ -65,6 +65,8 @@ export const en = {
     saveService: 'Save service',
     deleteSavedService: 'Delete service',
     setEbmReceiptNumber: 'Save EBM receipt number',
+    saveQuoteDraft: 'Save draft quote',
+    saveInvoiceDraft: 'Save draft invoice',
   },
   supplement: 'Extra work quote {{number}}',
   newInvoice: 'Corrected invoice',
@@ -138,4 +140,11 @@ export const en = {
   addEbmNumber: 'Add its number once you have it',
   ebmHint: 'It is printed on the invoice, which keeps its own number.',
   terms: 'Terms',
+  drafts: {
+    save: 'Save draft',
+    saved: 'Draft saved',
+    quote: 'Draft quote',
+    invoice: 'Draft invoice',
+    hint: 'Not sent. Only you can see it.',
+  },
 };

@@ -68,6 +68,8 @@ export const fr: Translation<typeof en> = {
     saveService: 'Enregistrer la prestation',
     deleteSavedService: 'Supprimer la prestation',
     setEbmReceiptNumber: 'Enregistrer le numéro du reçu EBM',
+    saveQuoteDraft: 'Enregistrer le brouillon de devis',
+    saveInvoiceDraft: 'Enregistrer le brouillon de facture',
   },
   supplement: 'Devis complémentaire {{number}}',
   newInvoice: 'Facture corrigée',
@@ -143,4 +145,11 @@ export const fr: Translation<typeof en> = {
   addEbmNumber: 'Ajoutez son numéro dès réception',
   ebmHint: 'Il figure sur la facture, qui garde son propre numéro.',
   terms: 'Conditions',
+  drafts: {
+    save: 'Brouillon',
+    saved: 'Brouillon enregistré',
+    quote: 'Brouillon de devis',
+    invoice: 'Brouillon de facture',
+    hint: 'Non envoyé. Vous seul pouvez le voir.',
+  },
 };

@@ -68,6 +68,8 @@ export const rw: Translation<typeof en> = {
     saveService: 'Bika serivisi',
     deleteSavedService: 'Siba serivisi',
     setEbmReceiptNumber: 'Bika nimero ya EBM',
+    saveQuoteDraft: "Bika proforma y'agateganyo",
+    saveInvoiceDraft: "Bika fagitire y'agateganyo",
   },
   supplement: "Proforma y'inyongera {{number}}",
   newInvoice: 'Fagitire ikosoye',
@@ -141,4 +143,11 @@ export const rw: Translation<typeof en> = {
   addEbmNumber: 'Andika nimero yayo niboneka',
   ebmHint: 'Yandikwa kuri fagitire, igumana nimero yayo.',
   terms: 'Ibindi bisobanuro',
+  drafts: {
+    save: 'Bika gusa',
+    saved: "Byabitswe by'agateganyo",
+    quote: "Proforma y'agateganyo",
+    invoice: "Fagitire y'agateganyo",
+    hint: 'Ntibyoherejwe. Ni wowe wenyine ubibona.',
+  },
 };

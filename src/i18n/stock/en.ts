@@ -189,4 +189,6 @@ export const en = {
   buyForJob: 'Buy parts for this job',
   deliveredForJob: 'It was delivered for this job, and is now in your stock.',
   useForLine: 'Use for “{{description}}”',
+  jobPartsOnOrder:
+    'Not enough in stock. An order for this job is on its way, and its parts are added when it arrives.',
 };

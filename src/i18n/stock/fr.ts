@@ -202,4 +202,6 @@ export const fr: Translation<typeof en> = {
   buyForJob: 'Acheter les pièces nécessaires',
   deliveredForJob: 'Livrée pour cette intervention, elle est dans votre stock.',
   useForLine: 'Utiliser pour « {{description}} »',
+  jobPartsOnOrder:
+    'Stock insuffisant. Une commande pour cette intervention est en route ; ses pièces seront ajoutées à l’arrivée.',
 };

@@ -190,4 +190,6 @@ export const rw: Translation<typeof en> = {
   buyForJob: "Gura piyese z'aka kazi",
   deliveredForJob: 'Yazaniwe aka kazi, ubu iri mu bubiko bwawe.',
   useForLine: 'Yikoreshe kuri “{{description}}”',
+  jobPartsOnOrder:
+    "Ntizihagije mu bubiko. Komande y'aka kazi iri mu nzira; piyese zayo zizongerwamo nizigera.",
 };

@@ -14,21 +14,24 @@ import { useCustomerVehicle } from '../Customers/hooks/useCustomerVehicles';
 import { PricingEditor } from './components/PricingEditor';
 import type { BillValues } from './hooks/useBillForm';
 
-/** Starts from the approved quotes, or from the issued invoice that it will void. */
+/** Starts from the draft or the approved quotes, or from the issued invoice that it will void. */
 function InvoiceEditor({ records }: { records: JobRecords }) {
   const { t } = useTranslation();
   const { outbox } = useAccount();
   const invoiceId = useNewId();
-  const [{ job, quotes, invoice: voidedInvoice }] = useState(records);
+  const [{ job, quotes, invoice: voidedInvoice, invoiceDraft }] = useState(records);
   const customerQuery = useCustomerVehicle(job.garageVehicleId);
 
-  function submitInvoice({ voidReason, ...values }: BillValues) {
-    const input = invoiceInputSchema.parse({ ...values, jobId: job.id, invoiceId });
+  const buildInput = (values: BillValues) =>
+    invoiceInputSchema.parse({ ...values, jobId: job.id, invoiceId });
+
+  function submitInvoice(values: BillValues) {
+    const input = buildInput(values);
     return voidedInvoice
       ? outbox.submitCommand('reissueInvoice', {
           ...input,
           voidedInvoiceId: voidedInvoice.id,
-          voidReason,
+          voidReason: values.voidReason,
         })
       : outbox.submitCommand('sendInvoice', input);
   }
@@ -45,12 +48,18 @@ function InvoiceEditor({ records }: { records: JobRecords }) {
       kind={voidedInvoice ? 'reissue' : 'invoice'}
       records={records}
       initialValues={
-        voidedInvoice ?? {
+        voidedInvoice ??
+        invoiceDraft ?? {
           ...getApprovedPricing(quotes),
           customerTin: customerQuery.data?.customer.tin,
         }
       }
       onSubmit={submitInvoice}
+      onSaveDraft={
+        voidedInvoice
+          ? undefined
+          : values => outbox.submitCommand('saveInvoiceDraft', buildInput(values))
+      }
     />
   );
 }

@@ -13,9 +13,9 @@ import type { BillValues } from './hooks/useBillForm';
 
 function QuoteEditor({ records }: { records: JobRecords }) {
   const { outbox } = useAccount();
-  const newQuoteId = useNewId();
+  const [newQuoteId, newDraftId] = [useNewId(), useNewId()];
   // Fixed on opening: an approval that arrives meanwhile must reject the revision, not turn it into extra work.
-  const [{ job, quote }] = useState(records);
+  const [{ job, quote, quoteDraft }] = useState(records);
   const isSupplement = isApprovedOpenStatus(job.status);
   const revisedQuote = quote?.status === 'accepted' ? null : quote;
 
@@ -33,6 +33,11 @@ function QuoteEditor({ records }: { records: JobRecords }) {
         );
   }
 
+  function saveDraft({ promisedAt, ...values }: BillValues) {
+    const input = { ...pricingSchema.parse(values), jobId: job.id, quoteId: newDraftId };
+    return outbox.submitCommand('saveQuoteDraft', { ...input, promisedAt });
+  }
+
   return (
     <PricingEditor
       kind={isSupplement ? 'supplement' : 'quote'}
@@ -41,9 +46,10 @@ function QuoteEditor({ records }: { records: JobRecords }) {
         taxRatePct: quote?.taxRatePct,
         taxMode: quote?.taxMode,
         promisedAt: job.promisedAt,
-        ...revisedQuote,
+        ...(revisedQuote ? pricingSchema.parse(revisedQuote) : quoteDraft),
       }}
       onSubmit={submitQuote}
+      onSaveDraft={job.status === 'requested' ? saveDraft : undefined}
     />
   );
 }

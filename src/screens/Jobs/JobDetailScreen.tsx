@@ -3,10 +3,10 @@ import { getNextJobAction, type JobBilling } from '../../../domain/jobs/getNextJ
 import { canInvoiceJob } from '../../../domain/jobs/jobStatus';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
-import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useJobDetails } from '../../hooks/useJobDetails';
 import { useJobViewer } from '../../hooks/useJobViewer';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import type { RouteProps } from '../../navigation/routes';
 import { useNotificationDismissal } from '../../navigation/useNotificationDismissal';
 import { listJobDocuments } from '../../services/jobs/documents/shareJobDocument';
@@ -41,7 +41,7 @@ function getBillingPosition({ quote, invoice, payments }: JobBilling) {
 
 function JobDetail({ details }: { details: JobRecords }) {
   const { job, payments } = details;
-  const { sync } = useAccount();
+  const refreshRecords = useSyncRefresh();
   const { runAction, errorMessage } = useAction();
   const viewer = useJobViewer(job);
   useNotificationDismissal([job, ...payments]);
@@ -65,7 +65,7 @@ function JobDetail({ details }: { details: JobRecords }) {
       subtitle={viewer === 'customer' ? job.businessName : job.customerName}
       actions={<MessageButton subject={{ jobId: job.id }} />}
       errorMessage={errorMessage}
-      onRefresh={() => sync.restartTransfers()}
+      onRefresh={refreshRecords}
       footer={
         nextAction && <JobActionBar action={nextAction} details={details} runAction={runAction} />
       }

@@ -9,8 +9,8 @@ import { SearchField } from '../../components/forms/SearchField';
 import { Column } from '../../components/layout/Column';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
-import { useAccount } from '../../hooks/useAccount';
 import { useIdentity } from '../../hooks/useIdentity';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import type { TabParams } from '../../navigation/routes';
 import type { TabRoute } from '../../navigation/tabs';
 import { BusinessSetupPrompt } from '../Business/components/BusinessSetupPrompt';
@@ -33,7 +33,7 @@ interface JobResultsProps {
 }
 
 const JobResults = memo(function JobResultsContent({ jobs, searchText, hasMore }: JobResultsProps) {
-  const { sync } = useAccount();
+  const refreshRecords = useSyncRefresh();
   return (
     <VirtualList
       items={jobs}
@@ -41,7 +41,7 @@ const JobResults = memo(function JobResultsContent({ jobs, searchText, hasMore }
       pagingKey={searchText}
       renderItem={job => <JobCard job={job} partyName={job.customerName} />}
       emptyState={<NoResultsState />}
-      onRefresh={() => sync.restartTransfers()}
+      onRefresh={refreshRecords}
     />
   );
 });

@@ -17,27 +17,29 @@ import { useIdentity } from '../../hooks/useIdentity';
 import { useNewId } from '../../hooks/useNewId';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { RouteProps } from '../../navigation/routes';
+import { loadCustomerVehicles } from '../../services/jobs/loadCustomerVehicles';
 import { BusinessScreen } from '../Business/components/BusinessScreen';
 import { PhotoField } from '../Common/photos/PhotoField';
-import { useCustomerVehicles } from '../Customers/hooks/useCustomerVehicles';
+import { useCustomerVehicle, useCustomerVehicles } from '../Customers/hooks/useCustomerVehicles';
 import { IntakeFields } from './components/IntakeFields';
 import { NewJobPartyFields } from './components/NewJobPartyFields';
 import { useNewJobForm } from './hooks/useNewJobForm';
 
 interface NewJobEditorProps {
   businessId: string;
-  entries: CustomerVehicle[];
-  initialVehicleId?: string;
+  initialEntry: Partial<CustomerVehicle>;
 }
 
-function NewJobEditor({ businessId, entries, initialVehicleId }: NewJobEditorProps) {
+function NewJobEditor({ businessId, initialEntry }: NewJobEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RouteProps<'NewJob'>['navigation']>();
-  const { outbox } = useAccount();
+  const { database, outbox } = useAccount();
   const { role } = useIdentity();
   const { runAction, errorMessage } = useAction();
   const [jobId, newCustomerId, newVehicleId] = [useNewId(), useNewId(), useNewId()];
-  const form = useNewJobForm(entries.find(({ id }) => id === initialVehicleId) ?? {});
+  // The form opens at once, and suggests returning customers when they have loaded.
+  const entries = useCustomerVehicles(businessId, { needsAllItems: true }).data?.items;
+  const form = useNewJobForm(initialEntry);
   const photoIds = useController({ control: form.control, name: 'photoIds' }).field;
   const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
 
@@ -45,7 +47,14 @@ function NewJobEditor({ businessId, entries, initialVehicleId }: NewJobEditorPro
     form.handleSubmit(
       ({ customerId, name, phone, vehicleId, plate, type, make, model, ...intake }) =>
         runAction(async () => {
-          const repeatedRecords = findRepeatedRecords(entries, { customerId, name, phone, plate });
+          const allEntries =
+            entries ?? (await loadCustomerVehicles(database, businessId, Infinity)).items;
+          const repeatedRecords = findRepeatedRecords(allEntries, {
+            customerId,
+            name,
+            phone,
+            plate,
+          });
           await outbox.submitCommand('createWalkInJob', {
             ...intake,
             jobId,
@@ -84,7 +93,7 @@ function NewJobEditor({ businessId, entries, initialVehicleId }: NewJobEditorPro
         )
       }
     >
-      <NewJobPartyFields form={form} entries={entries} />
+      <NewJobPartyFields form={form} entries={entries ?? []} />
       <SectionTitle title={t('jobs.job')} />
       <FormProvider {...form}>
         <IntakeFields />
@@ -96,12 +105,18 @@ function NewJobEditor({ businessId, entries, initialVehicleId }: NewJobEditorPro
   );
 }
 
-function NewJobLoader(props: Omit<NewJobEditorProps, 'entries'>) {
+function ReturningVehicleEditor({
+  businessId,
+  garageVehicleId,
+}: {
+  businessId: string;
+  garageVehicleId: string;
+}) {
   const { t } = useTranslation();
-  const query = useCustomerVehicles(props.businessId, { needsAllItems: true });
+  const query = useCustomerVehicle(garageVehicleId);
   return (
     <QueryScreen title={t('jobs.newJob')} query={query}>
-      {({ items }) => <NewJobEditor {...props} entries={items} />}
+      {entry => <NewJobEditor businessId={businessId} initialEntry={entry} />}
     </QueryScreen>
   );
 }
@@ -110,9 +125,13 @@ export function NewJobScreen({ route }: RouteProps<'NewJob'>) {
   const { t } = useTranslation();
   return (
     <BusinessScreen title={t('jobs.newJob')}>
-      {business => (
-        <NewJobLoader businessId={business.id} initialVehicleId={route.params?.garageVehicleId} />
-      )}
+      {business =>
+        route.params ? (
+          <ReturningVehicleEditor businessId={business.id} {...route.params} />
+        ) : (
+          <NewJobEditor businessId={business.id} initialEntry={{}} />
+        )
+      }
     </BusinessScreen>
   );
 }

@@ -5,6 +5,7 @@ import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import {
   loadThreadSummaryPage,
   THREAD_COLLECTIONS,
@@ -16,6 +17,7 @@ import { ThreadRow } from './components/ThreadRow';
 export function ThreadListScreen() {
   const { t } = useTranslation();
   const account = useAccount();
+  const refreshRecords = useSyncRefresh();
   const query = usePagedQuery(['threadSummaries'], THREAD_COLLECTIONS, (_database, minCount) =>
     loadThreadSummaryPage(account, minCount),
   );
@@ -38,7 +40,7 @@ export function ThreadListScreen() {
             onEndReached={query.loadMore}
             layout="rows"
             renderItem={summary => <ThreadRow summary={summary} />}
-            onRefresh={() => account.sync.restartTransfers()}
+            onRefresh={refreshRecords}
             emptyState={
               <EmptyState
                 icon="chatbubbles"

@@ -6,6 +6,7 @@ import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { useOpenNotification } from '../../navigation/notificationRouting';
 import { dismissNotifications } from '../../services/notifications/dismissNotifications';
 import { NotificationRow } from './components/NotificationRow';
@@ -14,6 +15,7 @@ import { useInbox } from './hooks/useInbox';
 export function NotificationsScreen() {
   const { t } = useTranslation();
   const account = useAccount();
+  const refreshRecords = useSyncRefresh();
   const openNotification = useOpenNotification();
   const { runAction, errorMessage } = useAction();
   const { query, unreadIds } = useInbox();
@@ -47,7 +49,7 @@ export function NotificationsScreen() {
                 onPress={() => runAction(() => openNotification(notification))}
               />
             )}
-            onRefresh={() => account.sync.restartTransfers()}
+            onRefresh={refreshRecords}
             emptyState={
               <EmptyState
                 icon="notifications"

@@ -4,9 +4,9 @@ import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
-import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import type { RouteProps } from '../../navigation/routes';
 import { useNotificationDismissal } from '../../navigation/useNotificationDismissal';
 import { DispatchSection } from '../Dispatch/components/DispatchSection';
@@ -28,7 +28,7 @@ function SentOrder({ details }: { details: OrderDetails }) {
   const { order, payments, balance } = details;
   const { t } = useTranslation();
   const { formatReference } = useFormatters();
-  const { sync } = useAccount();
+  const refreshRecords = useSyncRefresh();
   const { runAction, errorMessage } = useAction();
   const { viewer, otherParty } = useOrderViewer(order);
   const paymentAction = useOrderPaymentAction(order, balance);
@@ -43,7 +43,7 @@ function SentOrder({ details }: { details: OrderDetails }) {
       subtitle={formatReference('ORD', order)}
       actions={<MessageButton subject={{ orderId: order.id }} />}
       errorMessage={errorMessage}
-      onRefresh={() => sync.restartTransfers()}
+      onRefresh={refreshRecords}
       footer={
         nextAction && <OrderActionBar action={nextAction} details={details} runAction={runAction} />
       }

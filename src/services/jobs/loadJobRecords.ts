@@ -1,3 +1,4 @@
+import { findDraft } from '../../../domain/billing/billDrafts';
 import { findIssuedInvoice, type Invoice } from '../../../domain/billing/invoice';
 import { findCurrentQuote, sortQuotes, type Quote } from '../../../domain/billing/quote';
 import type { Inspection } from '../../../domain/inspections/inspection';
@@ -13,6 +14,8 @@ export interface JobRecords extends JobBilling {
   quotes: Quote[];
   /** Newest first, void ones included. */
   invoices: Invoice[];
+  quoteDraft: Quote | null;
+  invoiceDraft: Invoice | null;
   inspection: Inspection | null;
 }
 
@@ -27,7 +30,12 @@ export async function loadBillingRecords(database: LocalDatabase, jobId: string)
     quote: findCurrentQuote(quotes),
     quotes: sortQuotes(quotes),
     invoice: findIssuedInvoice(invoices),
-    invoices: sortDescending(invoices, invoice => invoice.issuedAt),
+    invoices: sortDescending(
+      invoices.filter(({ status }) => status !== 'draft'),
+      invoice => invoice.issuedAt,
+    ),
+    quoteDraft: findDraft(quotes),
+    invoiceDraft: findDraft(invoices),
     payments: sortDescending(payments, payment => payment.at),
   };
 }

@@ -1,12 +1,12 @@
 import { sumPayments } from '../../../domain/payments/calculateBalance';
 import type { Payment } from '../../../domain/payments/payment';
 import {
+  getPeriodDates,
   getReportPeriod,
   type ReportPeriod,
   type ReportUnit,
 } from '../../../domain/reports/reportPeriod';
 import { filterReceivedPayments, summarizeRevenue } from '../../../domain/reports/revenue';
-import { getKigaliDate, MS_PER_DAY } from '../../../domain/time/kigaliTime';
 import { LocalDatabase } from '../cache/LocalDatabase';
 import { loadRevenueEntries } from './loadRevenueEntries';
 
@@ -26,12 +26,10 @@ async function loadReceivedPayments(
   businessId: string,
   period: ReportPeriod,
 ): Promise<Payment[]> {
-  const dates = Array.from(
-    { length: Math.round((period.end - period.start) / MS_PER_DAY) },
-    (_, index) => getKigaliDate(period.start + index * MS_PER_DAY),
-  );
   const payments = await Promise.all(
-    dates.map(date => database.queryRecords('payments', { where: { date, businessId } })),
+    getPeriodDates(period).map(date =>
+      database.queryRecords('payments', { where: { date, businessId } }),
+    ),
   );
   return filterReceivedPayments(payments.flat(), period);
 }

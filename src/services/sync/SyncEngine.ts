@@ -118,6 +118,19 @@ export class SyncEngine {
     this.uploadWorker.start();
   }
 
+  /** Restarts the transfers, and resolves when the download has finished, failed or stopped. */
+  refreshRecords(): Promise<void> {
+    return new Promise(resolve => {
+      const unsubscribe = this.downloadStatus.subscribe(({ phase }) => {
+        if (phase !== 'connecting' && phase !== 'downloading') {
+          unsubscribe();
+          resolve();
+        }
+      });
+      this.restartTransfers();
+    });
+  }
+
   /** The device's time, corrected by its offset from the server at the last connection. */
   estimateServerTime(): number {
     return this.options.device.getCurrentTime() + this.state.values.getValue().clockOffsetMs;

@@ -12,6 +12,7 @@ import type { RunAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useJobViewer } from '../../../hooks/useJobViewer';
 import type { JobRecords } from '../../../services/jobs/loadJobRecords';
+import { BillDraftCard } from './BillDraftCard';
 import { EbmReceiptRow } from './EbmReceiptRow';
 import { InvoiceDifferences } from './InvoiceDifferences';
 import { InvoiceSection } from './InvoiceSection';
@@ -26,7 +27,7 @@ export function JobBillsSection({
   records: JobRecords;
   runAction: RunAction;
 }) {
-  const { job, quotes, invoice, invoices, payments } = records;
+  const { job, quotes, invoice, invoices, payments, quoteDraft, invoiceDraft } = records;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { outbox } = useAccount();
@@ -55,6 +56,10 @@ export function JobBillsSection({
 
   return (
     <>
+      {isOwner && quoteDraft && job.status === 'requested' && (
+        <BillDraftCard kind="quote" draft={quoteDraft} />
+      )}
+      {isOwner && invoiceDraft && <BillDraftCard kind="invoice" draft={invoiceDraft} />}
       {invoice && (
         <>
           <InvoiceSection invoice={invoice} payments={payments} />

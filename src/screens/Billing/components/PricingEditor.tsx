@@ -6,6 +6,7 @@ import { findUnquotedFailedItems } from '../../../../domain/inspections/failedIt
 import { LIMITS } from '../../../../domain/limits';
 import { AmountRow } from '../../../components/content/AmountRow';
 import { Button } from '../../../components/controls/Button';
+import { ButtonPair } from '../../../components/controls/ButtonPair';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { Screen } from '../../../components/screen/Screen';
@@ -31,6 +32,8 @@ interface PricingEditorProps {
   records: JobRecords;
   initialValues: InitialBillValues;
   onSubmit(values: BillValues): Promise<void>;
+  /** Omitted for a change to a bill that has been sent. */
+  onSaveDraft?(values: BillValues): Promise<void>;
 }
 
 const TEXT_KEYS = {
@@ -62,12 +65,13 @@ export function PricingEditor({
   records: { job, quotes, inspection },
   initialValues,
   onSubmit,
+  onSaveDraft,
 }: PricingEditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const { form, pricing } = useBillForm(kind, initialValues);
-  const { submitForm, clearError, errorMessage } = useFormSubmission(form, {
+  const { submitForm, createSubmitHandler, errorMessage } = useFormSubmission(form, {
     saveValues: onSubmit,
     successMessage: t(TEXT_KEYS[kind].success),
   });
@@ -82,9 +86,9 @@ export function PricingEditor({
 
   function setLines(nextLines: LineItem[]) {
     form.setValue('lines', nextLines, { shouldDirty: true, shouldValidate: true });
-    clearError();
   }
   const addLines = (newLines: LineItem[]) => setLines([...lines, ...newLines]);
+  const sendAction = { label: t(TEXT_KEYS[kind].submit), onPress: submitForm };
 
   return (
     <Screen
@@ -106,7 +110,17 @@ export function PricingEditor({
               taxMode={pricing.taxMode}
             />
           )}
-          <Button icon="send" label={t(TEXT_KEYS[kind].submit)} onPress={submitForm} />
+          {onSaveDraft ? (
+            <ButtonPair
+              secondary={{
+                label: t('billing.drafts.save'),
+                onPress: createSubmitHandler(onSaveDraft, t('billing.drafts.saved')),
+              }}
+              primary={sendAction}
+            />
+          ) : (
+            <Button icon="send" {...sendAction} />
+          )}
         </>
       }
     >

@@ -10,9 +10,9 @@ import { QueryBoundary } from '../../../components/feedback/QueryBoundary';
 import { SearchField } from '../../../components/forms/SearchField';
 import { Column } from '../../../components/layout/Column';
 import { VirtualList } from '../../../components/layout/VirtualList';
-import { useAccount } from '../../../hooks/useAccount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import type { Page } from '../../../services/cache/Page';
 import { loadOrderPage } from '../../../services/orders/loadOrderPage';
 import { fillSearchCache } from '../../../utils/fillSearchCache';
@@ -55,7 +55,7 @@ interface OrderListProps {
 export function OrderList({ where, filters, filter, onChangeFilter, emptyState }: OrderListProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { sync } = useAccount();
+  const refreshRecords = useSyncRefresh();
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
   const query = usePagedQuery(
@@ -104,7 +104,7 @@ export function OrderList({ where, filters, filter, onChangeFilter, emptyState }
           renderItem={order => <OrderCard order={order} />}
           emptyState={<NoResultsState />}
           onEndReached={listsHistory ? query.loadMore : undefined}
-          onRefresh={() => sync.restartTransfers()}
+          onRefresh={refreshRecords}
         />
       </>
     );

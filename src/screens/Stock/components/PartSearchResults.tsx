@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { Part } from '../../../../domain/stock/part';
 import { NoResultsState } from '../../../components/feedback/NoResultsState';
 import { VirtualList } from '../../../components/layout/VirtualList';
-import { useAccount } from '../../../hooks/useAccount';
+import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { searchParts } from '../../../services/stock/loadParts';
 import { PartRow } from './PartRow';
 
@@ -19,7 +19,7 @@ export function PartSearchResults({
   searchText,
   onSelect,
 }: PartSearchResultsProps) {
-  const { sync } = useAccount();
+  const refreshRecords = useSyncRefresh();
   const matchingParts = useMemo(() => searchParts(parts, searchText), [parts, searchText]);
 
   return (
@@ -30,7 +30,7 @@ export function PartSearchResults({
       renderItem={part => <PartRow part={part} onSelect={onSelect} />}
       emptyState={<NoResultsState />}
       pagingKey={searchText}
-      onRefresh={() => sync.restartTransfers()}
+      onRefresh={refreshRecords}
     />
   );
 }

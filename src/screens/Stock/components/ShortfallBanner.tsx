@@ -16,6 +16,17 @@ export function ShortfallBanner({ job, need }: { job: Job; need: PartNeed }) {
   const canOrder = useJobViewer(job) === 'owner';
   const [isReceiving, setIsReceiving] = useState(false);
 
+  // Delivery adds the ordered parts to stock, so receiving them here would count them twice.
+  if (!canOrder && job.hasOpenOrder) {
+    return (
+      <Banner
+        tone="info"
+        icon="bicycle-outline"
+        title={part.name}
+        message={t('stock.jobPartsOnOrder')}
+      />
+    );
+  }
   return (
     <Banner
       tone="warning"

@@ -1,9 +1,9 @@
-import { HeadlessClient } from '../../dev/client/HeadlessClient';
-import { TEST_LOGINS, type TestLoginName } from '../../dev/seed/testLogins';
 import { createId } from '../../src/utils/createId';
+import { TEST_LOGINS, type TestLoginName } from '../seed/testLogins';
+import { HeadlessClient } from './HeadlessClient';
 
 /** Signs up a new account with the name and roles of a test login. */
-export async function createBenchmarkAccount(loginName: TestLoginName) {
+export async function createSampleAccount(loginName: TestLoginName) {
   const client = new HeadlessClient();
   const login = { ...TEST_LOGINS[loginName], email: `${createId()}@dukanike.test` };
   await client.signUp(login);
