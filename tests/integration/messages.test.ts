@@ -177,8 +177,8 @@ it('pushes a new message without its text, and nothing from before the first syn
 });
 
 it('copies a new key to more threads than one transaction holds', async () => {
-  const { owner, threadId } = await createTestChat();
-  owner.account.sync.stop();
+  const { owner, subject, threadId } = await createTestChat();
+  await owner.runCommand('openThread', { subject });
   const thread = await fetchServerRecord('threads', threadId);
   await Promise.all(
     Array.from({ length: THREAD_BATCH_SIZE }, () =>

@@ -70,8 +70,11 @@ export async function startEmulators({
   assertPrerequisites();
   const configPath = await writeEmulatorConfig();
   const functionsBuild = await createBuildContext(getFunctionsBuildOptions(DEFAULT_REGION));
+  addCleanupTask(() => functionsBuild.dispose());
   await functionsBuild.rebuild();
-  await (shouldWatchFunctions ? functionsBuild.watch() : functionsBuild.dispose());
+  if (shouldWatchFunctions) {
+    await functionsBuild.watch();
+  }
 
   // The CLI locates its running emulators through a file in TMPDIR that is named after the project.
   const temporaryDirectory = mkdtempSync(resolve(tmpdir(), 'dukanike-'));

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { Skeleton } from '../feedback/Skeleton';
 import { createStyles } from '../theme/createStyles';
 import { Divider } from './Divider';
 import { useRefreshControl } from './useRefreshControl';
+import { ItemCountRefContext, VirtualListCell } from './VirtualListCell';
 
 /** FlashList lays out every item whenever its data changes, so it receives them in growing pages. */
 const FIRST_PAGE_SIZE = 14;
@@ -45,6 +46,10 @@ export function VirtualList<Item extends { id: string }>({
   const [paging, setPaging] = useState({ pagingKey, visibleCount: FIRST_PAGE_SIZE });
   const visibleCount = paging.pagingKey === pagingKey ? paging.visibleCount : FIRST_PAGE_SIZE;
   const visibleItems = useMemo(() => items.slice(0, visibleCount), [items, visibleCount]);
+  const itemCountRef = useRef(visibleItems.length);
+  useLayoutEffect(() => {
+    itemCountRef.current = visibleItems.length;
+  });
 
   function handleEndReached() {
     if (visibleCount <= items.length) {
@@ -75,25 +80,28 @@ export function VirtualList<Item extends { id: string }>({
 
   return (
     <View style={styles.container}>
-      <FlashList
-        data={visibleItems}
-        keyExtractor={item => item.id}
-        renderItem={renderCell}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={
-          hasMore && visibleCount >= items.length ? <Skeleton shape={layout} count={1} /> : footer
-        }
-        ListFooterComponentStyle={styles.spaced}
-        ListEmptyComponent={
-          hasMore ? null : <View style={!header && styles.emptyState}>{emptyState}</View>
-        }
-        onEndReached={handleEndReached}
-        refreshControl={refreshControl}
-      />
+      <ItemCountRefContext value={itemCountRef}>
+        <FlashList
+          CellRendererComponent={VirtualListCell}
+          data={visibleItems}
+          keyExtractor={item => item.id}
+          renderItem={renderCell}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={header}
+          ListHeaderComponentStyle={styles.header}
+          ListFooterComponent={
+            hasMore && visibleCount >= items.length ? <Skeleton shape={layout} count={1} /> : footer
+          }
+          ListFooterComponentStyle={styles.spaced}
+          ListEmptyComponent={
+            hasMore ? null : <View style={!header && styles.emptyState}>{emptyState}</View>
+          }
+          onEndReached={handleEndReached}
+          refreshControl={refreshControl}
+        />
+      </ItemCountRefContext>
     </View>
   );
 }

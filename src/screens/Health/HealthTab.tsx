@@ -58,8 +58,6 @@ export function HealthTab({ overview }: VehicleTabProps) {
   return (
     <>
       <VirtualList
-        // FlashList can measure a removed row when the list shrinks behind another screen.
-        key={overview.alerts.length}
         items={overview.alerts}
         onRefresh={refreshRecords}
         renderItem={alert =>
