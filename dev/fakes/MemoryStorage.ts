@@ -15,6 +15,8 @@ export class MemoryStorage implements KeyValueStorage {
   isFull = false;
   private readonly values = new Map<string, string>();
 
+  constructor(private readonly maxValueLength = MAX_VALUE_LENGTH) {}
+
   async getItem(key: string) {
     return this.values.get(key) ?? null;
   }
@@ -34,8 +36,8 @@ export class MemoryStorage implements KeyValueStorage {
 
   async setMany(entries: Record<string, string>) {
     assertKeyCount(Object.keys(entries).length);
-    if (Object.values(entries).some(value => value.length > MAX_VALUE_LENGTH)) {
-      throw new Error(`value.length must be <= ${MAX_VALUE_LENGTH}`);
+    if (Object.values(entries).some(value => value.length > this.maxValueLength)) {
+      throw new Error(`value.length must be <= ${this.maxValueLength}`);
     }
     if (this.isFull) {
       throw new Error('database or disk is full (code 13 SQLITE_FULL)');
@@ -61,7 +63,9 @@ export class MemoryStorage implements KeyValueStorage {
 export function createMemoryStorageFactory(): (name: string) => MemoryStorage {
   const storagesByName = new Map<string, MemoryStorage>();
   return name => {
-    const storage = storagesByName.get(name) ?? new MemoryStorage();
+    // "files" backs the fake file system, which has no size limit.
+    const storage =
+      storagesByName.get(name) ?? new MemoryStorage(name === 'files' ? Infinity : MAX_VALUE_LENGTH);
     storagesByName.set(name, storage);
     return storage;
   };
