@@ -8,6 +8,7 @@ import type { DeviceFault } from '../preview/previewControls';
 type ControlRole = 'button' | 'tab' | 'radio' | 'checkbox' | 'switch';
 
 const ACTION_TIMEOUT_MS = 30_000;
+const UNSUBSCRIBE_DELAY_MS = 400;
 
 /** Runs in the page. */
 function adoptStyleSheet(css: string): void {
@@ -71,6 +72,13 @@ export class PreviewPhone {
 
   setPosition(position: Position): Promise<void> {
     return this.page.evaluate(value => window.previewControls?.setPosition(value), position);
+  }
+
+  /** Unsubscribes first: the emulator keeps a closed tab's listeners, and they slow every later write. */
+  async close(): Promise<void> {
+    await this.setFault('offline');
+    await this.page.waitForTimeout(UNSUBSCRIBE_DELAY_MS);
+    await this.page.close();
   }
 
   async restartApp(): Promise<void> {

@@ -67,7 +67,7 @@ async function captureScene(
     defects.push(String(error));
     await captureScreen('failure');
   }
-  await phone.page.close();
+  await phone.close();
   return [...defects, ...phone.consoleErrors];
 }
 

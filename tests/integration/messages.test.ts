@@ -179,12 +179,14 @@ it('pushes a new message without its text, and nothing from before the first syn
 it('copies a new key to more threads than one transaction holds', async () => {
   const { owner, subject, threadId } = await createTestChat();
   await owner.runCommand('openThread', { subject });
-  const thread = await fetchServerRecord('threads', threadId);
+  const thread = await owner.waitForRecord('threads', threadId);
+  const fields = JSON.parse(JSON.stringify(thread));
   await Promise.all(
     Array.from({ length: THREAD_BATCH_SIZE }, () =>
       seedServerRecord('threads', {
-        ...thread,
+        ...fields,
         id: createId(),
+        updatedAt: new Date(),
         customerId: null,
         memberIds: [owner.account.id],
         readScopes: [],

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getLastEventTime } from '../../../domain/jobs/job';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -11,6 +12,7 @@ import { JobCard } from '../Jobs/components/JobCard';
 
 export function JobHistoryScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useRecords('jobs', { where: { customerId: useAccount().id } });
 
   return (
@@ -22,6 +24,10 @@ export function JobHistoryScreen() {
               icon="time"
               title={t('vehicles.noHistoryTitle')}
               message={t('vehicles.noHistoryMessage')}
+              action={{
+                label: t('finder.chooseGarage'),
+                onPress: () => navigation.navigate('GarageFinder', { draft: {} }),
+              }}
             />
           ) : (
             <VirtualList

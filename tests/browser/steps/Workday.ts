@@ -31,8 +31,11 @@ export class Workday {
     this.phones[role] = phone;
   }
 
-  closePhones() {
-    return this.browser.close();
+  async closePhones() {
+    for (const phone of Object.values(this.phones)) {
+      await phone.close();
+    }
+    await this.browser.close();
   }
 
   getConsoleErrors() {
