@@ -110,7 +110,7 @@ const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1, marginHorizontal: -spacing.gutter },
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
   header: { paddingBottom: spacing.md },
-  emptyState: { paddingTop: 2 * spacing.xxl },
+  emptyState: { minHeight: 440 },
   spaced: { paddingTop: spacing.md },
   row: {
     paddingHorizontal: spacing.lg,

@@ -35,7 +35,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {children}
       {/* Over the header, where it hides neither content nor the pinned button. */}
       {toast && (
-        <View style={[styles.container, { top: insets.top + spacing.md }]}>
+        <View style={[styles.container, { top: insets.top + spacing.sm }]}>
           <View style={styles.toast}>
             <Icon name={toast.icon} color="inverse" />
             <AppText variant="bodyStrong" color="inverse">
@@ -51,16 +51,15 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 const useStyles = createStyles(({ colors, shadows }) => ({
   container: {
     position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    alignItems: 'center',
+    left: spacing.md,
+    right: spacing.md,
     pointerEvents: 'none',
   },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
+    minHeight: 56,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.control,

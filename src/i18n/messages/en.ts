@@ -47,4 +47,10 @@ export const en = {
     failed: 'Not sent',
   },
   details: 'Chat details',
+  emptyActions: {
+    Find: 'Find a garage or shop',
+    Jobs: 'See jobs',
+    Home: 'See offers',
+    Orders: 'See orders',
+  },
 };

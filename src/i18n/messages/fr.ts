@@ -51,4 +51,10 @@ export const fr: Translation<typeof en> = {
     failed: 'Non envoyé',
   },
   details: 'Détails de la discussion',
+  emptyActions: {
+    Find: 'Trouver un garage',
+    Jobs: 'Voir les interventions',
+    Home: 'Voir les offres',
+    Orders: 'Voir les commandes',
+  },
 };

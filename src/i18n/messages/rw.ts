@@ -51,4 +51,10 @@ export const rw: Translation<typeof en> = {
     failed: 'Ntibwoherejwe',
   },
   details: 'Ibijyanye n’ikiganiro',
+  emptyActions: {
+    Find: 'Shaka igaraje cyangwa iduka',
+    Jobs: 'Reba imirimo',
+    Home: 'Reba akazi gahari',
+    Orders: 'Reba komande',
+  },
 };

@@ -6,6 +6,7 @@ import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
+import { useIdentity } from '../../hooks/useIdentity';
 import { useRecords } from '../../hooks/useRecords';
 import { sortDescending } from '../../utils/sortDescending';
 import { JobCard } from '../Jobs/components/JobCard';
@@ -14,6 +15,11 @@ export function JobHistoryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useRecords('jobs', { where: { customerId: useAccount().id } });
+  const { role } = useIdentity();
+  const findGarageAction = {
+    label: t('finder.chooseGarage'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Find' }, { pop: true }),
+  };
 
   return (
     <Screen title={t('vehicles.history')} isScrollable={false}>
@@ -24,10 +30,7 @@ export function JobHistoryScreen() {
               icon="time"
               title={t('vehicles.noHistoryTitle')}
               message={t('vehicles.noHistoryMessage')}
-              action={{
-                label: t('finder.chooseGarage'),
-                onPress: () => navigation.navigate('GarageFinder', { draft: {} }),
-              }}
+              action={role === 'customer' ? findGarageAction : undefined}
             />
           ) : (
             <VirtualList
