@@ -20,10 +20,11 @@ const sharedOptions = {
 module.exports = {
   // Each test that uses the emulators signs up its own accounts, and the first calls start cold.
   testTimeout: 120_000,
-  maxWorkers: 2,
+  // Workers mostly wait for the emulators, so two cores keep three busy.
+  maxWorkers: 3,
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    { ...sharedOptions, displayName: 'node', testMatch: ['**/*.test.ts'] },
+    { ...sharedOptions, displayName: 'node', testMatch: ['**/*.test.ts'], transform: { '\\.[jt]s$': './tests/support/esbuildTransformer.js' } },
     {
       ...sharedOptions,
       displayName: 'app',

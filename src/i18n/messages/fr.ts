@@ -53,7 +53,7 @@ export const fr: Translation<typeof en> = {
   details: 'Détails de la discussion',
   emptyActions: {
     Find: 'Trouver un garage',
-    Jobs: 'Voir les interventions',
+    Jobs: 'Voir les travaux',
     Home: 'Voir les offres',
     Orders: 'Voir les commandes',
   },

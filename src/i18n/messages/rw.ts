@@ -53,7 +53,7 @@ export const rw: Translation<typeof en> = {
   details: 'Ibijyanye n’ikiganiro',
   emptyActions: {
     Find: 'Shaka igaraje cyangwa iduka',
-    Jobs: 'Reba imirimo',
+    Jobs: 'Reba akazi',
     Home: 'Reba akazi gahari',
     Orders: 'Reba komande',
   },

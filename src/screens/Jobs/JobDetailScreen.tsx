@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getNextJobAction, type JobBilling } from '../../../domain/jobs/getNextJobAction';
+import { getNextJobAction } from '../../../domain/jobs/getNextJobAction';
 import { canInvoiceJob } from '../../../domain/jobs/jobStatus';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
@@ -31,9 +31,14 @@ import { ReworkLinks } from './components/ReworkLinks';
 import { ShareDocumentButton } from './components/ShareDocumentButton';
 import { WorkLinesSection } from './components/WorkLinesSection';
 
-/** The bills move up once money is due, or a quote needs an answer. A quote follows its inspection. */
-function getBillingPosition({ quote, invoice, payments }: JobBilling) {
-  if (invoice || payments.some(payment => payment.status === 'pending')) {
+/** The bills move up for a draft, money due or an unanswered quote. A quote follows its inspection. */
+function getBillingPosition({ quote, quoteDraft, invoice, invoiceDraft, payments }: JobRecords) {
+  if (
+    invoice ||
+    invoiceDraft ||
+    quoteDraft ||
+    payments.some(payment => payment.status === 'pending')
+  ) {
     return 'first';
   }
   return quote?.status === 'sent' ? 'afterVehicle' : 'last';
