@@ -10,6 +10,13 @@ export function launchBrowser(extraArguments: string[] = []): Promise<Browser> {
   }
   return chromium.launch({
     executablePath,
-    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none', ...extraArguments],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--font-render-hinting=none',
+      // Each window would spend a second of CPU on its invisible address bar.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,PreloadTopChromeWebUI',
+      ...extraArguments,
+    ],
   });
 }

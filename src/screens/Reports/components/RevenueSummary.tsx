@@ -18,7 +18,8 @@ export function RevenueSummary({ report, unit }: { report: RevenueReportData; un
   const { t } = useTranslation();
   const { formatMoney, formatPattern, formatQuantity } = useFormatters();
 
-  function formatAxisAmount(amount: number): string {
+  function formatAxisAmount(exactAmount: number): string {
+    const amount = Number(exactAmount.toPrecision(3));
     if (amount >= 1_000_000) {
       return t('reports.millions', { value: formatQuantity(amount / 1_000_000) });
     }
