@@ -10,10 +10,14 @@ const UNCOMPILED_PACKAGES = [
   'nanoid',
 ];
 
+const ESBUILD_TRANSFORMER = './tests/support/esbuildTransformer.js';
+
 const sharedOptions = {
   testEnvironment: 'node',
   roots: ['domain', 'src', 'functions/src', 'dev', 'tests'],
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+  // Reading a global is slow inside Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'Float64Array', 'Math', 'Object', 'Uint8Array'],
   setupFilesAfterEnv: ['./tests/support/setUpCleanup.ts', './tests/support/setUpFetch.ts'],
 };
 
@@ -22,14 +26,22 @@ module.exports = {
   testTimeout: 120_000,
   // Workers mostly wait for the emulators, so two cores keep three busy.
   maxWorkers: 3,
+  testSequencer: './tests/support/BrowserFirstSequencer.js',
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    { ...sharedOptions, displayName: 'node', testMatch: ['**/*.test.ts'], transform: { '\\.[jt]s$': './tests/support/esbuildTransformer.js' } },
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.[jt]s$': ESBUILD_TRANSFORMER },
+    },
     {
       ...sharedOptions,
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: ['**/*.test.tsx'],
+      // The preset's Babel transform still applies to dependencies.
+      transform: { '^(?!.*node_modules).*\\.tsx?$': ESBUILD_TRANSFORMER },
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     },
   ],

@@ -1,9 +1,14 @@
 const { transformSync } = require('esbuild');
 
-/** For tests without React Native. It is faster than Babel, and keeps async functions native. */
+/** Faster than Babel, and keeps async functions native. */
 module.exports = {
-  process(sourceText, sourcefile) {
-    const options = { loader: 'ts', format: 'cjs', target: 'node20', sourcemap: true, sourcefile };
-    return transformSync(sourceText, options);
-  },
+  process: (sourceText, sourcefile) =>
+    transformSync(sourceText, {
+      sourcefile,
+      loader: sourcefile.endsWith('.tsx') ? 'tsx' : 'ts',
+      jsx: 'automatic',
+      format: 'cjs',
+      target: 'node20',
+      sourcemap: true,
+    }),
 };
