@@ -21,7 +21,7 @@ export function useLocalQuery<Data>(
     queryFn: () => loadData(database),
     // A covered screen keeps its last result, and reads again when it returns to the front.
     enabled: useIsScreenFocused(),
-    meta: { collections },
+    meta: { collections, keepsPreviousData },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     staleTime: Infinity,
     // An unchanged record keeps its identity already, so a deep comparison would be wasted work.

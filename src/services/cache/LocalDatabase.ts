@@ -8,6 +8,7 @@ import type { Page } from './Page';
 import { RecordCache } from './RecordCache';
 import { RecordOverlay } from './RecordOverlay';
 import type { RecordQuery } from './recordQuery';
+import { removeDuplicateRecords } from './removeDuplicateRecords';
 
 interface PageQuery<Name extends CollectionName> {
   where?: RecordFilter<Name>;
@@ -68,7 +69,10 @@ export class LocalDatabase {
       if (items.length >= minCount) {
         return { items, hasMore: true };
       }
-      items = items.concat(await overlay.queryRecords(collection, { partition, where }));
+      // A concurrent write can move a record from a partition that has been read.
+      items = removeDuplicateRecords(
+        items.concat(await overlay.queryRecords(collection, { partition, where })),
+      );
     }
     return { items, hasMore: false };
   }
