@@ -16,6 +16,7 @@ import { LocalDatabase } from '../cache/LocalDatabase';
 import { PersistentQueue } from '../sync/PersistentQueue';
 import { findDependentEntries } from './findHeldEntries';
 import {
+  claimEntry,
   createEntryFields,
   getCreatedIds,
   getWriteSummary,
@@ -41,6 +42,9 @@ interface OutboxOptions {
 /** Accepts an account's changes. Each method resolves once its entry is on disk. */
 export class Outbox {
   readonly queue: PersistentQueue<OutboxEntry>;
+  /** Entries that were stored already marked as sent, which OutboxSender need not store again. */
+  readonly preclaimedEntries = new WeakSet<OutboxEntry>();
+  isSenderRunning = false;
 
   constructor(private readonly options: OutboxOptions) {
     this.queue = options.queue;
@@ -59,14 +63,12 @@ export class Outbox {
         predictedWrites: [],
       };
       const predictedWrites = await predictCommand(database.getOverlay(), accountId, entry);
-      await this.queue.saveEntries([
-        {
-          ...entry,
-          predictedWrites,
-          createdIds: getCreatedIds(predictedWrites),
-          summary: getWriteSummary(predictedWrites[0]),
-        },
-      ]);
+      await this.enqueueCommand({
+        ...entry,
+        predictedWrites,
+        createdIds: getCreatedIds(predictedWrites),
+        summary: getWriteSummary(predictedWrites[0]),
+      });
     });
   }
 
@@ -143,6 +145,16 @@ export class Outbox {
 
   private createFields() {
     return createEntryFields(this.queue.getNextSequence(), this.options.getCurrentTime());
+  }
+
+  /** A command that will be sent at once takes one storage write, so it leaves before the screen renders. */
+  private enqueueCommand(entry: CommandEntry): Promise<void> {
+    if (!this.isSenderRunning || this.queue.getEntries().length > 0) {
+      return this.queue.saveEntries([entry]);
+    }
+    const claimedEntry = claimEntry(entry);
+    this.preclaimedEntries.add(claimedEntry);
+    return this.queue.saveEntries([claimedEntry]);
   }
 
   private findRecordEntries(write: RecordWrite): RecordEntry[] {

@@ -9,7 +9,7 @@ import type { MutationTransport } from '../sync/transports';
 import { buildCommandRequest } from './buildCommandRequest';
 import { findHeldEntries } from './findHeldEntries';
 import { Outbox } from './Outbox';
-import { getEntryWrites, type OutboxEntry } from './outboxEntry';
+import { claimEntry, getEntryWrites, type OutboxEntry } from './outboxEntry';
 
 interface OutboxSenderOptions {
   outbox: Outbox;
@@ -70,11 +70,10 @@ export class OutboxSender {
     if (batch.some(entry => entry.attemptCount >= MAX_ATTEMPT_COUNT)) {
       return [];
     }
-    const claimedEntries = batch.map(entry => ({
-      ...entry,
-      isOutcomeUnknown: true,
-      sendCount: entry.sendCount + 1,
-    }));
+    if (batch.every(entry => this.options.outbox.preclaimedEntries.delete(entry))) {
+      return batch;
+    }
+    const claimedEntries = batch.map(claimEntry);
     await this.queue.saveEntries(claimedEntries);
     return claimedEntries;
   }

@@ -105,3 +105,8 @@ export function isEntryForRecord(
     entry.write.record.id === record.id
   );
 }
+
+/** Marks an entry as sent. The result must be on disk before the request leaves. */
+export function claimEntry(entry: OutboxEntry): OutboxEntry {
+  return { ...entry, isOutcomeUnknown: true, sendCount: entry.sendCount + 1 };
+}

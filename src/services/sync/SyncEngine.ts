@@ -114,6 +114,7 @@ export class SyncEngine {
     Promise.all([resetAttemptCounts(outbox.queue), resetAttemptCounts(files.uploads)]).catch(
       device.reportError,
     );
+    outbox.isSenderRunning = true;
     this.outboxWorker.start();
     this.uploadWorker.start();
   }
@@ -143,6 +144,7 @@ export class SyncEngine {
         .catch(this.options.device.reportError);
     }
     this.deltaSync.stop();
+    this.options.outbox.isSenderRunning = false;
     this.outboxWorker.stop();
     this.uploadWorker.stop();
   }
