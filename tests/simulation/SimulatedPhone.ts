@@ -45,7 +45,7 @@ export class SimulatedPhone {
     const transport = {
       sendCommands: requests => this.network.sendCommands(this.profile.id, requests),
     };
-    this.account.outbox.isSenderRunning = true;
+    outbox.isSenderRunning = true;
     this.sender = new OutboxSender({
       outbox,
       cache: database.cache,

@@ -38,7 +38,7 @@ function NewJobEditor({ businessId, initialEntry }: NewJobEditorProps) {
   const { runAction, errorMessage } = useAction();
   const [jobId, newCustomerId, newVehicleId] = [useNewId(), useNewId(), useNewId()];
   // The form opens at once, and suggests returning customers when they have loaded.
-  const entries = useCustomerVehicles(businessId, { needsAllItems: true }).data?.items;
+  const { data: customerPage } = useCustomerVehicles(businessId, { needsAllItems: true });
   const form = useNewJobForm(initialEntry);
   const photoIds = useController({ control: form.control, name: 'photoIds' }).field;
   const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
@@ -47,8 +47,10 @@ function NewJobEditor({ businessId, initialEntry }: NewJobEditorProps) {
     form.handleSubmit(
       ({ customerId, name, phone, vehicleId, plate, type, make, model, ...intake }) =>
         runAction(async () => {
-          const allEntries =
-            entries ?? (await loadCustomerVehicles(database, businessId, Infinity)).items;
+          const { items: allEntries } =
+            customerPage?.hasMore === false
+              ? customerPage
+              : await loadCustomerVehicles(database, businessId, Infinity);
           const repeatedRecords = findRepeatedRecords(allEntries, {
             customerId,
             name,
@@ -93,7 +95,7 @@ function NewJobEditor({ businessId, initialEntry }: NewJobEditorProps) {
         )
       }
     >
-      <NewJobPartyFields form={form} entries={entries ?? []} />
+      <NewJobPartyFields form={form} entries={customerPage?.items ?? []} />
       <SectionTitle title={t('jobs.job')} />
       <FormProvider {...form}>
         <IntakeFields />

@@ -46,5 +46,6 @@ export async function buildPdf(content: PdfContent): Promise<string> {
     await drawPdfBlock(layout, block);
   }
   layout.drawFooters(content.footer);
-  return document.saveAsBase64();
+  // Compressing a page is slow, so pdf-lib yields more often than its default of 50 objects.
+  return document.saveAsBase64({ objectsPerTick: 8 });
 }

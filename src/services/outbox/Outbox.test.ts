@@ -1,6 +1,7 @@
 import { createVehicleFields } from '../../../dev/client/factories';
 import { createLocalAccount } from '../../../tests/support/createLocalAccount';
 import { CUSTOMER, OWNER, SERVICE_REQUEST } from '../../../tests/support/jobFixtures';
+import { OutboxSender } from './OutboxSender';
 
 const vehicle = createVehicleFields({ id: 'vehicle' });
 
@@ -68,4 +69,23 @@ it('lists a corrupt entry instead of dropping it', async () => {
   const { outbox } = await createLocalAccount(CUSTOMER, device);
 
   expect(outbox.queue.corruptKeys.getValue()).toEqual(['entry']);
+});
+
+it('stores a lone command once before sending it', async () => {
+  const { outbox, database, device } = await createLocalAccount(OWNER);
+  const setMany = jest.spyOn(device.openStorage('outbox-owner'), 'setMany');
+  const sendCommands = jest.fn(async () => []);
+  const sender = new OutboxSender({
+    outbox,
+    cache: database.cache,
+    transport: { sendCommands },
+    isOnline: device.isOnline,
+  });
+  outbox.isSenderRunning = true;
+  await outbox.submitCommand('startWork', { jobId: 'job' });
+
+  await sender.sendNextBatch();
+
+  expect(sendCommands).toHaveBeenCalledWith([expect.objectContaining({ sendCount: 1 })]);
+  expect(setMany).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import type { PartWithCost } from '../../../../domain/stock/planPartImport';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useLocalQuery } from '../../../hooks/useRecords';
@@ -6,21 +5,12 @@ import { loadLowParts, loadPartPage } from '../../../services/stock/loadParts';
 
 /** Returns the first parts at once, and then all of them, which search and totals need. */
 export function useParts(businessId: string) {
-  const [needsAllItems, setNeedsAllItems] = useState(false);
-  const query = usePagedQuery(
+  return usePagedQuery(
     ['currentParts', businessId],
     ['parts'],
     (database, minCount) => loadPartPage(database, businessId, minCount),
-    { needsAllItems },
+    { needsAllItems: true },
   );
-  const hasMore = query.data?.hasMore;
-
-  useEffect(() => {
-    if (hasMore) {
-      setNeedsAllItems(true);
-    }
-  }, [hasMore]);
-  return query;
 }
 
 export function useLowParts(businessId: string) {
