@@ -52,23 +52,20 @@ export class Outbox {
 
   /** Throws a CommandError, and queues nothing, when local data already shows a rule violation. */
   submitCommand<Name extends CommandName>(name: Name, input: CommandInput<Name>): Promise<void> {
-    const { accountId, database } = this.options;
+    return this.submitCommands(name, [input]);
+  }
+
+  /** Queues one command per input. None is sent until all are queued, so responses cannot delay the rest. */
+  submitCommands<Name extends CommandName>(
+    name: Name,
+    inputs: CommandInput<Name>[],
+    onQueued?: (input: CommandInput<Name>) => void,
+  ): Promise<void> {
     return this.queue.mutex.runExclusive(async () => {
-      // The JSON round trip drops undefined values, which a callable would send as null.
-      const entry: CommandEntry = {
-        ...this.createFields(),
-        type: 'command',
-        name,
-        input: JSON.parse(JSON.stringify(input)),
-        predictedWrites: [],
-      };
-      const predictedWrites = await predictCommand(database.getOverlay(), accountId, entry);
-      await this.enqueueCommand({
-        ...entry,
-        predictedWrites,
-        createdIds: getCreatedIds(predictedWrites),
-        summary: getWriteSummary(predictedWrites[0]),
-      });
+      for (const input of inputs) {
+        await this.enqueueCommand(await this.createCommandEntry(name, input));
+        onQueued?.(input);
+      }
     });
   }
 
@@ -145,6 +142,25 @@ export class Outbox {
 
   private createFields() {
     return createEntryFields(this.queue.getNextSequence(), this.options.getCurrentTime());
+  }
+
+  private async createCommandEntry(name: CommandName, input: unknown): Promise<CommandEntry> {
+    const { accountId, database } = this.options;
+    // The JSON round trip drops undefined values, which a callable would send as null.
+    const entry: CommandEntry = {
+      ...this.createFields(),
+      type: 'command',
+      name,
+      input: JSON.parse(JSON.stringify(input)),
+      predictedWrites: [],
+    };
+    const predictedWrites = await predictCommand(database.getOverlay(), accountId, entry);
+    return {
+      ...entry,
+      predictedWrites,
+      createdIds: getCreatedIds(predictedWrites),
+      summary: getWriteSummary(predictedWrites[0]),
+    };
   }
 
   /** A command that will be sent at once takes one storage write, so it leaves before the screen renders. */

@@ -58,9 +58,12 @@ export async function submitPartImport(
   onProgress?: (savedRowCount: number) => void,
 ): Promise<void> {
   let savedRowCount = 0;
-  for (const batch of splitIntoBatches(rows, LIMITS.importBatchSize)) {
-    await outbox.submitCommand('importParts', { ...options, rows: batch });
-    savedRowCount += batch.length;
+  const inputs = splitIntoBatches(rows, LIMITS.importBatchSize).map(batch => ({
+    ...options,
+    rows: batch,
+  }));
+  await outbox.submitCommands('importParts', inputs, input => {
+    savedRowCount += input.rows.length;
     onProgress?.(savedRowCount);
-  }
+  });
 }
