@@ -77,6 +77,10 @@ export function assertSkuUnused(existingPart: Part | null): void {
   }
 }
 
+export function isBusinessPartId(partId: string, businessId: string): boolean {
+  return partId.startsWith(`${businessId}_`);
+}
+
 export function isLowStock(part: Pick<Part, 'qty' | 'reorderLevel'>): boolean {
   return part.qty <= part.reorderLevel;
 }

@@ -13,12 +13,12 @@ import { BusinessSetupPrompt } from '../Business/components/BusinessSetupPrompt'
 import { AddPartPrompt } from './components/AddPartPrompt';
 import { PartList } from './components/PartList';
 import { StockActionsSheet } from './components/StockActionsSheet';
-import { useLowParts, useParts } from './hooks/useParts';
+import { useLowPartCount, useParts } from './hooks/useParts';
 
 function StockFooterButton({ business }: { business: Business }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const lowCount = useLowParts(business.id).data?.length ?? 0;
+  const lowCount = useLowPartCount(business.id);
   const params = { businessId: business.id };
 
   if (business.kind === 'retailer') {

@@ -81,3 +81,12 @@ it('streams the predicted version of a record in place of the confirmed one', as
     'week9 v2',
   ]);
 });
+
+it('omits from a view the id of a record that a prediction removes from it', async () => {
+  const { record } = createJobWrite('week9', 9, 2);
+  const database = await openDatabase([
+    { collection: 'jobs', record: { ...record, status: 'cancelled' } },
+  ]);
+
+  expect(await database.getOverlay().listViewIds('jobs', 'open')).toEqual(['week10', 'week11']);
+});

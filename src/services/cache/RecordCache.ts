@@ -5,6 +5,7 @@ import {
   COLLECTION_NAMES,
   type CollectionName,
   type RecordOf,
+  type ViewOf,
 } from '../../../domain/registry/collections';
 import type { KeyValueStorage } from '../../platform/storage';
 import { createBatchedLoader } from '../../utils/createBatchedLoader';
@@ -14,6 +15,7 @@ import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { encodeCachedRecord } from './cachedRecordText';
 import {
   findQueryIndexKey,
+  getIndexKey,
   getIndexSignature,
   getPartitionKey,
   getPartitionListKey,
@@ -86,6 +88,13 @@ export class RecordCache {
       const records = await this.loader.readWithoutCaching(collection, ids);
       await handleBatch(records.filter(record => record !== null));
     }
+  }
+
+  listViewIds<Name extends CollectionName>(
+    collection: Name,
+    view: ViewOf<Name>,
+  ): Promise<string[]> {
+    return this.loadIds(getIndexKey(collection, view));
   }
 
   /** The result is unordered. */

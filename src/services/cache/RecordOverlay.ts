@@ -47,6 +47,23 @@ export class RecordOverlay implements RecordSource {
     return this.queryRecords(collection, { view, where: filter });
   }
 
+  /** Reads the view's index, and no record that lacks a prediction. */
+  async listViewIds<Name extends CollectionName>(
+    collection: Name,
+    view: ViewOf<Name>,
+  ): Promise<string[]> {
+    const predictions = this.getPredictions(collection);
+    const [confirmedIds, ...predictedRecords] = await Promise.all([
+      this.cache.listViewIds(collection, view),
+      ...[...predictions.keys()].map(id => this.loadRecord(collection, id)),
+    ]);
+    const predictedIds = (predictedRecords as (StoredRecord<Name> | null)[])
+      .filter(isLiveRecord<RecordOf<Name>>)
+      .filter(record => matchesQuery(collection, record, { view }))
+      .map(record => record.id);
+    return [...confirmedIds.filter(id => !predictions.has(id)), ...predictedIds];
+  }
+
   /** In ascending order. */
   async listPartitions(collection: CollectionName): Promise<string[]> {
     const predictedPartitions = [...this.getPredictions(collection).values()]

@@ -15,7 +15,7 @@ export function getRecordKey(collection: CollectionName, id: string): string {
   return `record/${collection}/${id}`;
 }
 
-function getIndexKey(collection: CollectionName, indexName: string): string {
+export function getIndexKey(collection: CollectionName, indexName: string): string {
   return `${INDEX_KEY_PREFIX}${collection}/${indexName}`;
 }
 

@@ -1,5 +1,5 @@
 import { createSearchFilter } from '../../../domain/input/search';
-import type { Part } from '../../../domain/stock/part';
+import { isBusinessPartId, type Part } from '../../../domain/stock/part';
 import type { PartWithCost } from '../../../domain/stock/planPartImport';
 import { fillSearchCache } from '../../utils/fillSearchCache';
 import { sortByName } from '../../utils/sortByName';
@@ -29,6 +29,11 @@ export async function loadPartPage(
     await fillSearchCache(items, searchParts);
   }
   return { items: await sortByName(items), hasMore };
+}
+
+export async function countLowParts(database: LocalDatabase, businessId: string): Promise<number> {
+  const partIds = await database.getOverlay().listViewIds('parts', 'low');
+  return partIds.filter(partId => isBusinessPartId(partId, businessId)).length;
 }
 
 /** Returns the low parts from the index, the smallest qty first. */
