@@ -5,6 +5,7 @@ import {
 } from '../../dev/client/garageFactories';
 import { waitUntil } from '../../dev/client/waitUntil';
 import { loadInspectionDraft, saveInspectionDraft } from '../../src/services/jobs/inspectionDrafts';
+import { createId } from '../../src/utils/createId';
 import { createInspectionItem, expectRejection } from '../support/garageFixtures';
 import {
   fetchServerRecord,
@@ -91,4 +92,20 @@ it('deactivation clears a change that the mechanic queued offline', async () => 
 
   await expect(waitUntil(() => queue.getEntries().length === 0)).resolves.toBe(true);
   expect(await fetchServerRecord('jobs', walkIn.jobId)).toBeUndefined();
+});
+
+it('invites a staff member whose creation is still queued', async () => {
+  const { owner, businessId } = await createTestGarage();
+  const staffId = createId();
+  await owner.account.outbox.submitCommand('updateProfile', { name: 'Claude' });
+  await owner.account.outbox.submitCommand('saveStaffMember', {
+    id: staffId,
+    businessId,
+    name: 'Eric',
+    title: '',
+  });
+
+  const invite = await owner.account.callFunction('createStaffInvite', { staffId });
+
+  expect(invite.code).toHaveLength(8);
 });

@@ -16,6 +16,7 @@ import { Messenger } from '../messaging/Messenger';
 import { withThreadAddressing } from '../messaging/withThreadAddressing';
 import { Outbox } from '../outbox/Outbox';
 import { getEntryWrites, outboxEntrySchema } from '../outbox/outboxEntry';
+import { waitForQueuedChanges } from '../outbox/waitForQueuedChanges';
 import { PersistentQueue } from '../sync/PersistentQueue';
 import { SyncEngine, type Transports } from '../sync/SyncEngine';
 import { SyncState } from '../sync/SyncState';
@@ -113,6 +114,10 @@ export class Account {
     name: Name,
     input: CallableInput<Name>,
   ): Promise<CallableOutput<Name>> {
+    if (this.outbox.isSenderRunning) {
+      // The server must first have any queued change to a record that input names.
+      await waitForQueuedChanges(this.outbox, Object.values(input));
+    }
     const response = await this.connection.callFunction<CallableResponse<CallableOutput<Name>>>(
       name,
       input,
