@@ -96,16 +96,16 @@ it('deactivation clears a change that the mechanic queued offline', async () => 
 
 it('invites a staff member whose creation is still queued', async () => {
   const { owner, businessId } = await createTestGarage();
-  const staffId = createId();
+  const queuedStaffId = createId();
   await owner.account.outbox.submitCommand('updateProfile', { name: 'Claude' });
   await owner.account.outbox.submitCommand('saveStaffMember', {
-    id: staffId,
+    id: queuedStaffId,
     businessId,
     name: 'Eric',
     title: '',
   });
 
-  const invite = await owner.account.callFunction('createStaffInvite', { staffId });
+  const invite = await owner.account.callFunction('createStaffInvite', { staffId: queuedStaffId });
 
   expect(invite.code).toHaveLength(8);
 });
