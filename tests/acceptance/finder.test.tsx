@@ -5,7 +5,7 @@ import { renderApp } from '../support/renderApp';
 import { fetchServerRecords } from '../support/serverRecords';
 import { createTestAccount, createTestGarage } from '../support/testClients';
 
-/** Returns the function that calls the latest handler, as Android does. */
+/** Returns the function that calls the latest handler, as Android does. Call it before rendering. */
 function simulateAndroidBackButton() {
   jest.replaceProperty(Platform, 'OS', 'android');
   const subscriptionSpy = jest.spyOn(BackHandler, 'addEventListener');
@@ -46,9 +46,9 @@ it('turns a reported problem into a request, to a garage found by an old town na
 });
 
 it("closes the town list with Android's back button, and stays on Find", async () => {
+  const pressBackButton = simulateAndroidBackButton();
   const app = renderApp(await createTestAccount());
   await app.press('Find', 'tab');
-  const pressBackButton = simulateAndroidBackButton();
   await app.press('Choose a town');
   await app.findByLabelText('Town or district');
 
