@@ -20,11 +20,16 @@ export function createFakeFileSystem(storage: KeyValueStorage): PrivateFileSyste
     return storage.setItem(path, data);
   }
 
-  async function readBase64(path: string): Promise<string> {
+  async function readStoredData(path: string): Promise<string> {
     const data = await storage.getItem(path);
     if (data === null) {
       throw new Error(`ENOENT: no such file ${path}`);
     }
+    return data;
+  }
+
+  async function readBase64(path: string): Promise<string> {
+    const data = await readStoredData(path);
     const appendedText = appendedTextByPath.get(path);
     return appendedText ? Base64.encode(Base64.decode(data) + appendedText) : data;
   }
@@ -34,6 +39,7 @@ export function createFakeFileSystem(storage: KeyValueStorage): PrivateFileSyste
     readBase64,
     writeBase64,
     async appendText(path, text) {
+      await readStoredData(path);
       appendedTextByPath.set(path, (appendedTextByPath.get(path) ?? '') + text);
     },
     hasFile: async path => (await storage.getItem(path)) !== null,

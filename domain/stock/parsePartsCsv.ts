@@ -74,29 +74,42 @@ function parseRow(
     : result.data;
 }
 
-/** Reads a stock list. Each data row becomes a part or at least one error. */
-export function parsePartsCsv(text: string): ParsedPartsCsv {
+/** parsePartsCsv in steps: pass rows to parseRows in order, in batches of any size. */
+export function createPartsCsvParser(text: string) {
   const table = readPartsTable(text);
+  const result: ParsedPartsCsv = { parts: [], errors: 'errors' in table ? table.errors : [] };
   if ('errors' in table) {
-    return { parts: [], errors: table.errors };
+    return { result, rows: [], parseRows: () => undefined };
   }
 
-  const partsBySku = new Map<string, CsvPart>();
-  const errors: CsvError[] = [];
-  for (const row of table.rows.filter(candidate => !isTotalRow(table.header, candidate))) {
-    const result = parseRow(table.header, row);
-    if (Array.isArray(result)) {
-      errors.push(...result);
-    } else if (partsBySku.has(normalizeSku(result.sku))) {
-      errors.push({
-        rowNumber: row.rowNumber,
-        column: 'sku',
-        cellText: result.sku,
-        code: 'sku_duplicated',
-      });
+  const { header } = table;
+  const usedSkus = new Set<string>();
+  function addPart(part: CsvPart, rowNumber: number): void {
+    const sku = normalizeSku(part.sku);
+    if (usedSkus.has(sku)) {
+      result.errors.push({ rowNumber, column: 'sku', cellText: part.sku, code: 'sku_duplicated' });
     } else {
-      partsBySku.set(normalizeSku(result.sku), result);
+      usedSkus.add(sku);
+      result.parts.push(part);
     }
   }
-  return { parts: [...partsBySku.values()], errors };
+
+  function parseRows(rows: PartsTableRow[]): void {
+    for (const row of rows.filter(candidate => !isTotalRow(header, candidate))) {
+      const partOrErrors = parseRow(header, row);
+      if (Array.isArray(partOrErrors)) {
+        result.errors.push(...partOrErrors);
+      } else {
+        addPart(partOrErrors, row.rowNumber);
+      }
+    }
+  }
+  return { result, rows: table.rows, parseRows };
+}
+
+/** Reads a stock list. Each data row becomes a part or at least one error. */
+export function parsePartsCsv(text: string): ParsedPartsCsv {
+  const { result, rows, parseRows } = createPartsCsvParser(text);
+  parseRows(rows);
+  return result;
 }

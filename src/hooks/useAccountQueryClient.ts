@@ -1,7 +1,10 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { CollectionName } from '../../domain/registry/collections';
 import { Account } from '../services/account/Account';
+
+// The default is a timer, which shows a saved change one frame later.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Cancelling a long list's read on each change would starve it during an import or a first sync. */
 function isListBeingRead(query: Query): boolean {

@@ -1,15 +1,10 @@
 import type { JobBilling } from '../../domain/jobs/getNextJobAction';
 import type { Job } from '../../domain/jobs/job';
-import { LocalDatabase } from '../services/cache/LocalDatabase';
-import { loadBillingRecords, loadJobRecords } from '../services/jobs/loadJobRecords';
+import { loadJobRecords } from '../services/jobs/loadJobRecords';
 import { useLocalQuery } from './useRecords';
 
 export interface JobDetails extends JobBilling {
   job: Job;
-}
-
-export function loadJobBilling(database: LocalDatabase, jobId: string): Promise<JobBilling> {
-  return loadBillingRecords(database, jobId);
 }
 
 /** data is null when the job is not available. */

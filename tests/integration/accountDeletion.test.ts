@@ -166,8 +166,8 @@ it('finishes a deletion that was interrupted half-way, in the hourly function', 
   const { uid, personalValues } = data;
   await restoreDocuments();
   await startAccountDeletion(uid);
-  let pageCount = 0;
-  await continueAccountDeletion(uid, () => (pageCount += 1) > 20);
+  let transactionCount = 0;
+  await continueAccountDeletion(uid, () => (transactionCount += 1) > 10);
   expect(await fetchServerRecords('vehicles', { ownerId: uid })).toHaveLength(1);
   await getDeletionReference(uid).update({ requestedAt: Date.now() - 60 * MS_PER_MINUTE });
 

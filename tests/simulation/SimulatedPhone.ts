@@ -1,6 +1,7 @@
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { createMemoryStorageFactory } from '../../dev/fakes/MemoryStorage';
 import { CommandError } from '../../domain/commands/CommandError';
+import { COLLECTION_NAMES } from '../../domain/registry/collections';
 import { findDependentEntries } from '../../src/services/outbox/findHeldEntries';
 import { OutboxSender } from '../../src/services/outbox/OutboxSender';
 import { SubscriptionGroup } from '../../src/services/sync/SubscriptionGroup';
@@ -110,7 +111,7 @@ export class SimulatedPhone {
         }).then(resolve, reject);
       });
     }
-    await outbox.refreshStalePredictions();
+    await outbox.refreshStalePredictions(COLLECTION_NAMES);
   }
 
   async resolveRejection(shouldRetry) {

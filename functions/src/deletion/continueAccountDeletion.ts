@@ -4,6 +4,7 @@ import { PRIVACY_NOTICE_VERSION, type Profile } from '../../../domain/account/pr
 import { createRecord } from '../../../domain/records/recordWrites';
 import { getOwnerScope, getUserScope } from '../../../domain/records/scopes';
 import type { CollectionName } from '../../../domain/registry/collections';
+import { splitIntoBatches } from '../../../domain/splitIntoBatches';
 import { createServerContext } from '../commands/ServerContext';
 import { getDatabase } from '../database/getDatabase';
 import { runRecordTransaction } from '../database/runRecordTransaction';
@@ -14,7 +15,8 @@ import { DELETION_POLICIES } from './deletionPolicies';
 import type { DeletedAccount, DeletionStep } from './DeletionStep';
 import { getDeletionReference, type AccountDeletion } from './startAccountDeletion';
 
-const PAGE_SIZE = 50;
+const ID_PAGE_SIZE = 2000;
+const TRANSACTION_RECORD_COUNT = 50;
 
 interface DeletionQuery {
   name: string;
@@ -60,25 +62,28 @@ function createAnonymousActor({ uid, ownedBusinessIds, staffIds }: DeletedAccoun
   }).record;
 }
 
-/** Handles the page after lastRecordId, and returns the page's record ids. */
-async function processPage(
-  account: DeletedAccount,
-  { name, collection, filter, step }: DeletionQuery,
-  lastRecordId: string | undefined,
-): Promise<string[]> {
+/** Yields the query's record ids after lastRecordId, one transaction's worth at a time. */
+async function* iterateIdBatches({ collection, filter }: DeletionQuery, lastRecordId?: string) {
   const firstPage = getDatabase()
     .collection(collection)
     .where(filter)
     .orderBy(FieldPath.documentId())
     .select()
-    .limit(PAGE_SIZE);
-  const ids = (
-    await (lastRecordId ? firstPage.startAfter(lastRecordId) : firstPage).get()
-  ).docs.map(({ id }) => id);
-  if (ids.length === 0) {
-    return ids;
-  }
+    .limit(ID_PAGE_SIZE);
+  let cursorId = lastRecordId;
+  do {
+    const { docs } = await (cursorId ? firstPage.startAfter(cursorId) : firstPage).get();
+    const ids = docs.map(({ id }) => id);
+    yield* splitIntoBatches(ids, TRANSACTION_RECORD_COUNT);
+    cursorId = ids[ID_PAGE_SIZE - 1];
+  } while (cursorId);
+}
 
+async function processRecords(
+  account: DeletedAccount,
+  { name, collection, step }: DeletionQuery,
+  ids: string[],
+): Promise<void> {
   await runRecordTransaction(async transaction => {
     const context = createServerContext(transaction, {
       actor: createAnonymousActor(account),
@@ -97,7 +102,6 @@ async function processPage(
       progress: { queryName: name, lastRecordId: ids.at(-1) },
     });
   });
-  return ids;
 }
 
 async function deleteByIdPrefix(collection: string, idPrefix: string): Promise<void> {
@@ -123,7 +127,7 @@ async function deleteUnsyncedDocuments(uid: string): Promise<void> {
   await deleteByIdPrefix('guessCounters', `${uid}_`);
 }
 
-/** Resumes the account's deletion where it stopped. shouldStop is asked before each page. */
+/** Resumes the account's deletion where it stopped. shouldStop is asked before each transaction. */
 export async function continueAccountDeletion(
   uid: string,
   shouldStop: () => boolean,
@@ -140,13 +144,13 @@ export async function continueAccountDeletion(
     queries.findIndex(({ name }) => name === progress?.queryName),
   );
   for (const query of queries.slice(firstQueryIndex)) {
-    let pageIds = query.name === progress?.queryName ? [progress.lastRecordId] : [];
-    do {
+    const lastRecordId = query.name === progress?.queryName ? progress.lastRecordId : undefined;
+    for await (const ids of iterateIdBatches(query, lastRecordId)) {
       if (shouldStop()) {
         return;
       }
-      pageIds = await processPage(deletion, query, pageIds.at(-1));
-    } while (pageIds.length === PAGE_SIZE);
+      await processRecords(deletion, query, ids);
+    }
   }
   await deleteUnsyncedDocuments(uid);
   await deleteAuthUser(uid);

@@ -11,7 +11,7 @@ import { startAccountDeletion } from './startAccountDeletion';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MS_PER_MINUTE;
 const TIMEOUT_SECONDS = 540;
-/** Leaves time for the page in progress to commit before TIMEOUT_SECONDS. */
+/** Leaves time for the transaction in progress to commit before TIMEOUT_SECONDS. */
 const WORK_DURATION_MS = 7 * MS_PER_MINUTE;
 
 function continueUntilDeadline(uid: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 import { isLiveRecord } from '../../../domain/records/parseRecord';
 import { createRecordReader } from '../../../domain/records/RecordReader';
+import { splitIntoBatches } from '../../../domain/splitIntoBatches';
 import { getDatabase } from '../database/getDatabase';
 import { parseSnapshot } from '../database/RecordTransaction';
 import { runRecordTransaction } from '../database/runRecordTransaction';
@@ -41,11 +42,9 @@ export const refreshRemainingThreads = onDocumentUpdated(
       .select()
       .get();
     if (docs.length > THREAD_BATCH_SIZE) {
-      for (let index = 0; index < docs.length; index += THREAD_BATCH_SIZE) {
-        await refreshThreadBatch(
-          docs.slice(index, index + THREAD_BATCH_SIZE).map(({ id }) => id),
-          uid,
-        );
+      const threadIds = docs.map(({ id }) => id);
+      for (const batch of splitIntoBatches(threadIds, THREAD_BATCH_SIZE)) {
+        await refreshThreadBatch(batch, uid);
       }
     }
   },

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { AppText } from '../content/AppText';
@@ -13,7 +13,7 @@ export interface ConnectionNotice {
 /** Set while the device is offline or a download is in progress. */
 export const ConnectionNoticeContext = createContext<ConnectionNotice | null>(null);
 
-export function ConnectionBanner() {
+export const ConnectionBanner = memo(function ConnectionBannerContent() {
   const styles = useStyles();
   const notice = useContext(ConnectionNoticeContext);
   if (!notice) {
@@ -27,7 +27,7 @@ export function ConnectionBanner() {
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ tones }) => ({
   banner: {

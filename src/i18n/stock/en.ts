@@ -152,6 +152,7 @@ export const en = {
     skippedRows_other: '{{count, number}} rows have problems and will be left out.',
     submit_one: 'Import {{count, number}} part',
     submit_other: 'Import {{count, number}} parts',
+    reading: 'Reading the file…',
     progress: 'Saved {{savedRowCount, number}} of {{rowCount, number}}',
     doneToast_one: '{{count, number}} part imported',
     doneToast_other: '{{count, number}} parts imported',

@@ -162,6 +162,7 @@ export const fr: Translation<typeof en> = {
     submit_one: 'Importer ({{count, number}})',
     submit_other: 'Importer ({{count, number}})',
     submit_many: 'Importer ({{count, number}})',
+    reading: 'Lecture du fichier…',
     progress: 'Enregistrement : {{savedRowCount, number}} sur {{rowCount, number}}',
     doneToast_one: '{{count, number}} pièce importée',
     doneToast_other: '{{count, number}} pièces importées',

@@ -154,6 +154,7 @@ export const rw: Translation<typeof en> = {
     skippedRows_other: 'Imirongo ifite ikibazo itazinjizwa: {{count, number}}',
     submit_one: 'Injiza {{count, number}}',
     submit_other: 'Injiza {{count, number}}',
+    reading: 'Turi gusoma dosiye…',
     progress: 'Hamaze kubikwa {{savedRowCount, number}} kuri {{rowCount, number}}',
     doneToast_one: 'Piyese zinjijwe: {{count, number}}',
     doneToast_other: 'Piyese zinjijwe: {{count, number}}',

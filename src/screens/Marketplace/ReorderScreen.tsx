@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../domain/limits';
 import { limitToAvailableQty } from '../../../domain/marketplace/listing';
 import { rankPartOffers } from '../../../domain/marketplace/partOffer';
+import { normalizeSku } from '../../../domain/stock/part';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
@@ -15,6 +16,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useIdentity } from '../../hooks/useIdentity';
 import type { RouteProps } from '../../navigation/routes';
+import { groupByKey } from '../../utils/groupByKey';
 import { sortDescending } from '../../utils/sortDescending';
 import { ReorderItemCard } from './components/ReorderItemCard';
 import { useAddToCart } from './hooks/useAddToCart';
@@ -44,8 +46,10 @@ function ReorderForm({ garageId, items, jobId }: ReorderFormProps) {
   );
   const [offerIdsByPartId, setOfferIdsByPartId] = useState<Record<string, string>>({});
 
+  const offersBySku = groupByKey(query.data ?? [], offer => offer.normalizedSku);
   const allRows = comparedItems.map(item => {
-    const offers = item.qty > 0 ? rankPartOffers(query.data ?? [], item.part.sku, item.qty) : [];
+    const skuOffers = offersBySku.get(normalizeSku(item.part.sku)) ?? [];
+    const offers = item.qty > 0 ? rankPartOffers(skuOffers, item.part.sku, item.qty) : [];
     const offerId = offerIdsByPartId[item.id] ?? offers[0]?.id;
     return { id: item.id, item, offers, selectedOffer: offers.find(offer => offer.id === offerId) };
   });

@@ -19,22 +19,16 @@ import {
   previewPartImport,
   submitPartImport,
   type PartImportPreview,
+  type RowProgress,
 } from '../../services/stock/partImport';
 import { ImportInstructions } from './components/ImportInstructions';
 import { ImportPreviewList } from './components/ImportPreviewList';
 import { ListingSwitch } from './components/ListingSwitch';
 import { translateCsvError } from './translateCsvError';
 
-function ImportProgress({ savedRowCount, rowCount }: { savedRowCount: number; rowCount: number }) {
-  const { t } = useTranslation();
-  const label = t('stock.import.progress', { savedRowCount, rowCount });
-
-  return (
-    <Card>
-      <AppText variant="subheading">{label}</AppText>
-      <ProgressBar fraction={savedRowCount / rowCount} accessibilityLabel={label} />
-    </Card>
-  );
+interface Progress {
+  label: string;
+  fraction: number;
 }
 
 export function PartImportScreen({ route, navigation }: RouteProps<'PartImport'>) {
@@ -46,7 +40,7 @@ export function PartImportScreen({ route, navigation }: RouteProps<'PartImport'>
   const { runAction, errorMessage } = useAction();
   const [preview, setPreview] = useState<PartImportPreview | null>(null);
   const [isListed, setIsListed] = useState(isRetailer);
-  const [savedRowCount, setSavedRowCount] = useState<number | null>(null);
+  const [progress, setProgress] = useState<Progress | null>(null);
   const rows = preview?.rows ?? [];
   const fileErrors = preview?.errors.filter(isCsvFileError) ?? [];
   const screenProps = {
@@ -55,19 +49,34 @@ export function PartImportScreen({ route, navigation }: RouteProps<'PartImport'>
     errorMessage,
   };
 
+  function showReadProgress({ doneRowCount, rowCount }: RowProgress) {
+    setProgress({ label: t('stock.import.reading'), fraction: doneRowCount / rowCount });
+  }
+
+  function showSaveProgress({ doneRowCount, rowCount }: RowProgress) {
+    const label = t('stock.import.progress', { savedRowCount: doneRowCount, rowCount });
+    setProgress({ label, fraction: doneRowCount / rowCount });
+  }
+
   async function pickFile() {
     const file = await account.device.filePicker.pickDocument('csv');
-    if (file) {
-      setPreview(await previewPartImport(account, businessId, file));
+    if (!file) {
+      return;
+    }
+    setProgress({ label: t('stock.import.reading'), fraction: 0 });
+    try {
+      setPreview(await previewPartImport(account, businessId, file, showReadProgress));
+    } finally {
+      setProgress(null);
     }
   }
 
   async function importRows() {
-    setSavedRowCount(0);
+    showSaveProgress({ doneRowCount: 0, rowCount: rows.length });
     try {
-      await submitPartImport(account.outbox, { businessId, isListed, rows }, setSavedRowCount);
+      await submitPartImport(account.outbox, { businessId, isListed, rows }, showSaveProgress);
     } catch (error) {
-      setSavedRowCount(null);
+      setProgress(null);
       throw error;
     }
     showToast(t('stock.import.doneToast', { count: rows.length }));
@@ -77,10 +86,13 @@ export function PartImportScreen({ route, navigation }: RouteProps<'PartImport'>
     }
   }
 
-  if (savedRowCount !== null) {
+  if (progress) {
     return (
       <Screen {...screenProps}>
-        <ImportProgress savedRowCount={savedRowCount} rowCount={rows.length} />
+        <Card>
+          <AppText variant="subheading">{progress.label}</AppText>
+          <ProgressBar fraction={progress.fraction} accessibilityLabel={progress.label} />
+        </Card>
       </Screen>
     );
   }

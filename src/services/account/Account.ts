@@ -103,9 +103,11 @@ export class Account {
       this.files.uploads.loadEntries(),
     ]);
 
-    await this.files.attachUploads(queue.getEntries().flatMap(getEntryWrites));
+    await this.files.attachUploads(() => queue.getEntries().flatMap(getEntryWrites));
     queue.entries.subscribe(entries => {
-      this.files.attachUploads(entries.flatMap(getEntryWrites)).catch(this.device.reportError);
+      this.files
+        .attachUploads(() => entries.flatMap(getEntryWrites))
+        .catch(this.device.reportError);
     });
   }
 

@@ -3,6 +3,7 @@ import { getWeekPartition } from '../../../domain/records/partitions';
 import { MS_PER_DAY } from '../../../domain/time/kigaliTime';
 import { createJobRecords } from '../../../tests/support/jobFixtures';
 import { Observable } from '../../utils/Observable';
+import { claimEntry } from '../outbox/outboxEntry';
 import { LocalDatabase } from './LocalDatabase';
 import { RecordCache } from './RecordCache';
 
@@ -89,4 +90,48 @@ it('omits from a view the id of a record that a prediction removes from it', asy
   ]);
 
   expect(await database.getOverlay().listViewIds('jobs', 'open')).toEqual(['week10', 'week11']);
+});
+
+describe('when the Outbox changes', () => {
+  const partEntry = {
+    type: 'command',
+    predictedWrites: [{ collection: 'parts', record: { id: 'part', version: 1 } }],
+  };
+  const createJobEntry = version => ({
+    type: 'command',
+    predictedWrites: [createJobWrite('job', 9, version)],
+  });
+
+  function openWithEntries(initialEntries) {
+    const entries = new Observable(initialEntries);
+    const database = new LocalDatabase(new RecordCache(new MemoryStorage()), entries);
+    const onChange = jest.fn();
+    database.changes.subscribe(onChange);
+    return { database, entries, onChange };
+  }
+
+  it("reports only the new entry's collections", () => {
+    const { entries, onChange } = openWithEntries([partEntry]);
+
+    entries.setValue([partEntry, createJobEntry(1)]);
+
+    expect(onChange.mock.calls).toEqual([[['jobs']]]);
+  });
+
+  it('reports nothing for an entry that is only marked as sent', () => {
+    const { entries, onChange } = openWithEntries([partEntry]);
+
+    entries.setValue([claimEntry(partEntry)]);
+
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  it("returns to the earlier prediction of a rejected entry's record", async () => {
+    const [firstEntry, secondEntry] = [createJobEntry(1), createJobEntry(2)];
+    const { database, entries } = openWithEntries([firstEntry, secondEntry]);
+
+    entries.setValue([firstEntry, { ...secondEntry, rejection: { code: 'job_cancelled' } }]);
+
+    expect(await database.findRecord('jobs', 'job')).toMatchObject({ version: 1 });
+  });
 });

@@ -1,9 +1,13 @@
 import { createRecordReader, type RecordFilter } from '../../../domain/records/RecordReader';
-import type { RecordWrite } from '../../../domain/records/recordWrites';
 import type { CollectionName, RecordOf } from '../../../domain/registry/collections';
 import { Emitter } from '../../utils/Emitter';
 import type { ReadonlyObservable } from '../../utils/Observable';
-import { getEntryWrites, type OutboxEntry } from '../outbox/outboxEntry';
+import type { OutboxEntry } from '../outbox/outboxEntry';
+import {
+  getPredictionLayer,
+  listChangedCollections,
+  type PredictionLayer,
+} from '../outbox/predictionLayer';
 import type { Page } from './Page';
 import { RecordCache } from './RecordCache';
 import { RecordOverlay } from './RecordOverlay';
@@ -22,7 +26,7 @@ export class LocalDatabase {
   /** Emits the collections whose query results may have changed. */
   readonly changes = new Emitter<CollectionName[]>();
   private overlay: RecordOverlay;
-  private predictedWrites = new Set<RecordWrite>();
+  private layers: PredictionLayer[] = [];
 
   constructor(
     readonly cache: RecordCache,
@@ -94,18 +98,22 @@ export class LocalDatabase {
   }
 
   private updateOverlay(entries: OutboxEntry[]): void {
-    const previousWrites = this.predictedWrites;
-    const writes = entries.flatMap(entry => (entry.rejection ? [] : getEntryWrites(entry)));
-    this.predictedWrites = new Set(writes);
-    this.overlay = new RecordOverlay(this.cache);
-    this.overlay.addPredictions(writes);
+    const previousLayers = this.layers;
+    const layers = entries.filter(entry => !entry.rejection).map(getPredictionLayer);
+    this.layers = layers;
 
-    const changedWrites = [
-      ...writes.filter(write => !previousWrites.has(write)),
-      ...[...previousWrites].filter(write => !this.predictedWrites.has(write)),
-    ];
-    if (changedWrites.length > 0) {
-      this.changes.emit([...new Set(changedWrites.map(write => write.collection))]);
+    // A new entry costs only its own records, however many are queued before it.
+    const isAppendOnly = previousLayers.every((layer, index) => layer === layers[index]);
+    if (!isAppendOnly) {
+      this.overlay = new RecordOverlay(this.cache);
+    }
+    for (const layer of layers.slice(isAppendOnly ? previousLayers.length : 0)) {
+      this.overlay.addLayer(layer);
+    }
+
+    const changedCollections = listChangedCollections(previousLayers, layers);
+    if (changedCollections.length > 0) {
+      this.changes.emit(changedCollections);
     }
   }
 }

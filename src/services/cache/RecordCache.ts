@@ -7,11 +7,11 @@ import {
   type RecordOf,
   type ViewOf,
 } from '../../../domain/registry/collections';
+import { splitIntoBatches } from '../../../domain/splitIntoBatches';
 import type { KeyValueStorage } from '../../platform/storage';
 import { createBatchedLoader } from '../../utils/createBatchedLoader';
 import { Emitter } from '../../utils/Emitter';
 import { Mutex } from '../../utils/Mutex';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { encodeCachedRecord } from './cachedRecordText';
 import {
   findQueryIndexKey,

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { isLiveRecord } from '../../../domain/records/parseRecord';
 import type { StoredRecord } from '../../../domain/records/recordWrites';
 import type { CollectionName } from '../../../domain/registry/collections';
+import { splitIntoBatches } from '../../../domain/splitIntoBatches';
 import type { KeyValueStorage } from '../../platform/storage';
 import { parseJson } from '../../utils/parseJson';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { getPartitionListKey, getRecordIndexKeys, READ_BATCH_SIZE } from './cacheKeys';
 import { getRecordPartition } from './recordQuery';
 

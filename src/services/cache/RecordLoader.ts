@@ -1,9 +1,9 @@
 import type { StoredRecord } from '../../../domain/records/recordWrites';
 import type { CollectionName } from '../../../domain/registry/collections';
+import { splitIntoBatches } from '../../../domain/splitIntoBatches';
 import type { KeyValueStorage } from '../../platform/storage';
 import { createBatchedLoader } from '../../utils/createBatchedLoader';
 import { Emitter } from '../../utils/Emitter';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { decodeCachedRecord } from './cachedRecordText';
 import { getRecordKey, READ_BATCH_SIZE } from './cacheKeys';
 

@@ -2,19 +2,22 @@ import { isLiveRecord } from '../../../domain/records/parseRecord';
 import type { RecordFilter, RecordSource } from '../../../domain/records/RecordReader';
 import type { RecordWrite, StoredRecord } from '../../../domain/records/recordWrites';
 import type { CollectionName, RecordOf, ViewOf } from '../../../domain/registry/collections';
+import type { PredictionLayer } from '../outbox/predictionLayer';
 import { RecordCache } from './RecordCache';
 import { getRecordPartition, matchesQuery, type RecordQuery } from './recordQuery';
 
 /** Confirmed records overlaid with predicted ones. The higher version wins. */
 export class RecordOverlay implements RecordSource {
-  private readonly predictionsByCollection = new Map<CollectionName, Map<string, StoredRecord>>();
+  private readonly predictionsByCollection: PredictionLayer = new Map();
 
   constructor(private readonly cache: RecordCache) {}
 
-  addPredictions(writes: RecordWrite[]): void {
-    for (const { collection, record } of writes) {
-      const predictions = this.predictionsByCollection.get(collection) ?? new Map();
-      this.predictionsByCollection.set(collection, predictions.set(record.id, record));
+  /** Replaces any earlier prediction of the same records. */
+  addLayer(layer: PredictionLayer): void {
+    for (const [collection, records] of layer) {
+      const predictions = this.getPredictions(collection);
+      records.forEach((record, id) => predictions.set(id, record));
+      this.predictionsByCollection.set(collection, predictions);
     }
   }
 
@@ -52,16 +55,12 @@ export class RecordOverlay implements RecordSource {
     collection: Name,
     view: ViewOf<Name>,
   ): Promise<string[]> {
-    const predictions = this.getPredictions(collection);
-    const [confirmedIds, ...predictedRecords] = await Promise.all([
-      this.cache.listViewIds(collection, view),
-      ...[...predictions.keys()].map(id => this.loadRecord(collection, id)),
-    ]);
-    const predictedIds = (predictedRecords as (StoredRecord<Name> | null)[])
-      .filter(isLiveRecord<RecordOf<Name>>)
-      .filter(record => matchesQuery(collection, record, { view }))
-      .map(record => record.id);
-    return [...confirmedIds.filter(id => !predictions.has(id)), ...predictedIds];
+    const predictions = await this.loadNewerPredictions(collection);
+    const confirmedIds = await this.cache.listViewIds(collection, view);
+    return [
+      ...confirmedIds.filter(id => !predictions.has(id)),
+      ...filterPredictions(collection, predictions, { view }).map(record => record.id),
+    ];
   }
 
   /** In ascending order. */
@@ -77,23 +76,11 @@ export class RecordOverlay implements RecordSource {
     collection: Name,
     query: RecordQuery<Name>,
   ): Promise<RecordOf<Name>[]> {
-    const predictions = [...this.getPredictions(collection).values()];
-    // Read first: a record that is confirmed during this query is then in one list or the other.
-    const baseRecords = await this.cache.loadRecords(
-      collection,
-      predictions.map(record => record.id),
-    );
+    const predictions = await this.loadNewerPredictions(collection);
     const confirmedMatches = await this.cache.queryRecords(collection, query);
-
-    const newerPredictions = predictions.filter((record, index) =>
-      isNewer(record, baseRecords[index]),
-    );
-    const overlaidIds = new Set(newerPredictions.map(record => record.id));
     return [
-      ...confirmedMatches.filter(record => !overlaidIds.has(record.id)),
-      ...newerPredictions
-        .filter(isLiveRecord<RecordOf<Name>>)
-        .filter(record => matchesQuery(collection, record, query)),
+      ...confirmedMatches.filter(record => !predictions.has(record.id)),
+      ...filterPredictions(collection, predictions, query),
     ];
   }
 
@@ -109,7 +96,7 @@ export class RecordOverlay implements RecordSource {
       }
     }
 
-    const predictions = this.getPredictions(collection);
+    const predictions = new Map(this.getPredictions(collection));
     await this.cache.streamRecords(collection, records =>
       handleLiveRecords(records.filter(record => !predictions.has(record.id))),
     );
@@ -118,12 +105,33 @@ export class RecordOverlay implements RecordSource {
     );
   }
 
+  /** Call this before the cache's query: a record that is confirmed meanwhile is then in either result. */
+  private async loadNewerPredictions<Name extends CollectionName>(collection: Name) {
+    const predictions = new Map(this.getPredictions(collection));
+    for (const record of await this.cache.loadRecords(collection, [...predictions.keys()])) {
+      if (record && !isNewer(predictions.get(record.id)!, record)) {
+        predictions.delete(record.id);
+      }
+    }
+    return predictions;
+  }
+
   private getPredictions<Name extends CollectionName>(collection: Name) {
     return (this.predictionsByCollection.get(collection) ?? new Map()) as Map<
       string,
       StoredRecord<Name>
     >;
   }
+}
+
+function filterPredictions<Name extends CollectionName>(
+  collection: Name,
+  predictions: Map<string, StoredRecord<Name>>,
+  query: RecordQuery<Name>,
+): RecordOf<Name>[] {
+  return [...predictions.values()]
+    .filter(isLiveRecord<RecordOf<Name>>)
+    .filter(record => matchesQuery(collection, record, query));
 }
 
 function isNewer(

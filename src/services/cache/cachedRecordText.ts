@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { parseRecord } from '../../../domain/records/parseRecord';
 import type { RecordWrite, StoredRecord } from '../../../domain/records/recordWrites';
-import { getCollectionDefinition, type CollectionName } from '../../../domain/registry/collections';
+import { getSchemaRevision } from '../../../domain/records/schemaRevision';
+import type { CollectionName } from '../../../domain/registry/collections';
 
 // Validation is four fifths of the time to load a record, so it is done once, when the record is
 // stored, and again only after a release has added fields to its schema.
@@ -11,30 +11,6 @@ interface CachedRecord {
   record: StoredRecord;
   /** The field count of a schema that the record satisfied without defaults; otherwise null. */
   validatedFieldCount: number | null;
-}
-
-/** A released schema only gains fields, so this count identifies its revision. */
-function countSchemaFields(schema: unknown): number {
-  if (schema instanceof z.ZodObject) {
-    return Object.values(schema.shape).reduce(
-      (count: number, field) => count + 1 + countSchemaFields(field),
-      0,
-    );
-  }
-  const isWrapper =
-    schema instanceof z.ZodArray ||
-    schema instanceof z.ZodDefault ||
-    schema instanceof z.ZodNullable;
-  return isWrapper ? countSchemaFields(schema.unwrap()) : 0;
-}
-
-const fieldCountsByCollection: Partial<Record<CollectionName, number>> = {};
-
-function getFieldCount(collection: CollectionName): number {
-  fieldCountsByCollection[collection] ??= countSchemaFields(
-    getCollectionDefinition(collection).schema,
-  );
-  return fieldCountsByCollection[collection];
 }
 
 function containsValues(source: unknown, expected: unknown): boolean {
@@ -51,7 +27,7 @@ export function encodeCachedRecord(
   parsedRecord: StoredRecord | null,
 ): string {
   const validatedFieldCount = containsValues(record, parsedRecord)
-    ? getFieldCount(collection)
+    ? getSchemaRevision(collection)
     : null;
   return JSON.stringify({ record, validatedFieldCount } satisfies CachedRecord);
 }
@@ -59,7 +35,7 @@ export function encodeCachedRecord(
 /** Throws when text is corrupt. Returns null when the record fails this release's schema. */
 export function decodeCachedRecord(collection: CollectionName, text: string): StoredRecord | null {
   const { record, validatedFieldCount }: CachedRecord = JSON.parse(text);
-  return validatedFieldCount === getFieldCount(collection)
+  return validatedFieldCount === getSchemaRevision(collection)
     ? record
     : parseRecord(collection, record);
 }

@@ -40,6 +40,7 @@ function sumLineHeights(lines: TextLine[]): number {
 export class PdfLayout {
   /** Called at the top of each further page; a table repeats its header here. */
   onPageAdded: (() => void) | null = null;
+  private readonly typefacesByPage = new Map<PDFPage, PdfTypeface>();
   private page: PDFPage;
   private cursorY = PAGE_HEIGHT - MARGIN;
 
@@ -134,6 +135,14 @@ export class PdfLayout {
     return isBold ? this.typefaces.bold : this.typefaces.regular;
   }
 
+  /** pdf-lib adds an entry to the page's font dictionary each time that a font is set or passed. */
+  private selectTypeface(typeface: PdfTypeface): void {
+    if (this.typefacesByPage.get(this.page) !== typeface) {
+      this.typefacesByPage.set(this.page, typeface);
+      this.page.setFont(typeface.font);
+    }
+  }
+
   private wrapColumn({ runs, width }: TextColumn): TextLine[] {
     return runs.flatMap(({ text, size = 10, isBold = false, color = lightTheme.colors.text }) =>
       this.getTypeface(isBold)
@@ -149,11 +158,11 @@ export class PdfLayout {
       const { text, size, isBold, color } = lines[0];
       const typeface = this.getTypeface(isBold);
       const indent = column.align === 'right' ? column.width - typeface.measureText(text, size) : 0;
+      this.selectTypeface(typeface);
       this.page.drawText(text, {
         x: MARGIN + column.x + indent,
         y: y - size,
         size,
-        font: typeface.font,
         color: parseColor(color),
       });
       y -= size * LINE_SPACING;

@@ -47,5 +47,5 @@ export async function buildPdf(content: PdfContent): Promise<string> {
   }
   layout.drawFooters(content.footer);
   // Compressing a page is slow, so pdf-lib yields more often than its default of 50 objects.
-  return document.saveAsBase64({ objectsPerTick: 8 });
+  return document.saveAsBase64({ objectsPerTick: 3 });
 }

@@ -1,6 +1,6 @@
+import { splitIntoBatches } from '../../../domain/splitIntoBatches';
 import { lightTheme } from '../../constants/theme';
 import { forEachInTimeSlices } from '../../utils/forEachInTimeSlices';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import type { PdfBlock, PdfCell, PdfTable } from './PdfContent';
 import { CONTENT_WIDTH, PdfLayout, type TextRun } from './PdfLayout';
 

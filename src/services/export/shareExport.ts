@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { LIMITS } from '../../../domain/limits';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { splitIntoBatches } from '../../../domain/splitIntoBatches';
 import { Account } from '../account/Account';
 import { buildCsv, type CsvRow } from './buildCsv';
 import { buildPdf } from './buildPdf';

@@ -90,11 +90,11 @@ export class FileStore {
   }
 
   /** Gives each imported file its parent: the first record that lists it. */
-  attachUploads(writes: RecordWrite[]): Promise<void> {
+  attachUploads(listWrites: () => RecordWrite[]): Promise<void> {
     return this.uploads.mutex.runExclusive(async () => {
       const unattachedUploads = this.uploads.getEntries().filter(upload => !upload.parent);
       for (const upload of unattachedUploads) {
-        const write = writes.find(
+        const write = listWrites().find(
           ({ collection, record }) =>
             !record.isDeleted &&
             getCollectionDefinition(collection).getFileIds?.(record).includes(upload.id),

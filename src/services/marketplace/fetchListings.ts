@@ -1,7 +1,7 @@
 import { documentId, limit, orderBy, startAfter, where } from 'firebase/firestore/lite';
 import type { Listing } from '../../../domain/marketplace/listing';
+import { splitIntoBatches } from '../../../domain/splitIntoBatches';
 import { normalizeSku } from '../../../domain/stock/part';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import { fetchRecords } from '../firebase/fetchRecords';
 import { ServerConnection } from '../firebase/ServerConnection';
 

@@ -89,3 +89,36 @@ it('stores a lone command once before sending it', async () => {
   expect(sendCommands).toHaveBeenCalledWith([expect.objectContaining({ sendCount: 1 })]);
   expect(setMany).toHaveBeenCalledTimes(1);
 });
+
+describe('a stored command', () => {
+  /** Restarts with a queued service request, after editEntry has changed it on disk. */
+  async function restartWithEditedEntry(editEntry) {
+    const { outbox, device } = await createLocalAccount(CUSTOMER);
+    await outbox.saveRecord('vehicles', vehicle);
+    await outbox.submitCommand('requestService', SERVICE_REQUEST);
+    const entry = structuredClone(outbox.queue.getEntries()[1]);
+    editEntry(entry);
+    await device.openStorage('outbox-customer').setItem(entry.id, JSON.stringify(entry));
+    return createLocalAccount(CUSTOMER, device);
+  }
+
+  it("gains the defaults that an earlier release's prediction lacks", async () => {
+    const { database } = await restartWithEditedEntry(entry => {
+      entry.schemaRevision -= 1;
+      delete entry.predictedWrites[0].record.hasOpenOrder;
+    });
+
+    expect(await database.findRecord('jobs', 'job')).toMatchObject({ hasOpenOrder: false });
+  });
+
+  it('stays queued when its prediction is unreadable', async () => {
+    const { outbox } = await restartWithEditedEntry(entry => {
+      entry.predictedWrites = [null];
+    });
+
+    expect(outbox.queue.getEntries()[1]).toMatchObject({
+      name: 'requestService',
+      predictedWrites: [],
+    });
+  });
+});

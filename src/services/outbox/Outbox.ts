@@ -6,9 +6,12 @@ import {
   type RecordFields,
   type RecordWrite,
 } from '../../../domain/records/recordWrites';
+import { sumSchemaRevisions } from '../../../domain/records/schemaRevision';
 import { getUserScope } from '../../../domain/records/scopes';
 import {
+  COLLECTION_NAMES,
   getCollectionDefinition,
+  type CollectionName,
   type PersonalCollectionName,
 } from '../../../domain/registry/collections';
 import type { CommandInput, CommandName } from '../../../domain/registry/commands';
@@ -45,6 +48,8 @@ export class Outbox {
   /** Entries that were stored already marked as sent, which OutboxSender need not store again. */
   readonly preclaimedEntries = new WeakSet<OutboxEntry>();
   isSenderRunning = false;
+  /** Starts full, because the previous run can have ended between a merge and its check. */
+  private readonly uncheckedCollections = new Set(COLLECTION_NAMES);
 
   constructor(private readonly options: OutboxOptions) {
     this.queue = options.queue;
@@ -123,10 +128,14 @@ export class Outbox {
     });
   }
 
-  /** Recomputes the predictions when confirmed records have overtaken them. */
-  refreshStalePredictions(): Promise<void> {
+  /** Recomputes the predictions when confirmed records have overtaken them. Waiting calls share one check. */
+  refreshStalePredictions(changedCollections: CollectionName[]): Promise<void> {
+    changedCollections.forEach(collection => this.uncheckedCollections.add(collection));
     return this.queue.mutex.runExclusive(async () => {
-      if (await hasStalePrediction(this.options.database.cache, this.queue.getEntries())) {
+      const { cache } = this.options.database;
+      const collections = [...this.uncheckedCollections];
+      this.uncheckedCollections.clear();
+      if (await hasStalePrediction(cache, this.queue.getEntries(), collections)) {
         await this.refreshPredictions();
       }
     });
@@ -153,6 +162,7 @@ export class Outbox {
       name,
       input: JSON.parse(JSON.stringify(input)),
       predictedWrites: [],
+      schemaRevision: sumSchemaRevisions(),
     };
     const predictedWrites = await predictCommand(database.getOverlay(), accountId, entry);
     return {

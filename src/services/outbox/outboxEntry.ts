@@ -3,6 +3,7 @@ import { rejectionSchema } from '../../../domain/commands/CommandError';
 import type { RecordSummary } from '../../../domain/records/defineCollection';
 import { parseRecord } from '../../../domain/records/parseRecord';
 import type { RecordWrite } from '../../../domain/records/recordWrites';
+import { sumSchemaRevisions } from '../../../domain/records/schemaRevision';
 import {
   getCollectionDefinition,
   isCollectionName,
@@ -40,13 +41,32 @@ const entryFieldsSchema = z.object({
   summary: z.object({ text: z.string(), amount: z.number().optional() }).nullable(),
 });
 
-const commandEntrySchema = entryFieldsSchema.extend({
-  type: z.literal('command'),
-  name: z.custom<CommandName>(name => typeof name === 'string' && isCommandName(name)),
-  input: z.record(z.string(), z.unknown()),
-  // A prediction is derived data, so an unreadable one must not make the command unreadable.
-  predictedWrites: z.array(recordWriteSchema).catch([]),
-});
+// A prediction is derived data, so an unreadable one must not make the command unreadable.
+const predictedWritesSchema = z.array(recordWriteSchema).catch([]);
+/** For predictions that this release's schemas produced. Validating a queued import would delay the start. */
+const currentWritesSchema = z
+  .array(z.custom<RecordWrite>(write => typeof (write as RecordWrite)?.record?.id === 'string'))
+  .catch([]);
+
+const commandEntrySchema = entryFieldsSchema
+  .extend({
+    type: z.literal('command'),
+    name: z.custom<CommandName>(name => typeof name === 'string' && isCommandName(name)),
+    input: z.record(z.string(), z.unknown()),
+    predictedWrites: currentWritesSchema,
+    /** sumSchemaRevisions in the release that stored predictedWrites. */
+    schemaRevision: z.number().default(0),
+  })
+  .transform(entry => {
+    const schemaRevision = sumSchemaRevisions();
+    return entry.schemaRevision === schemaRevision
+      ? entry
+      : {
+          ...entry,
+          schemaRevision,
+          predictedWrites: predictedWritesSchema.parse(entry.predictedWrites),
+        };
+  });
 export type CommandEntry = z.infer<typeof commandEntrySchema>;
 
 const recordEntrySchema = entryFieldsSchema.extend({

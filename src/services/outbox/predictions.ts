@@ -2,9 +2,11 @@ import { CommandError } from '../../../domain/commands/CommandError';
 import { executeCommand } from '../../../domain/commands/executeCommand';
 import { createRecordReader } from '../../../domain/records/RecordReader';
 import type { RecordWrite } from '../../../domain/records/recordWrites';
+import type { CollectionName } from '../../../domain/registry/collections';
 import { RecordCache } from '../cache/RecordCache';
 import { RecordOverlay } from '../cache/RecordOverlay';
-import { getEntryWrites, type CommandEntry, type OutboxEntry } from './outboxEntry';
+import type { CommandEntry, OutboxEntry } from './outboxEntry';
+import { getPredictionLayer } from './predictionLayer';
 
 /**
  * Executes a command against local data. Returns no writes when a record is missing locally, and
@@ -44,16 +46,15 @@ function canRecomputePrediction(entry: OutboxEntry): entry is CommandEntry {
   return entry.type === 'command' && !entry.rejection && !entry.isOutcomeUnknown;
 }
 
-/** True when the cache has reached a version that an unsent command predicted. */
+/** True when, in one of the collections, the cache has reached a version that an unsent command predicted. */
 export async function hasStalePrediction(
   cache: RecordCache,
   entries: OutboxEntry[],
+  collections: CollectionName[],
 ): Promise<boolean> {
-  const writes = entries.filter(canRecomputePrediction).flatMap(entry => entry.predictedWrites);
-  for (const collection of new Set(writes.map(write => write.collection))) {
-    const records = writes
-      .filter(write => write.collection === collection)
-      .map(write => write.record);
+  const layers = entries.filter(canRecomputePrediction).map(getPredictionLayer);
+  for (const collection of collections) {
+    const records = layers.flatMap(layer => [...(layer.get(collection)?.values() ?? [])]);
     const confirmedRecords = await cache.loadRecords(
       collection,
       records.map(record => record.id),
@@ -78,7 +79,7 @@ export async function recomputePredictions(
 
   for (const entry of entries.filter(candidate => !candidate.rejection)) {
     if (!canRecomputePrediction(entry)) {
-      overlay.addPredictions(getEntryWrites(entry));
+      overlay.addLayer(getPredictionLayer(entry));
       continue;
     }
     // A command that now fails locally stays queued: only the server rejects an accepted entry.
@@ -90,8 +91,9 @@ export async function recomputePredictions(
         throw error;
       },
     );
-    overlay.addPredictions(predictedWrites);
-    updatedEntries.push({ ...entry, predictedWrites });
+    const updatedEntry = { ...entry, predictedWrites };
+    overlay.addLayer(getPredictionLayer(updatedEntry));
+    updatedEntries.push(updatedEntry);
   }
   return updatedEntries;
 }

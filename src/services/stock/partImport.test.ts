@@ -47,3 +47,27 @@ it('rejects a file over 5 MB whose size the picker does not report', async () =>
 
   expect(preview.errors).toMatchObject([{ code: 'file_too_large' }]);
 });
+
+it('finds a SKU that is repeated hundreds of rows later', async () => {
+  const text = `${generatePartsCsv(createRandom(1), 600, 'A')}\r\nA-0,Fan belt,1,0,500`;
+
+  const preview = await previewPartImport(
+    await createLocalAccount(OWNER),
+    'garage',
+    createCsvFile(text),
+  );
+
+  expect(preview.errors).toMatchObject([{ rowNumber: 602, code: 'sku_duplicated' }]);
+});
+
+it('reports its progress through the rows of a file', async () => {
+  const file = createCsvFile(generatePartsCsv(createRandom(1), 300, 'A'));
+  const onProgress = jest.fn();
+
+  await previewPartImport(await createLocalAccount(OWNER), 'garage', file, onProgress);
+
+  expect(onProgress.mock.calls.flat()).toEqual([
+    { doneRowCount: 250, rowCount: 300 },
+    { doneRowCount: 300, rowCount: 300 },
+  ]);
+});

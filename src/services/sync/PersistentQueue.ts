@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { splitIntoBatches } from '../../../domain/splitIntoBatches';
 import type { KeyValueStorage } from '../../platform/storage';
 import { Mutex } from '../../utils/Mutex';
 import { Observable } from '../../utils/Observable';
 import { parseJson } from '../../utils/parseJson';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
 
 const STORAGE_BATCH_SIZE = 500;
 

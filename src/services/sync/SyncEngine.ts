@@ -85,10 +85,10 @@ export class SyncEngine {
       device.isOnline.subscribe(() => this.restartTransfers()),
       outbox.queue.entries.subscribe(() => this.outboxWorker.requestRun()),
       files.uploads.entries.subscribe(() => this.uploadWorker.requestRun()),
-      cache.changes.subscribe(() => {
+      cache.changes.subscribe(collections => {
         this.outboxWorker.requestRun();
         this.uploadWorker.requestRun();
-        outbox.refreshStalePredictions().catch(device.reportError);
+        outbox.refreshStalePredictions(collections).catch(device.reportError);
       }),
     ];
     unsubscribeFunctions.forEach(unsubscribe => this.subscriptions.addSubscription(unsubscribe));

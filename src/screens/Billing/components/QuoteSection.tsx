@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Quote } from '../../../../domain/billing/quote';
 import { AppText } from '../../../components/content/AppText';
@@ -10,7 +11,13 @@ import { getQuoteTitle } from '../../../services/jobs/documents/billText';
 import { joinDetails } from '../../../utils/joinDetails';
 import { BillCard } from './BillCard';
 
-export function QuoteSection({ quote, action }: { quote: Quote; action?: LabelledAction }) {
+export const QuoteSection = memo(function QuoteSectionContent({
+  quote,
+  action,
+}: {
+  quote: Quote;
+  action?: LabelledAction;
+}) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const revisionText = t('billing.revision', { revision: quote.revision });
@@ -40,4 +47,4 @@ export function QuoteSection({ quote, action }: { quote: Quote; action?: Labelle
       </BillCard>
     </>
   );
-}
+});

@@ -1,8 +1,9 @@
 import { getLastEventTime } from '../../../../domain/jobs/job';
 import { isOpenJobStatus } from '../../../../domain/jobs/jobStatus';
 import { useAccount } from '../../../hooks/useAccount';
-import { loadJobBilling, type JobDetails } from '../../../hooks/useJobDetails';
+import type { JobDetails } from '../../../hooks/useJobDetails';
 import { useLocalQuery } from '../../../hooks/useRecords';
+import { loadBillingRecords } from '../../../services/jobs/loadJobRecords';
 import { sortDescending } from '../../../utils/sortDescending';
 
 /** The customer's open jobs, and the completed ones that are not paid yet. */
@@ -28,7 +29,7 @@ export function useActiveJobs() {
       return Promise.all(
         sortDescending(jobs, getLastEventTime).map(async job => ({
           job,
-          ...(await loadJobBilling(database, job.id)),
+          ...(await loadBillingRecords(database, job.id)),
         })),
       );
     },

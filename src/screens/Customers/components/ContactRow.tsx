@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../../domain/input/phoneNumber';
 import { Avatar } from '../../../components/content/Avatar';
@@ -5,7 +6,13 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { ListRow } from '../../../components/layout/ListRow';
 import { useDialer } from '../../../hooks/useDialer';
 
-export function ContactRow({ name, phone }: { name: string; phone: string | null }) {
+export const ContactRow = memo(function ContactRowContent({
+  name,
+  phone,
+}: {
+  name: string;
+  phone: string | null;
+}) {
   const { t } = useTranslation();
   const dialPhone = useDialer();
 
@@ -26,4 +33,4 @@ export function ContactRow({ name, phone }: { name: string; phone: string | null
       }
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { VehicleType } from '../../../../domain/vehicles/vehicle';
 import { AppText } from '../../../components/content/AppText';
 import { PlateBadge } from '../../../components/content/PlateBadge';
@@ -12,7 +13,12 @@ interface VehiclePlateRowProps {
   subtitle?: string;
 }
 
-export function VehiclePlateRow({ type, name, plate, subtitle }: VehiclePlateRowProps) {
+export const VehiclePlateRow = memo(function VehiclePlateRowContent({
+  type,
+  name,
+  plate,
+  subtitle,
+}: VehiclePlateRowProps) {
   return (
     <ListRow icon={VEHICLE_ICONS[type]} title={name}>
       <Row gap="sm" canWrap>
@@ -25,4 +31,4 @@ export function VehiclePlateRow({ type, name, plate, subtitle }: VehiclePlateRow
       </Row>
     </ListRow>
   );
-}
+});

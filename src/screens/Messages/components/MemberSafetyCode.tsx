@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getMemberKey, type ThreadMember } from '../../../../domain/messaging/thread';
+import { splitIntoBatches } from '../../../../domain/splitIntoBatches';
 import { AppText } from '../../../components/content/AppText';
 import { Avatar } from '../../../components/content/Avatar';
 import { Card } from '../../../components/layout/Card';
 import { Row } from '../../../components/layout/Row';
 import { calculateSafetyCode } from '../../../services/messaging/calculateSafetyCode';
-import { splitIntoBatches } from '../../../utils/splitIntoBatches';
 import { useDeviceKey } from '../hooks/useDeviceKey';
 
 const GROUPS_PER_LINE = 4;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { AdapterReadout } from '../../../../domain/obd/scan';
+import { splitIntoBatches } from '../../../../domain/splitIntoBatches';
 import { AppText } from '../../../components/content/AppText';
 import { Stat } from '../../../components/content/Stat';
 import { Card } from '../../../components/layout/Card';
@@ -7,7 +8,6 @@ import { Column } from '../../../components/layout/Column';
 import { Divider } from '../../../components/layout/Divider';
 import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { splitIntoBatches } from '../../../utils/splitIntoBatches';
 import { formatSensorValues } from '../formatSensorValues';
 
 const COLUMN_COUNT = 2;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { SalesSummary } from '../../../../domain/orders/salesReport';
+import { splitIntoBatches } from '../../../../domain/splitIntoBatches';
 import { DAYS_PER_WEEK } from '../../../../domain/staff/weekDates';
 import { ColumnChart } from '../../../components/charts/ColumnChart';
 import { AmountRow } from '../../../components/content/AmountRow';
@@ -7,7 +8,6 @@ import { Stat } from '../../../components/content/Stat';
 import { Card } from '../../../components/layout/Card';
 import { Divider } from '../../../components/layout/Divider';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { splitIntoBatches } from '../../../utils/splitIntoBatches';
 
 interface SalesChartCardProps {
   summary: SalesSummary;

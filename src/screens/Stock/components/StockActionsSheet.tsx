@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import type { Business } from '../../../../domain/business/business';
+import { useGuardedPress } from '../../../components/controls/useGuardedPress';
 import { Column } from '../../../components/layout/Column';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
@@ -18,6 +20,9 @@ export function StockActionsSheet({ business, onClose }: StockActionsSheetProps)
   const navigation = useNavigation();
   const account = useAccount();
   const { runAction, errorMessage } = useAction();
+  const exportPress = useGuardedPress(() =>
+    runAction(() => exportParts(account, business.id, t).then(onClose)),
+  );
 
   function openImport() {
     onClose();
@@ -50,7 +55,8 @@ export function StockActionsSheet({ business, onClose }: StockActionsSheetProps)
           icon="share-outline"
           title={t('stock.export')}
           subtitle={t('stock.exportHint')}
-          onPress={() => runAction(() => exportParts(account, business.id, t).then(onClose))}
+          trailing={exportPress.isBusy && <ActivityIndicator />}
+          onPress={exportPress.handlePress}
         />
       </Column>
     </Sheet>
