@@ -10,6 +10,7 @@ import { createStyles } from '../theme/createStyles';
 import { useReducedMotion } from '../theme/ThemeProvider';
 import { OverlayVisibilityContext } from './OverlayVisibilityContext';
 import { SheetHeader } from './SheetHeader';
+import { Toast } from './Toast';
 
 interface SheetProps {
   title: string;
@@ -78,6 +79,8 @@ export function Sheet({
           )}
         </View>
       </KeyboardAvoidingView>
+      {/* The backdrop dims the app's own toast, so this copy covers it. */}
+      <Toast aria-hidden />
     </Modal>
   );
 }

@@ -1,10 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, spacing } from '../../constants/theme';
-import { AppText } from '../content/AppText';
-import { Icon, type IconName } from '../content/Icon';
-import { createStyles } from '../theme/createStyles';
+import { AccessibilityInfo } from 'react-native';
+import type { IconName } from '../content/Icon';
+import { CurrentToastContext, Toast, type ToastContent } from './Toast';
 
 const TOAST_DURATION_MS = 2500;
 
@@ -16,9 +13,7 @@ export function useToast() {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ message: string; icon: IconName } | null>(null);
+  const [toast, setToast] = useState<ToastContent | null>(null);
 
   const showToast = useCallback((message: string, icon: IconName = 'checkmark-circle') => {
     setToast({ message, icon });
@@ -32,38 +27,10 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {/* Over the header, where it hides neither content nor the pinned button. */}
-      {toast && (
-        <View style={[styles.container, { top: insets.top + spacing.sm }]}>
-          <View style={styles.toast}>
-            <Icon name={toast.icon} color="inverse" />
-            <AppText variant="bodyStrong" color="inverse">
-              {toast.message}
-            </AppText>
-          </View>
-        </View>
-      )}
+      <CurrentToastContext value={toast}>
+        {children}
+        <Toast />
+      </CurrentToastContext>
     </ToastContext>
   );
 }
-
-const useStyles = createStyles(({ colors, shadows }) => ({
-  container: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    pointerEvents: 'none',
-  },
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: 56,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.text,
-    boxShadow: shadows.raised,
-  },
-}));
