@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { AppText } from '../content/AppText';
 import { Icon } from '../content/Icon';
+import { LabelHeightContext } from './FieldRow';
 
 export interface FieldFrameProps {
   label: string;
@@ -17,11 +18,21 @@ export function FieldFrame({
   errorMessage,
   children,
 }: FieldFrameProps & { children: ReactNode }) {
+  const rowLabels = useContext(LabelHeightContext);
+
   return (
     <View style={styles.field}>
-      <AppText variant="label" color="muted">
-        {label}
-      </AppText>
+      <View style={[styles.label, { minHeight: rowLabels?.height }]}>
+        <AppText
+          variant="label"
+          color="muted"
+          onLayout={
+            rowLabels ? event => rowLabels.reportHeight(event.nativeEvent.layout.height) : undefined
+          }
+        >
+          {label}
+        </AppText>
+      </View>
       {children}
       {errorMessage ? (
         <View accessible role="alert" aria-live="polite" style={styles.error}>
@@ -43,5 +54,6 @@ export function FieldFrame({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  label: { justifyContent: 'flex-end' },
   error: { flexDirection: 'row', gap: spacing.xs },
 });
