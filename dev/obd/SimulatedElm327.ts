@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '../../src/utils/splitIntoBatches';
+import { splitIntoBatches } from '../../domain/splitIntoBatches';
 import type { CommandResponder } from './SimulatedStream';
 import type { SimulatedVehicle } from './simulatedVehicles';
 

@@ -12,13 +12,16 @@ export function findExecutable(name: string): string | undefined {
     .find(existsSync);
 }
 
-/** Rejects when the process exits with a non-zero code. */
+const scriptEnd = new AbortController();
+
+/** Rejects when the process exits with a non-zero code. The process is killed when the script ends. */
 export async function runProcess(
   command: string,
   args: string[],
   options: SpawnOptions = {},
 ): Promise<void> {
-  const [exitCode] = await once(spawn(command, args, { stdio: 'inherit', ...options }), 'exit');
+  const child = spawn(command, args, { stdio: 'inherit', signal: scriptEnd.signal, ...options });
+  const [exitCode] = await once(child, 'exit');
   if (exitCode !== 0) {
     throw new Error(`${command} exited with code ${exitCode}`);
   }
@@ -52,6 +55,7 @@ export async function runScript(runMain: () => Promise<unknown>): Promise<void> 
     console.error(error instanceof CommandError ? error : String(error));
     process.exitCode ??= 1;
   }
+  scriptEnd.abort();
   for (const task of cleanupTasks) {
     await task();
   }
