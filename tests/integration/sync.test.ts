@@ -2,10 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { addVehicle, createVehicleFields } from '../../dev/client/factories';
 import { waitUntil } from '../../dev/client/waitUntil';
 import { createRecord } from '../../domain/records/recordWrites';
+import { runRecordTransaction } from '../../functions/src/database/runRecordTransaction';
 import { createMutationTransport } from '../../src/services/firebase/createMutationTransport';
 import { seedServerRecord } from '../support/rulesActors';
 import { fetchServerRecord, updateServerRecord } from '../support/serverRecords';
 import { createSecondDevice, createTestAccount, createTestRepair } from '../support/testClients';
+
+import '../support/connectAdminSdk';
 
 describe('two phones that edit one vehicle', () => {
   async function createConflict() {
@@ -73,6 +76,54 @@ it('downloads a collection larger than one page', async () => {
   const secondPhone = await createSecondDevice(client);
 
   expect(await secondPhone.account.database.queryRecords('vehicles')).toHaveLength(230);
+});
+
+describe('more changes than a listener holds', () => {
+  /** One commit, so that every record has the same updatedAt. */
+  function addServerVehicles({ account }, count) {
+    const ownership = { ownerId: account.id, readScopes: [`user:${account.id}`] };
+    const writes = Array.from({ length: count }, () =>
+      createRecord('vehicles', { ...createVehicleFields(), ...ownership }),
+    );
+    return runRecordTransaction(async transaction => transaction.stageWrites(writes));
+  }
+
+  const countVehicles = async ({ account }) =>
+    (await account.database.queryRecords('vehicles')).length;
+
+  it('are all stored before a returning phone is up to date', async () => {
+    const client = await createTestAccount();
+    client.device.isOnline.setValue(false);
+    await addServerVehicles(client, 230);
+
+    client.device.isOnline.setValue(true);
+    await client.waitForDownload();
+
+    expect(await countVehicles(client)).toBe(230);
+  });
+
+  it('all reach a connected phone', async () => {
+    const client = await createTestAccount();
+
+    await addServerVehicles(client, 230);
+
+    await waitUntil(() => client.account.sync.downloadStatus.getValue().downloadedCount >= 230);
+    expect(await countVehicles(client)).toBe(230);
+  });
+
+  it('are not downloaded again after the next change', async () => {
+    const client = await createTestAccount();
+    await addServerVehicles(client, 230);
+    await waitUntil(async () => (await countVehicles(client)) === 230);
+
+    // Snapshots are handled in order, so the second change arrives after any download for the first.
+    for (const expectedCount of [231, 232]) {
+      await addServerVehicles(client, 1);
+      await waitUntil(async () => (await countVehicles(client)) === expectedCount);
+    }
+
+    expect(client.account.sync.downloadStatus.getValue().downloadedCount).toBe(230);
+  });
 });
 
 it('does not download unchanged records after a restart', async () => {

@@ -3,6 +3,7 @@ import { parseRecord } from '../../domain/records/parseRecord';
 import { canReadRecord } from '../../domain/records/scopes';
 import { getDatabase } from '../../functions/src/database/getDatabase';
 import { decodeDocument } from '../../src/services/firebase/decodeDocument';
+import { sortDescending } from '../../src/utils/sortDescending';
 
 export const SIMULATED_COLLECTIONS = [
   'profiles',
@@ -15,6 +16,9 @@ export const SIMULATED_COLLECTIONS = [
   'parts',
   'stockMovements',
 ];
+
+/** Small, so that most downloads overflow the listener. */
+const LISTENER_RECORD_COUNT = 3;
 
 /** An in-memory copy of the server's records, which serves delta queries on demand rather than live. */
 export class ServerMirror {
@@ -60,12 +64,18 @@ export class ServerMirror {
     return this.findWrites(collection, scopes).map(write => parseRecord(collection, write.record));
   }
 
-  fetchAllRecords(collection, scopes, handlePage) {
-    return handlePage(this.findWrites(collection, scopes));
+  fetchPages({ collection, scopes, updatedAfter, updatedUntil = Infinity }, handlePage) {
+    const writes = this.findWrites(collection, scopes, updatedAfter);
+    return handlePage(writes.filter(({ record }) => record.updatedAt <= updatedUntil));
   }
 
-  subscribeToChanges({ collection, scopes, updatedAfter }, onChanges) {
-    onChanges(this.findWrites(collection, scopes, updatedAfter), true);
+  subscribeToChanges({ collection, scopes, updatedAfter }, onSnapshot) {
+    const writes = sortDescending(
+      this.findWrites(collection, scopes, updatedAfter),
+      ({ record }) => record.updatedAt,
+    ).slice(0, LISTENER_RECORD_COUNT);
+    const truncatedAt = writes[LISTENER_RECORD_COUNT - 1]?.record.updatedAt ?? null;
+    onSnapshot({ writes, isUpToDate: true, truncatedAt });
     return () => undefined;
   }
 }

@@ -1,7 +1,7 @@
 import type { CompositeIndex } from '../../../domain/records/defineCollection';
 import { COLLECTION_NAMES, getCollectionDefinition } from '../../../domain/registry/collections';
 
-const DELTA_QUERY_INDEX: CompositeIndex = { readScopes: 'CONTAINS', updatedAt: 'ASCENDING' };
+const DELTA_QUERY_INDEX: CompositeIndex = { readScopes: 'CONTAINS', updatedAt: 'DESCENDING' };
 
 function formatIndex(collectionGroup: string, index: CompositeIndex) {
   const fields = Object.entries(index).map(([fieldPath, mode]) =>

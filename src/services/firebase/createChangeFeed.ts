@@ -5,6 +5,14 @@ import { decodeDocument } from './decodeDocument';
 import { ServerConnection } from './ServerConnection';
 
 const PAGE_SIZE = 200;
+/** A listener blocks the thread for milliseconds per record, so larger changes are fetched in pages. */
+const LISTENER_RECORD_COUNT = 20;
+const HALF_MICROSECOND_MS = 0.0005;
+
+/** updatedAt has microseconds, which its value in milliseconds only approximates. */
+function toRangeBound(time: number): lite.Timestamp {
+  return lite.Timestamp.fromMillis(time + HALF_MICROSECOND_MS);
+}
 
 export function createChangeFeed(connection: ServerConnection): ChangeFeed {
   const { realtimeFirestore, liteFirestore } = connection.firebase;
@@ -20,11 +28,13 @@ export function createChangeFeed(connection: ServerConnection): ChangeFeed {
 
     fetchServerTime: () => connection.callFunction('getServerTime', null),
 
-    async fetchAllRecords(collection, scopes, handlePage) {
+    async fetchPages({ collection, scopes, updatedAfter, updatedUntil }, handlePage) {
       const firstPageQuery = lite.query(
         lite.collection(liteFirestore, collection),
         lite.where('readScopes', 'array-contains-any', scopes),
-        lite.orderBy('updatedAt'),
+        lite.where('updatedAt', '>', toRangeBound(updatedAfter)),
+        ...(updatedUntil ? [lite.where('updatedAt', '<=', toRangeBound(updatedUntil))] : []),
+        lite.orderBy('updatedAt', 'desc'),
         lite.limit(PAGE_SIZE),
       );
       let pageQuery: lite.Query | null = firstPageQuery;
@@ -56,22 +66,25 @@ export function createChangeFeed(connection: ServerConnection): ChangeFeed {
       );
     },
 
-    subscribeToChanges({ collection, scopes, updatedAfter }, onChanges, onError) {
+    subscribeToChanges({ collection, scopes, updatedAfter }, onSnapshot, onError) {
       const deltaQuery = realtime.query(
         realtime.collection(realtimeFirestore, collection),
         realtime.where('readScopes', 'array-contains-any', scopes),
         realtime.where('updatedAt', '>', realtime.Timestamp.fromMillis(updatedAfter)),
-        realtime.orderBy('updatedAt'),
+        realtime.orderBy('updatedAt', 'desc'),
+        realtime.limit(LISTENER_RECORD_COUNT),
       );
       return realtime.onSnapshot(
         deltaQuery,
         { includeMetadataChanges: true },
         snapshot => {
           const changes = snapshot.docChanges().filter(change => change.type !== 'removed');
-          onChanges(
-            changes.map(change => decodeDocument(collection, change.doc.data())),
-            !snapshot.metadata.fromCache,
-          );
+          const isFull = snapshot.size === LISTENER_RECORD_COUNT;
+          onSnapshot({
+            writes: changes.map(change => decodeDocument(collection, change.doc.data())),
+            isUpToDate: !snapshot.metadata.fromCache,
+            truncatedAt: isFull ? snapshot.docs.at(-1)!.get('updatedAt').toMillis() : null,
+          });
         },
         onError,
       );

@@ -14,13 +14,25 @@ interface DeltaQuery {
   updatedAfter: number;
 }
 
+export interface RangeQuery extends DeltaQuery {
+  /** Inclusive. */
+  updatedUntil?: number;
+}
+
+export interface DeltaSnapshot {
+  /** The records that changed since the previous snapshot. */
+  writes: RecordWrite[];
+  isUpToDate: boolean;
+  /** A listener holds only the newest matches. When it is full, this is its oldest updatedAt. */
+  truncatedAt: number | null;
+}
+
 /** Each subscribe method returns its unsubscribe function. A listener that fails stays closed. */
 export interface ChangeFeed {
   resetConnection(): Promise<void>;
   fetchServerTime(): Promise<number>;
-  fetchAllRecords(
-    collection: CollectionName,
-    scopes: string[],
+  fetchPages(
+    query: RangeQuery,
     handlePage: (writes: RecordWrite[]) => Promise<void>,
   ): Promise<void>;
   /** onProfile receives null when the server has no profile for the account. */
@@ -30,7 +42,7 @@ export interface ChangeFeed {
   ): () => void;
   subscribeToChanges(
     query: DeltaQuery,
-    onChanges: (writes: RecordWrite[], isUpToDate: boolean) => void,
+    onSnapshot: (snapshot: DeltaSnapshot) => void,
     onError: (error: unknown) => void,
   ): () => void;
 }
