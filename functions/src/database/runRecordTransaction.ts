@@ -4,13 +4,17 @@ import { RecordTransaction } from './RecordTransaction';
 
 const GRPC_INVALID_ARGUMENT = 3;
 const GRPC_ALREADY_EXISTS = 6;
+const GRPC_ABORTED = 10;
 const MAX_RETRY_COUNT = 4;
 
-/** A read in a transaction that contention has just aborted fails this way. The SDK does not retry it. */
-function isClosedTransactionError(error: unknown): boolean {
+/**
+ * The SDK's own attempts can run out when many callers race. It does not retry INVALID_ARGUMENT, with
+ * which a read fails in a transaction that contention has just closed.
+ */
+function isContentionError(error: unknown): boolean {
+  const { code } = error as { code?: unknown };
   return (
-    (error as { code?: unknown }).code === GRPC_INVALID_ARGUMENT &&
-    /transaction/i.test(String(error))
+    code === GRPC_ABORTED || (code === GRPC_INVALID_ARGUMENT && /transaction/i.test(String(error)))
   );
 }
 
@@ -27,7 +31,7 @@ export async function runRecordTransaction<Result>(
       return result;
     });
   } catch (error) {
-    if (isClosedTransactionError(error) && retryCount < MAX_RETRY_COUNT) {
+    if (isContentionError(error) && retryCount < MAX_RETRY_COUNT) {
       return runRecordTransaction(operation, retryCount + 1);
     }
     const isDuplicateId = (error as { code?: unknown }).code === GRPC_ALREADY_EXISTS;
