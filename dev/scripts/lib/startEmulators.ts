@@ -62,11 +62,11 @@ interface EmulatorOptions {
   shouldWatchFunctions?: boolean;
 }
 
-/** Builds the functions, and starts the emulators until the script ends. */
+/** Builds the functions, and starts the emulators until the script ends or calls the returned function. */
 export async function startEmulators({
   dataDirectory,
   shouldWatchFunctions,
-}: EmulatorOptions = {}): Promise<void> {
+}: EmulatorOptions = {}): Promise<() => Promise<unknown>> {
   assertPrerequisites();
   const configPath = await writeEmulatorConfig();
   const functionsBuild = await createBuildContext(getFunctionsBuildOptions(DEFAULT_REGION));
@@ -110,10 +110,11 @@ export async function startEmulators({
     },
   );
   const exit = once(child, 'exit');
-  addCleanupTask(() => {
+  function stopEmulators() {
     child.kill('SIGINT');
     return exit;
-  });
+  }
+  addCleanupTask(stopEmulators);
 
   const readLog = () => readFileSync(logPath, 'utf8');
   await waitUntil(
@@ -123,4 +124,5 @@ export async function startEmulators({
   if (child.exitCode !== null || readLog().includes('Failed to load function definition')) {
     throw new Error(`The emulators did not start. See ${logPath}.`);
   }
+  return stopEmulators;
 }
