@@ -41,12 +41,15 @@ const entryFieldsSchema = z.object({
   summary: z.object({ text: z.string(), amount: z.number().optional() }).nullable(),
 });
 
+function hasWriteShape(value: unknown): boolean {
+  const { collection = '', record } = (value ?? {}) as Partial<RecordWrite>;
+  return isCollectionName(collection) && typeof record?.id === 'string';
+}
+
 // A prediction is derived data, so an unreadable one must not make the command unreadable.
 const predictedWritesSchema = z.array(recordWriteSchema).catch([]);
 /** For predictions that this release's schemas produced. Validating a queued import would delay the start. */
-const currentWritesSchema = z
-  .array(z.custom<RecordWrite>(write => typeof (write as RecordWrite)?.record?.id === 'string'))
-  .catch([]);
+const currentWritesSchema = z.array(z.custom<RecordWrite>(hasWriteShape)).catch([]);
 
 const commandEntrySchema = entryFieldsSchema
   .extend({
