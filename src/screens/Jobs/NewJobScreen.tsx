@@ -9,6 +9,7 @@ import { Button } from '../../components/controls/Button';
 import { ButtonPair } from '../../components/controls/ButtonPair';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { SectionTitle } from '../../components/layout/SectionTitle';
+import { DeferredContent } from '../../components/screen/DeferredContent';
 import { QueryScreen } from '../../components/screen/QueryScreen';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
@@ -95,14 +96,16 @@ function NewJobEditor({ businessId, initialEntry }: NewJobEditorProps) {
         )
       }
     >
-      <NewJobPartyFields form={form} entries={customerPage?.items ?? []} />
-      <SectionTitle title={t('jobs.job')} />
-      <FormProvider {...form}>
-        <IntakeFields />
-      </FormProvider>
-      <FieldFrame label={t('jobs.intakePhotos')}>
-        <PhotoField photoIds={photoIds.value} onChange={photoIds.onChange} />
-      </FieldFrame>
+      <DeferredContent>
+        <NewJobPartyFields form={form} entries={customerPage?.items ?? []} />
+        <SectionTitle title={t('jobs.job')} />
+        <FormProvider {...form}>
+          <IntakeFields />
+        </FormProvider>
+        <FieldFrame label={t('jobs.intakePhotos')}>
+          <PhotoField photoIds={photoIds.value} onChange={photoIds.onChange} />
+        </FieldFrame>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { VirtualList } from '../../components/layout/VirtualList';
+import { DeferredContent } from '../../components/screen/DeferredContent';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
@@ -38,28 +39,30 @@ export function NotificationsScreen() {
         )
       }
     >
-      <QueryBoundary query={query}>
-        {notifications => (
-          <VirtualList
-            items={notifications}
-            layout="rows"
-            renderItem={notification => (
-              <NotificationRow
-                notification={notification}
-                onPress={() => runAction(() => openNotification(notification))}
-              />
-            )}
-            onRefresh={refreshRecords}
-            emptyState={
-              <EmptyState
-                icon="notifications"
-                title={t('notifications.emptyTitle')}
-                message={t('notifications.emptyMessage')}
-              />
-            }
-          />
-        )}
-      </QueryBoundary>
+      <DeferredContent>
+        <QueryBoundary query={query}>
+          {notifications => (
+            <VirtualList
+              items={notifications}
+              layout="rows"
+              renderItem={notification => (
+                <NotificationRow
+                  notification={notification}
+                  onPress={() => runAction(() => openNotification(notification))}
+                />
+              )}
+              onRefresh={refreshRecords}
+              emptyState={
+                <EmptyState
+                  icon="notifications"
+                  title={t('notifications.emptyTitle')}
+                  message={t('notifications.emptyMessage')}
+                />
+              }
+            />
+          )}
+        </QueryBoundary>
+      </DeferredContent>
     </Screen>
   );
 }

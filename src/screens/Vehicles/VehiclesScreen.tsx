@@ -10,6 +10,7 @@ import { NoResultsState } from '../../components/feedback/NoResultsState';
 import { QueryBoundary } from '../../components/feedback/QueryBoundary';
 import { SearchField } from '../../components/forms/SearchField';
 import { VirtualList } from '../../components/layout/VirtualList';
+import { DeferredContent } from '../../components/screen/DeferredContent';
 import { Screen } from '../../components/screen/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
@@ -86,18 +87,20 @@ export function VehiclesScreen() {
         )
       }
     >
-      <QueryBoundary query={query}>
-        {overviews =>
-          hasVehicles ? (
-            <VehicleList overviews={overviews} />
-          ) : (
-            <>
-              <AddVehiclePrompt />
-              <ClaimVehicleButton />
-            </>
-          )
-        }
-      </QueryBoundary>
+      <DeferredContent>
+        <QueryBoundary query={query}>
+          {overviews =>
+            hasVehicles ? (
+              <VehicleList overviews={overviews} />
+            ) : (
+              <>
+                <AddVehiclePrompt />
+                <ClaimVehicleButton />
+              </>
+            )
+          }
+        </QueryBoundary>
+      </DeferredContent>
     </Screen>
   );
 }
